@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { createIntegerField, createQueryNumberField } from './fields';
+
+export const MAX_PAGE_SIZE = 200;
+const DEFAULT_PAGE_SIZE = 50;
+
+export const pageQuery = z.object({
+  limit: createQueryNumberField(createIntegerField(1, MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
+  cursor: z.string().optional(),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

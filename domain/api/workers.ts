@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { ROLES } from '@/domain/rules/permissions';
+import { idParams } from './fields';
+import { defineRoute } from './route';
+
+/** The fields that identify a worker in a list row or beside another record. */
+export const workerSummarySchema = z.object({
+  id: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  jobTitle: z.string(),
+});
+export type WorkerSummary = z.output<typeof workerSummarySchema>;
+
+export const workerSchema = workerSummarySchema.extend({
+  tenantId: z.string(),
+  email: z.string(),
+  jobLevel: z.number(),
+  orgUnitId: z.string().nullable(),
+  orgUnitName: z.string().nullable(),
+  managerId: z.string().nullable(),
+  managerName: z.string().nullable(),
+  location: z.string(),
+  hireDate: z.string(),
+  exitDate: z.string().nullable(),
+  status: z.enum(['active', 'inactive']),
+  userEnabled: z.boolean(),
+  role: z.enum(ROLES),
+  version: z.number(),
+});
+export type Worker = z.output<typeof workerSchema>;
+
+export const workerRoutes = {
+  getWorker: defineRoute({
+    method: 'GET',
+    path: '/workers/:id',
+    summary: "Read a worker's profile facts",
+    access: 'employee',
+    params: idParams,
+    response: workerSchema,
+  }),
+};
