@@ -1,0 +1,35 @@
+import express, { Router, type Express } from 'express';
+import { getSuccessStatus } from '@/domain/api/route';
+import { createErrorHandler } from './platform/errorHandler';
+import { NotFoundError } from './platform/errors';
+import type { Services } from './platform/services';
+import { endpoints } from './registry';
+
+const ROUTER_METHODS = { GET: 'get', POST: 'post', PATCH: 'patch', DELETE: 'delete' } as const;
+
+function createApiRouter(services: Services): Router {
+  const router = Router();
+  router.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  router.use(express.json({ limit: 100_000 }));
+  for (const { route, handleRequest } of endpoints) {
+    router[ROUTER_METHODS[route.method]](route.path, async (request, response) => {
+      const body = await handleRequest({ services, request, response });
+      response.status(getSuccessStatus(route)).json(body);
+    });
+  }
+  router.use(() => {
+    throw new NotFoundError();
+  });
+  return router;
+}
+
+export function createApp(services: Services): Express {
+  const app = express();
+  app.disable('x-powered-by').disable('etag');
+  app.use('/api', createApiRouter(services));
+  app.use(createErrorHandler(services.log));
+  return app;
+}

@@ -1,0 +1,14 @@
+import { workerRoutes } from '@/domain/api/workers';
+import { canReadProfile } from '@/domain/rules/permissions';
+import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
+import { ForbiddenError } from '@/server/platform/errors';
+import { loadWorker, redactWorker } from './queries';
+import { getRelation } from './relation';
+
+export const workerEndpoints: Endpoint[] = [
+  defineEndpoint(workerRoutes.getWorker, async (context, { params }) => {
+    const worker = await loadWorker(context, params.id);
+    if (!canReadProfile(getRelation(context.viewer, worker))) throw new ForbiddenError();
+    return redactWorker(context.viewer, worker);
+  }),
+];

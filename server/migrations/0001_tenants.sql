@@ -1,0 +1,65 @@
+CREATE EXTENSION IF NOT EXISTS unaccent;
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
+-- Owners and superusers skip row security, so requests run as this plain role. Roles belong to the
+-- cluster: another database may have created it, possibly at the same moment.
+DO $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'orrery_request') THEN
+    CREATE ROLE orrery_request NOLOGIN;
+  END IF;
+EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+END $$;
+
+DO $$
+BEGIN
+  GRANT orrery_request TO CURRENT_USER;
+EXCEPTION WHEN unique_violation THEN NULL;
+END $$;
+
+GRANT USAGE ON SCHEMA public TO orrery_request;
+
+CREATE FUNCTION get_current_tenant_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
+RETURN nullif(current_setting('orrery.tenant_id', true), '')::uuid;
+
+-- Row security is not FORCEd, since that would break the owner's pg_dump and data migrations.
+CREATE PROCEDURE isolate_by_tenant(target_table regclass) LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', target_table);
+  EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (tenant_id = get_current_tenant_id())', target_table);
+  EXECUTE format('GRANT SELECT, INSERT, UPDATE, DELETE ON %s TO orrery_request', target_table);
+END $$;
+
+CREATE TABLE tenants (
+  id uuid PRIMARY KEY,
+  code text NOT NULL UNIQUE,
+  name text NOT NULL,
+  time_zone text NOT NULL,
+  suspended boolean NOT NULL DEFAULT false,
+  version integer NOT NULL DEFAULT 1,
+  -- Incremented by every write that can change an analytics figure; part of each cache key.
+  data_version bigint NOT NULL DEFAULT 1,
+  created_at timestamptz(3) NOT NULL
+);
+ALTER TABLE tenants ENABLE ROW LEVEL SECURITY;
+CREATE POLICY tenant_isolation ON tenants USING (id = get_current_tenant_id());
+GRANT SELECT, UPDATE (name, time_zone, version, data_version) ON tenants TO orrery_request;
+
+-- One row per create that carried a client id, so that a repeat is recognized.
+CREATE TABLE idempotency_keys (
+  tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,
+  id uuid NOT NULL,
+  request_hash bytea NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (tenant_id, id)
+);
+CALL isolate_by_tenant('idempotency_keys');
+
+-- The request role has no access to the job queue's schema.
+CREATE FUNCTION enqueue_job(job_name text, payload json) RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog AS $$
+BEGIN
+  PERFORM graphile_worker.add_job(job_name, payload);
+END $$;
+REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION enqueue_job TO orrery_request;

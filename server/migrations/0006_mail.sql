@@ -1,0 +1,17 @@
+CREATE TABLE mail_messages (
+  tenant_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  worker_id uuid NOT NULL,
+  kind text NOT NULL,
+  recipient text NOT NULL,
+  content jsonb NOT NULL,
+  status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'retrying', 'sent', 'failed')),
+  last_error text,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (tenant_id, id),
+  FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE
+);
+CREATE INDEX mail_messages_by_worker ON mail_messages (tenant_id, worker_id, created_at);
+CREATE INDEX mail_messages_undelivered ON mail_messages (tenant_id, created_at, id)
+  WHERE status IN ('retrying', 'failed');
+CALL isolate_by_tenant('mail_messages');

@@ -1,0 +1,67 @@
+CREATE TABLE time_off_types (
+  tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,
+  id uuid NOT NULL,
+  name text COLLATE "und-x-icu" NOT NULL,
+  active boolean NOT NULL,
+  version integer NOT NULL DEFAULT 1,
+  PRIMARY KEY (tenant_id, id)
+);
+CALL isolate_by_tenant('time_off_types');
+
+CREATE TABLE time_off_grants (
+  tenant_id uuid NOT NULL,
+  id uuid NOT NULL,
+  worker_id uuid NOT NULL,
+  type_id uuid NOT NULL,
+  year smallint NOT NULL,
+  hours_hundredths integer NOT NULL CHECK (hours_hundredths >= 0),
+  version integer NOT NULL DEFAULT 1,
+  PRIMARY KEY (tenant_id, id),
+  UNIQUE (tenant_id, worker_id, year, type_id),
+  FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
+  FOREIGN KEY (tenant_id, type_id) REFERENCES time_off_types
+);
+CALL isolate_by_tenant('time_off_grants');
+
+-- Balances are derived from grants and requests, and never stored.
+CREATE TABLE time_off_requests (
+  tenant_id uuid NOT NULL,
+  id uuid NOT NULL,
+  worker_id uuid NOT NULL,
+  type_id uuid NOT NULL,
+  start_date date NOT NULL,
+  end_date date NOT NULL CHECK (end_date >= start_date),
+  year smallint NOT NULL GENERATED ALWAYS AS (extract(year FROM start_date)) STORED,
+  hours_per_day_hundredths integer NOT NULL CHECK (hours_per_day_hundredths > 0),
+  total_hours_hundredths integer NOT NULL CHECK (total_hours_hundredths > 0),
+  comment text,
+  status text NOT NULL CHECK (status IN ('pending', 'approved', 'denied', 'cancelled')),
+  -- Who decided. Who may decide a pending request follows from today's reporting lines.
+  approver_id uuid,
+  decision_reason text,
+  created_at timestamptz(3) NOT NULL,
+  decided_at timestamptz(3),
+  PRIMARY KEY (tenant_id, id),
+  CHECK (extract(year FROM end_date) = extract(year FROM start_date)),
+  EXCLUDE USING gist (worker_id WITH =, tenant_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
+    WHERE (status IN ('pending', 'approved')),
+  FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
+  FOREIGN KEY (tenant_id, type_id) REFERENCES time_off_types,
+  FOREIGN KEY (tenant_id, approver_id) REFERENCES workers ON DELETE SET NULL (approver_id)
+);
+CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date);
+CREATE INDEX time_off_requests_by_approver ON time_off_requests (tenant_id, approver_id);
+CALL isolate_by_tenant('time_off_requests');
+
+CREATE TABLE public_holidays (
+  tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,
+  id uuid NOT NULL,
+  date date NOT NULL,
+  name text NOT NULL,
+  -- Null when the holiday applies to the whole tenant.
+  location text,
+  version integer NOT NULL DEFAULT 1,
+  PRIMARY KEY (tenant_id, id)
+);
+CREATE INDEX public_holidays_by_date ON public_holidays (tenant_id, date, id);
+CALL isolate_by_tenant('public_holidays');

@@ -1,0 +1,61 @@
+import sql from 'sql-template-tag';
+import { getDateInTimeZone } from '@/domain/rules/dates';
+import type { Role } from '@/domain/rules/permissions';
+import { runInTransaction, type Transaction } from './database';
+import { NotFoundError } from './errors';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+/** One transaction in one tenant. Features read the time from here, never from `Date` or SQL's `now()`. */
+export interface TenantContext {
+  db: Transaction;
+  settings: Settings;
+  tenantId: string;
+  timeZone: string;
+  now: Date;
+  /** The date in the tenant's time zone. */
+  today: string;
+  /** The worker named in audit entries. Null for the operator and for jobs. */
+  actorId: string | null;
+}
+
+export interface Viewer {
+  id: string;
+  sessionId: string;
+  role: Role;
+  fullName: string;
+  managerId: string | null;
+  orgUnitId: string | null;
+  path: string;
+}
+
+export interface ViewerContext extends TenantContext {
+  viewer: Viewer;
+  /** The tenant's `data_version` when the request began. */
+  dataVersion: number;
+}
+
+/** Opens a tenant's transaction for code that has no viewer: public routes, jobs and commands. */
+export function runInTenant<Result>(
+  { pool, settings, clock }: Services,
+  tenantId: string,
+  work: (context: TenantContext) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, { tenantId }, async (db) => {
+    const tenant = await db.queryOptionalRow<{ timeZone: string }>(
+      sql`SELECT time_zone FROM tenants WHERE id = ${tenantId}`,
+    );
+    if (!tenant) throw new NotFoundError();
+    const { timeZone } = tenant;
+    const now = clock();
+    return work({
+      db,
+      settings,
+      tenantId,
+      timeZone,
+      now,
+      today: getDateInTimeZone(now, timeZone),
+      actorId: null,
+    });
+  });
+}

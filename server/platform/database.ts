@@ -1,0 +1,122 @@
+import camelCase from 'lodash/camelCase';
+import memoize from 'lodash/memoize';
+import { escapeLiteral, Pool, TypeOverrides, types, type PoolClient, type QueryArrayResult } from 'pg';
+import type { Logger } from 'pino';
+import type { Sql } from 'sql-template-tag';
+import { UnavailableError } from './errors';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export const DATABASE_UNAVAILABLE_MESSAGE = 'Orrery cannot reach its database. Try again in a moment.';
+
+function createTypeParsers(): TypeOverrides {
+  const parseTimestamp: (text: string) => Date = types.getTypeParser(types.builtins.TIMESTAMPTZ);
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.DATE, (text) => text);
+  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(types.builtins.INT8, Number);
+  parsers.setTypeParser(types.builtins.NUMERIC, Number);
+  return parsers;
+}
+
+export function createPool(connectionString: string, log: Logger): Pool {
+  const pool = new Pool({
+    connectionString,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Queries that are started together share one round trip.
+    pipeline: true,
+    // JIT compilation takes longer than the analytics queries that would trigger it.
+    options: '-c jit=off -c DateStyle=ISO',
+    types: createTypeParsers(),
+  });
+  // A lost connection emits 'error' on the pool when idle and on the client when checked out.
+  const logConnectionError = (error: Error): void =>
+    log.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+let statementCount = 0;
+const getStatementName = memoize((_text: string) => `statement_${statementCount++}`);
+const toPropertyName = memoize(camelCase);
+
+function mapRows<Row>({ fields, rows }: QueryArrayResult<unknown[]>): Row[] {
+  const names = fields.map((field) => toPropertyName(field.name));
+  return rows.map((values) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row as Row;
+  });
+}
+
+/**
+ * An open transaction. Columns come back in camelCase, dates as `YYYY-MM-DD` and timestamps as ISO
+ * strings. Each distinct statement text is prepared once per connection, so pass a list as one array
+ * value (`= ANY(...)`, `unnest(...)`) instead of expanding it into the text.
+ */
+export class Transaction {
+  constructor(private readonly client: PoolClient) {}
+
+  async queryRows<Row>(statement: Sql): Promise<Row[]> {
+    return mapRows<Row>(await this.send(statement));
+  }
+
+  async queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined> {
+    return (await this.queryRows<Row>(statement))[0];
+  }
+
+  async queryRow<Row>(statement: Sql): Promise<Row> {
+    const row = await this.queryOptionalRow<Row>(statement);
+    if (row === undefined) throw new Error(`Expected one row, got none: ${statement.text}`);
+    return row;
+  }
+
+  /** Returns the number of affected rows. */
+  async execute(statement: Sql): Promise<number> {
+    return (await this.send(statement)).rowCount ?? 0;
+  }
+
+  private send({ text, values }: Sql): Promise<QueryArrayResult<unknown[]>> {
+    return this.client.query({ name: getStatementName(text), text, values, rowMode: 'array' });
+  }
+}
+
+export interface TransactionOptions {
+  /** Null runs as the database owner, across tenants and without row security. */
+  tenantId: string | null;
+  readOnly?: boolean;
+}
+
+function buildBeginStatement({ tenantId, readOnly }: TransactionOptions): string {
+  // Reads see one snapshot. Writes need READ COMMITTED to see what committed while they waited for a lock.
+  const begin = `BEGIN ISOLATION LEVEL ${readOnly ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED'}`;
+  if (tenantId === null) return begin;
+  return `${begin}; SET LOCAL ROLE orrery_request; SET LOCAL orrery.tenant_id = ${escapeLiteral(tenantId)}`;
+}
+
+export async function runInTransaction<Result>(
+  pool: Pool,
+  options: TransactionOptions,
+  work: (db: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch((cause: unknown) => {
+    throw Object.assign(new UnavailableError(DATABASE_UNAVAILABLE_MESSAGE), { cause });
+  });
+  try {
+    await client.query(buildBeginStatement(options));
+    const result = await work(new Transaction(client));
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    const isConnectionLost = await client.query('ROLLBACK').then(
+      () => false,
+      () => true,
+    );
+    client.release(isConnectionLost);
+    throw isConnectionLost ? new UnavailableError(DATABASE_UNAVAILABLE_MESSAGE) : error;
+  }
+}

@@ -1,0 +1,37 @@
+import type { Request } from 'express';
+import capitalize from 'lodash/capitalize';
+import lowerCase from 'lodash/lowerCase';
+import type { z } from 'zod';
+import type { ParsedRouteInput, Route } from '@/domain/api/route';
+import { ApiError, NotFoundError } from './errors';
+
+const MAX_REPORTED_FIELDS = 20;
+
+function describeIssue({ path, message }: z.core.$ZodIssue): string {
+  const fieldName = path.findLast((key) => typeof key === 'string');
+  return fieldName ? `${capitalize(lowerCase(fieldName.replace(/Ids?$/, '')))}: ${message}` : message;
+}
+
+function parseFields(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const issues = result.error.issues.slice(0, MAX_REPORTED_FIELDS);
+  const fields: Record<string, string> = {};
+  for (const { path, message } of issues) fields[path.join('.')] ??= message;
+  const [message = 'Check what you entered.'] = issues.map(describeIssue);
+  throw new ApiError(422, 'invalid_input', message, fields);
+}
+
+function parsePathParams(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new NotFoundError();
+  return result.data;
+}
+
+export function parseRouteInput<R extends Route>(route: R, request: Request): ParsedRouteInput<R> {
+  return {
+    params: route.params && parsePathParams(route.params, request.params),
+    query: route.query && parseFields(route.query, request.query),
+    body: route.body && parseFields(route.body, request.body ?? {}),
+  } as ParsedRouteInput<R>;
+}

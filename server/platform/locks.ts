@@ -1,0 +1,25 @@
+// Lock order: the tenant's advisory lock, then worker rows in id order, then anything else. Read the
+// protected rows in a later statement than the lock, so that the snapshot includes what was waited for.
+import sql from 'sql-template-tag';
+import type { TenantContext } from './context';
+
+/**
+ * Serializes writes to units, workers, reporting lines, positions, pay and ratings within a tenant,
+ * and invalidates its cached figures. Call it first in every such write, and in bulk time off writes.
+ */
+export async function lockOrganization({ db, tenantId }: TenantContext): Promise<void> {
+  await Promise.all([
+    db.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${tenantId}, 0))`),
+    db.execute(sql`UPDATE tenants SET data_version = data_version + 1 WHERE id = ${tenantId}`),
+  ]);
+}
+
+/** Serializes writes to these workers' grants and requests, and holds the reporting lines still. */
+export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: string[]): Promise<void> {
+  await Promise.all([
+    db.execute(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${tenantId}, 0))`),
+    db.execute(sql`
+      SELECT FROM workers WHERE tenant_id = ${tenantId} AND id = ANY(${workerIds}::uuid[])
+      ORDER BY id FOR NO KEY UPDATE`),
+  ]);
+}

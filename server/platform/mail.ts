@@ -1,0 +1,106 @@
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { runInTenant, type TenantContext } from './context';
+import type { Job } from './jobs';
+import { renderMail, type MailContent } from './mailTemplate';
+import type { Services } from './services';
+
+// With the queue's exponential backoff, the last attempt comes after about a day.
+const MAX_DELIVERY_ATTEMPTS = 14;
+
+export interface MailMessage {
+  workerId: string;
+  /** What the message is for, such as 'invitation'. Admins see it when delivery fails. */
+  kind: string;
+  recipient: string;
+  content: MailContent;
+}
+
+const payloadSchema = z.object({ tenantId: z.string(), messageId: z.string() });
+type MailPayload = z.output<typeof payloadSchema>;
+
+/** Completes a message just before it is sent. Returning undefined discards the message. */
+type PrepareContent = (context: TenantContext, message: MailMessage) => Promise<MailContent | undefined>;
+
+async function prepareMessage(
+  context: TenantContext,
+  messageId: string,
+  prepareContent: PrepareContent,
+): Promise<MailMessage | undefined> {
+  const { db, tenantId } = context;
+  const message = await db.queryOptionalRow<MailMessage>(sql`
+    SELECT worker_id, kind, recipient, content FROM mail_messages
+    WHERE tenant_id = ${tenantId} AND id = ${messageId} AND status IN ('queued', 'retrying')`);
+  if (!message) return undefined;
+  const content = await prepareContent(context, message);
+  if (content) return { ...message, content };
+  await db.execute(sql`DELETE FROM mail_messages WHERE tenant_id = ${tenantId} AND id = ${messageId}`);
+  return undefined;
+}
+
+async function setDeliveryStatus(
+  services: Services,
+  { tenantId, messageId }: MailPayload,
+  status: 'sent' | 'retrying' | 'failed',
+  lastError: string | null,
+): Promise<void> {
+  await runInTenant(services, tenantId, ({ db }) =>
+    db.execute(sql`
+      UPDATE mail_messages SET status = ${status}, last_error = ${lastError}
+      WHERE tenant_id = ${tenantId} AND id = ${messageId}`),
+  );
+}
+
+export async function sendMail(
+  { settings, mailTransport }: Services,
+  recipient: string,
+  content: MailContent,
+): Promise<void> {
+  await mailTransport.sendMail({
+    from: settings.MAIL_FROM,
+    to: { name: '', address: recipient },
+    ...renderMail(content, settings.PUBLIC_URL),
+  });
+}
+
+/** A mail that holds a secret gets its own job, whose `prepareContent` creates it, so that no row stores it. */
+export function defineMailJob(name: string, prepareContent: PrepareContent): Job {
+  async function run(services: Services, rawPayload: unknown, attemptNumber: number): Promise<void> {
+    const payload = payloadSchema.parse(rawPayload);
+    const message = await runInTenant(services, payload.tenantId, (context) =>
+      prepareMessage(context, payload.messageId, prepareContent),
+    );
+    if (!message) return;
+    try {
+      await sendMail(services, message.recipient, message.content);
+    } catch (error) {
+      const willRetry = attemptNumber < MAX_DELIVERY_ATTEMPTS;
+      await setDeliveryStatus(services, payload, willRetry ? 'retrying' : 'failed', String(error));
+      // The SMTP error can quote the recipient, so it stays out of the log.
+      if (willRetry) throw new Error(`SMTP delivery failed for messageId ${payload.messageId}`);
+      return;
+    }
+    await setDeliveryStatus(services, payload, 'sent', null);
+  }
+  return { name, run };
+}
+
+export const sendMailJob = defineMailJob('send_mail', async (_context, { content }) => content);
+
+/** Queues messages in the caller's transaction, in one statement. */
+export async function queueMail(
+  { db, tenantId, now }: TenantContext,
+  messages: MailMessage[],
+  job: Job = sendMailJob,
+): Promise<void> {
+  if (messages.length === 0) return;
+  await db.execute(sql`
+    WITH queued AS (
+      INSERT INTO mail_messages (tenant_id, worker_id, kind, recipient, content, created_at)
+      SELECT ${tenantId}, "workerId", kind, recipient, content, ${now}
+      FROM jsonb_to_recordset(${JSON.stringify(messages)})
+        AS message ("workerId" uuid, kind text, recipient text, content jsonb)
+      RETURNING tenant_id, id
+    )
+    SELECT enqueue_job(${job.name}, json_build_object('tenantId', tenant_id, 'messageId', id)) FROM queued`);
+}

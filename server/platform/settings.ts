@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be the http(s) URL at which users open the app' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  TOKEN_SECRET: z.string('must have 32 characters or more').min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('must be the sender address of outgoing mail').includes('@'),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a positive integer').int().min(1).default(1200),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export type Settings = z.output<typeof environmentSchema>;
+
+export class SettingsError extends Error {}
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const result = environmentSchema.safeParse(environment);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
+  throw new SettingsError(`Invalid environment variables:\n${lines.join('\n')}`);
+}

@@ -1,0 +1,16 @@
+import { healthEndpoints } from './features/health/routes';
+import { workerEndpoints } from './features/workers/routes';
+import type { Endpoint } from './platform/endpoint';
+import type { Job } from './platform/jobs';
+import { sendMailJob } from './platform/mail';
+
+export const endpoints: Endpoint[] = [
+  // Express matches in this order.
+  ...healthEndpoints,
+  ...workerEndpoints,
+];
+
+export const jobs: Job[] = [
+  // Every server runs every job.
+  sendMailJob,
+];
