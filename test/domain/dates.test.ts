@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+import range from 'lodash/range';
+import { expect, test } from 'vitest';
+import { addDays, countWeekdays, formatDateRange, getDateInTimeZone } from '@/domain/rules/dates';
+
+test('countWeekdays equals a day-by-day count', () => {
+  fc.assert(
+    fc.property(fc.nat(20_000), fc.nat(60), (startOffset, length) => {
+      const startDate = addDays('2000-01-01', startOffset);
+      const days = range(length + 1).map((offset) => new Date(addDays(startDate, offset)).getUTCDay());
+      const expected = days.filter((day) => day !== 0 && day !== 6).length;
+      expect(countWeekdays(startDate, addDays(startDate, length))).toBe(expected);
+    }),
+  );
+});
+
+test('a reversed range has no weekdays', () => {
+  expect(countWeekdays('2027-06-10', '2027-06-07')).toBe(0);
+});
+
+test.each([
+  ['Pacific/Auckland', '2027-06-08'],
+  ['America/Los_Angeles', '2027-06-07'],
+])('at 20:00 UTC on 7 June the date in %s is %s', (timeZone, expected) => {
+  expect(getDateInTimeZone(new Date('2027-06-07T20:00:00Z'), timeZone)).toBe(expected);
+});
+
+test.each([
+  ['2027-06-25', '2027-06-25', '25 June'],
+  ['2027-06-14', '2027-06-18', '14–18 June'],
+  ['2027-06-28', '2027-07-02', '28 June – 2 July'],
+  ['2028-06-12', '2028-06-13', '12–13 June 2028'],
+  ['2027-12-30', '2028-01-03', '30 December 2027 – 3 January 2028'],
+])('%s to %s is formatted as "%s" in 2027', (startDate, endDate, expected) => {
+  expect(formatDateRange(startDate, endDate, '2027-03-01')).toBe(expected);
+});

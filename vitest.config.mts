@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    include: ['test/{domain,api}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
+    setupFiles: 'test/support/propertyTestSetup.ts',
+    // Each file has its own database and server, so files can share loaded modules.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
