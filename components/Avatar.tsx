@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { formatMonogram, type PersonName } from '@/domain/rules/names';
+import { pickPastel } from '@/utils/pastels';
+
+const CORNER_RATIOS = { square: 0.3, circle: 0.5 };
+const FONT_SIZE_RATIO = 0.36;
+
+export interface Person extends PersonName {
+  id: string;
+}
+
+interface AvatarProps {
+  person: Person;
+  size?: number;
+  shape?: keyof typeof CORNER_RATIOS;
+}
+
+/** Decorative: show the person's name beside it, or label the control that holds it. */
+export function Avatar({ person, size = 44, shape = 'square' }: AvatarProps): ReactElement {
+  const pastel = pickPastel(person.id);
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * CORNER_RATIOS[shape],
+        backgroundColor: pastel.background,
+      }}
+    >
+      <Text
+        allowFontScaling={false}
+        className="font-heading-bold"
+        style={{ color: pastel.text, fontSize: Math.round(size * FONT_SIZE_RATIO) }}
+      >
+        {formatMonogram(person)}
+      </Text>
+    </View>
+  );
+}
