@@ -1,4 +1,6 @@
+import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
+import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { workerEndpoints } from './features/workers/routes';
 import type { Endpoint } from './platform/endpoint';
 import type { Job } from './platform/jobs';
@@ -8,6 +10,8 @@ export const endpoints: Endpoint[] = [
   // Express matches in this order.
   ...healthEndpoints,
   ...workerEndpoints,
+  ...timeOffTypeEndpoints,
+  ...grantEndpoints,
 ];
 
 export const jobs: Job[] = [

@@ -1,3 +1,9 @@
+-- Folds a typed name for comparison, ignoring case, accents, and the spaces and punctuation between words.
+CREATE FUNCTION fold_label(label text) RETURNS text LANGUAGE sql STABLE
+RETURN btrim(
+  regexp_replace(lower(unaccent('unaccent', normalize(label, NFKC)) COLLATE "und-x-icu"), '[\s,.-]+', ' ', 'g')
+);
+
 CREATE TABLE time_off_types (
   tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,
   id uuid NOT NULL,
@@ -36,11 +42,15 @@ CREATE TABLE time_off_requests (
   total_hours_hundredths integer NOT NULL CHECK (total_hours_hundredths > 0),
   comment text,
   status text NOT NULL CHECK (status IN ('pending', 'approved', 'denied', 'cancelled')),
-  -- Who decided. Who may decide a pending request follows from today's reporting lines.
+  -- The manager whose approvals list holds a pending request, or null for the admins' list. It is
+  -- derived from the reporting lines, so that a list and its count read one index range.
+  assignee_id uuid,
+  -- Who decided.
   approver_id uuid,
   decision_reason text,
   created_at timestamptz(3) NOT NULL,
   decided_at timestamptz(3),
+  reminded boolean NOT NULL DEFAULT false,
   PRIMARY KEY (tenant_id, id),
   CHECK (extract(year FROM end_date) = extract(year FROM start_date)),
   EXCLUDE USING gist (worker_id WITH =, tenant_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
@@ -51,6 +61,8 @@ CREATE TABLE time_off_requests (
 );
 CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date);
 CREATE INDEX time_off_requests_by_approver ON time_off_requests (tenant_id, approver_id);
+CREATE INDEX time_off_requests_pending ON time_off_requests (tenant_id, assignee_id, created_at, start_date, id)
+  INCLUDE (worker_id) WHERE status = 'pending';
 CALL isolate_by_tenant('time_off_requests');
 
 CREATE TABLE public_holidays (

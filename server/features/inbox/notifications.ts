@@ -16,54 +16,62 @@ export interface NewNotification {
   mentionedWorkerId?: string;
 }
 
-interface MailRecipient {
-  id: string;
+interface MailedNotification {
+  recipientId: string;
   email: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  targetId: string;
 }
 
-function buildMail({ kind, title, body, targetId }: NewNotification, recipient: MailRecipient): MailMessage {
+function buildMail({ recipientId, email, kind, title, body, targetId }: MailedNotification): MailMessage {
   const { targetType } = NOTIFICATION_KINDS[kind];
   return {
-    workerId: recipient.id,
+    workerId: recipientId,
     kind,
-    recipient: recipient.email,
+    recipient: email,
     content: {
       subject: title,
       paragraphs: [body],
-      link: {
-        label: 'Open in Orrery',
-        path: buildTargetPath({ recipientId: recipient.id, targetType, targetId }),
-      },
+      link: { label: 'Open in Orrery', path: buildTargetPath({ recipientId, targetType, targetId }) },
       footnote: 'You can choose which emails you get in Settings.',
     },
   };
 }
 
 /** Adds an inbox item for each recipient, and mails those who are users and have not opted out. */
-export async function sendNotification(context: TenantContext, notification: NewNotification): Promise<void> {
+export async function sendNotifications(
+  context: TenantContext,
+  notifications: NewNotification[],
+): Promise<void> {
   const { db, tenantId, now, today } = context;
-  const { kind, recipientIds, title, body, targetId, mentionedWorkerId = null } = notification;
-  const { category, targetType } = NOTIFICATION_KINDS[kind];
-  const mailRecipients = await db.queryRows<MailRecipient>(sql`
+  const items = notifications.flatMap(({ recipientIds, ...content }) =>
+    recipientIds.map((recipientId) => ({ recipientId, ...content, ...NOTIFICATION_KINDS[content.kind] })),
+  );
+  if (items.length === 0) return;
+  const mailedNotifications = await db.queryRows<MailedNotification>(sql`
     WITH inserted AS (
-      INSERT INTO notifications (tenant_id, recipient_id, kind, category, title, body, target_type, target_id,
-                                 mentioned_worker_id, created_at)
-      SELECT ${tenantId}, recipient_id, ${kind}, ${category}, ${title}, ${body}, ${targetType}, ${targetId},
-             ${mentionedWorkerId}, ${now}
-      FROM unnest(${recipientIds}::uuid[]) AS recipient_id
-      RETURNING recipient_id
+      INSERT INTO notifications (tenant_id, created_at, recipient_id, kind, category, title, body, target_type,
+                                 target_id, mentioned_worker_id)
+      SELECT ${tenantId}, ${now}, item.*
+      FROM jsonb_to_recordset(${JSON.stringify(items)})
+        AS item ("recipientId" uuid, kind text, category text, title text, body text, "targetType" text,
+                 "targetId" uuid, "mentionedWorkerId" uuid)
+      RETURNING recipient_id, kind, category, title, body, target_id
     )
-    SELECT worker.id, worker.email
+    SELECT inserted.*, worker.email
     FROM inserted
     JOIN workers worker ON worker.tenant_id = ${tenantId} AND worker.id = inserted.recipient_id
     LEFT JOIN notification_preferences preference
       ON preference.tenant_id = worker.tenant_id AND preference.worker_id = worker.id
-      AND preference.category = ${category}
+      AND preference.category = inserted.category
     WHERE worker.user_enabled AND ${isActive('worker', today)} AND preference.email_enabled IS NOT FALSE`);
-  await queueMail(
-    context,
-    mailRecipients.map((recipient) => buildMail(notification, recipient)),
-  );
+  await queueMail(context, mailedNotifications.map(buildMail));
+}
+
+export function sendNotification(context: TenantContext, notification: NewNotification): Promise<void> {
+  return sendNotifications(context, [notification]);
 }
 
 export async function withdrawNotifications(

@@ -1,0 +1,33 @@
+// Who decides a request. The fragments expect the request as `request` and its requester as `worker`.
+import sql, { type Sql } from 'sql-template-tag';
+import { isActive } from '@/server/features/workers/conditions';
+
+/** The id of the manager who decides for `worker` today, or null when the admins do. */
+export function selectAssigneeId(today: string): Sql {
+  // Only a leaver can have a manager whose role is 'employee', and that role reads nobody else's time off.
+  return sql`(
+    SELECT manager.id FROM workers manager
+    WHERE manager.tenant_id = worker.tenant_id AND manager.id = worker.manager_id
+      AND manager.role <> 'employee' AND manager.user_enabled AND ${isActive('manager', today)})`;
+}
+
+/** No other admin can sign in, so this admin decides their own requests. */
+export function isSoleAdmin(tenantId: string, adminId: string | Sql, today: string): Sql {
+  return sql`NOT EXISTS (
+    SELECT FROM workers other_admin
+    WHERE other_admin.tenant_id = ${tenantId} AND other_admin.role = 'admin' AND other_admin.id <> ${adminId}
+      AND other_admin.user_enabled AND ${isActive('other_admin', today)} AND EXISTS (
+        SELECT FROM accounts
+        WHERE tenant_id = ${tenantId} AND worker_id = other_admin.id AND password_hash IS NOT NULL))`;
+}
+
+/** The ids of everyone who may decide for `worker` today, as an array. */
+export function selectDeciderIds(tenantId: string, today: string): Sql {
+  return sql`coalesce(
+    nullif(ARRAY${selectAssigneeId(today)}, '{}'),
+    ARRAY(
+      SELECT admin.id FROM workers admin
+      WHERE admin.tenant_id = ${tenantId} AND admin.role = 'admin' AND admin.user_enabled
+        AND ${isActive('admin', today)}
+        AND (admin.id <> worker.id OR ${isSoleAdmin(tenantId, sql`admin.id`, today)})))`;
+}
