@@ -1,6 +1,10 @@
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
 import { timeOffTypeEndpoints } from './features/timeOff/types';
+import { compensationEndpoints } from './features/compensation/routes';
+import { healthEndpoints } from './features/health/routes';
+import { positionEndpoints } from './features/positions/routes';
+import { ratingEndpoints } from './features/ratings/routes';
 import { workerEndpoints } from './features/workers/routes';
 import type { Endpoint } from './platform/endpoint';
 import type { Job } from './platform/jobs';
@@ -12,6 +16,9 @@ export const endpoints: Endpoint[] = [
   ...workerEndpoints,
   ...timeOffTypeEndpoints,
   ...grantEndpoints,
+  ...compensationEndpoints,
+  ...ratingEndpoints,
+  ...positionEndpoints,
 ];
 
 export const jobs: Job[] = [

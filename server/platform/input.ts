@@ -12,7 +12,8 @@ function describeIssue({ path, message }: z.core.$ZodIssue): string {
   return fieldName ? `${capitalize(lowerCase(fieldName.replace(/Ids?$/, '')))}: ${message}` : message;
 }
 
-function parseFields(schema: z.ZodType, input: unknown): unknown {
+/** Refuses invalid `input` with a 422 that carries a message per field. */
+export function parseFields<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const issues = result.error.issues.slice(0, MAX_REPORTED_FIELDS);

@@ -1,0 +1,108 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import type { CompensationFields, CompensationRecord } from '@/domain/api/compensation';
+import { dateField } from '@/domain/api/fields';
+import type { Page, PageQuery } from '@/domain/api/pagination';
+import { toHundredths } from '@/domain/rules/decimals';
+import type { TenantContext } from '@/server/platform/context';
+import { NotFoundError } from '@/server/platform/errors';
+import { buildPage, decodeCursor } from '@/server/platform/pagination';
+
+function selectStatus(today: string): Sql {
+  return sql`
+    CASE WHEN record.effective_date > ${today} THEN 'scheduled'
+         WHEN record.valid_to > ${today} THEN 'current'
+         ELSE 'past' END`;
+}
+
+function selectRecordColumns(today: string): Sql {
+  return sql`
+    record.id, record.worker_id, record.effective_date, record.currency, record.version,
+    record.base_salary_hundredths / 100.0 AS base_salary, record.range_min_hundredths / 100.0 AS range_min,
+    record.range_mid_hundredths / 100.0 AS range_mid, record.range_max_hundredths / 100.0 AS range_max,
+    record.compa_ratio_hundredths / 100.0 AS compa_ratio, ${selectStatus(today)} AS status`;
+}
+
+export async function loadCompensationRecord(
+  { db, tenantId, today }: TenantContext,
+  id: string,
+): Promise<CompensationRecord> {
+  const record = await db.queryOptionalRow<CompensationRecord>(sql`
+    SELECT ${selectRecordColumns(today)} FROM compensation_records record
+    WHERE record.tenant_id = ${tenantId} AND record.id = ${id}`);
+  if (!record) throw new NotFoundError('This pay record does not exist, or was deleted.');
+  return record;
+}
+
+export async function listWorkerCompensation(
+  { db, tenantId, today }: TenantContext,
+  workerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CompensationRecord>> {
+  const after = decodeCursor(cursor, z.tuple([dateField]));
+  const rows = await db.queryRows<CompensationRecord>(sql`
+    SELECT ${selectRecordColumns(today)} FROM compensation_records record
+    WHERE record.tenant_id = ${tenantId} AND record.worker_id = ${workerId}
+      ${after ? sql`AND record.effective_date < ${after[0]}` : empty}
+    ORDER BY record.effective_date DESC LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, (row) => [row.effectiveDate]);
+}
+
+export async function hasRecordOnDate(
+  { db, tenantId }: TenantContext,
+  workerId: string,
+  effectiveDate: string,
+): Promise<boolean> {
+  const rowCount = await db.execute(sql`
+    SELECT FROM compensation_records
+    WHERE tenant_id = ${tenantId} AND worker_id = ${workerId} AND effective_date = ${effectiveDate}`);
+  return rowCount > 0;
+}
+
+export async function insertCompensationRow(
+  { db, tenantId }: TenantContext,
+  id: string,
+  workerId: string,
+  fields: CompensationFields,
+): Promise<void> {
+  await db.execute(sql`
+    INSERT INTO compensation_records (tenant_id, id, worker_id, effective_date, currency, base_salary_hundredths,
+                                      range_min_hundredths, range_mid_hundredths, range_max_hundredths)
+    VALUES (${tenantId}, ${id}, ${workerId}, ${fields.effectiveDate}, ${fields.currency},
+            ${toHundredths(fields.baseSalary)}, ${toHundredths(fields.rangeMin)},
+            ${toHundredths(fields.rangeMid)}, ${toHundredths(fields.rangeMax)})`);
+}
+
+export async function updateCompensationRow(
+  { db, tenantId }: TenantContext,
+  id: string,
+  fields: CompensationFields,
+): Promise<void> {
+  await db.execute(sql`
+    UPDATE compensation_records
+    SET effective_date = ${fields.effectiveDate}, currency = ${fields.currency},
+        base_salary_hundredths = ${toHundredths(fields.baseSalary)},
+        range_min_hundredths = ${toHundredths(fields.rangeMin)},
+        range_mid_hundredths = ${toHundredths(fields.rangeMid)},
+        range_max_hundredths = ${toHundredths(fields.rangeMax)}, version = version + 1
+    WHERE tenant_id = ${tenantId} AND id = ${id}`);
+}
+
+export async function deleteCompensationRow({ db, tenantId }: TenantContext, id: string): Promise<void> {
+  await db.execute(sql`DELETE FROM compensation_records WHERE tenant_id = ${tenantId} AND id = ${id}`);
+}
+
+/** Sets `valid_to` of each of the worker's records to the effective date of the next one. */
+export async function recomputeCompensationValidity(
+  { db, tenantId }: TenantContext,
+  workerId: string,
+): Promise<void> {
+  await db.execute(sql`
+    UPDATE compensation_records record SET valid_to = expected.valid_to
+    FROM (
+      SELECT id, lead(effective_date, 1, 'infinity') OVER (ORDER BY effective_date) AS valid_to
+      FROM compensation_records WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}
+    ) expected
+    WHERE record.tenant_id = ${tenantId} AND record.worker_id = ${workerId} AND record.id = expected.id
+      AND record.valid_to <> expected.valid_to`);
+}
