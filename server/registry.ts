@@ -1,8 +1,8 @@
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
+import { swirlEndpoints } from './features/swirl/routes';
 import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { compensationEndpoints } from './features/compensation/routes';
-import { healthEndpoints } from './features/health/routes';
 import { positionEndpoints } from './features/positions/routes';
 import { ratingEndpoints } from './features/ratings/routes';
 import { workerEndpoints } from './features/workers/routes';
@@ -19,6 +19,7 @@ export const endpoints: Endpoint[] = [
   ...compensationEndpoints,
   ...ratingEndpoints,
   ...positionEndpoints,
+  ...swirlEndpoints,
 ];
 
 export const jobs: Job[] = [

@@ -1,0 +1,1 @@
+export const RING_PAGE_SIZE = 24;
