@@ -2,7 +2,9 @@ import express, { Router, type Express } from 'express';
 import { getSuccessStatus } from '@/domain/api/route';
 import { createErrorHandler } from './platform/errorHandler';
 import { NotFoundError } from './platform/errors';
+import { createCorsHeaders, createSecurityHeaders } from './platform/securityHeaders';
 import type { Services } from './platform/services';
+import { createWebBuildRouter } from './platform/webBuild';
 import { endpoints } from './registry';
 
 const ROUTER_METHODS = { GET: 'get', POST: 'post', PATCH: 'patch', DELETE: 'delete' } as const;
@@ -29,7 +31,9 @@ function createApiRouter(services: Services): Router {
 export function createApp(services: Services): Express {
   const app = express();
   app.disable('x-powered-by').disable('etag');
-  app.use('/api', createApiRouter(services));
+  app.use(createSecurityHeaders(services.settings));
+  app.use('/api', createCorsHeaders(services.settings), createApiRouter(services));
+  app.use(createWebBuildRouter(services.settings.WEB_BUILD_DIRECTORY));
   app.use(createErrorHandler(services.log));
   return app;
 }

@@ -1,4 +1,12 @@
+import path from 'node:path';
 import { z } from 'zod';
+
+// The same relative path holds from platform/ and from the bundle in dist/.
+const DEFAULT_WEB_BUILD_DIRECTORY = path.join(__dirname, '..', '..', 'dist', 'web');
+
+const originSchema = z
+  .url({ protocol: /^https?$/, hostname: /^[^*]+$/, error: 'must be an http(s) origin without a wildcard' })
+  .transform((url) => new URL(url).origin);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -7,6 +15,12 @@ const environmentSchema = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be the http(s) URL at which users open the app' })
     .transform((url) => url.replace(/\/+$/, '')),
+  ALLOWED_ORIGINS: z
+    .string()
+    .default('')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(originSchema)),
+  WEB_BUILD_DIRECTORY: z.string().min(1, 'must be a directory path').default(DEFAULT_WEB_BUILD_DIRECTORY),
   TOKEN_SECRET: z.string('must have 32 characters or more').min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be the sender address of outgoing mail').includes('@'),
