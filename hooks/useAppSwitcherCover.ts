@@ -1,0 +1,24 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+const MAX_BLUR_INTENSITY = 1;
+
+/**
+ * Hides the content in the app switcher while the caller is mounted. The system takes its snapshot before
+ * React could render a cover, so iOS needs a native blur, and Android needs FLAG_SECURE, which also blocks
+ * screenshots.
+ */
+export function useAppSwitcherCover(): void {
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      void ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+      return () => void ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    if (Platform.OS === 'android') {
+      void ScreenCapture.preventScreenCaptureAsync();
+      return () => void ScreenCapture.allowScreenCaptureAsync();
+    }
+    return undefined;
+  }, []);
+}

@@ -1,0 +1,123 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { z } from 'zod';
+import type { Page } from '@/domain/api/pagination';
+import type { Route, RouteInput, RouteOutput } from '@/domain/api/route';
+import { callRoute } from '@/lib/httpClient';
+import { buildQueryKey } from '@/lib/queryClient';
+import { PERSISTED_QUERY_OPTIONS } from '@/lib/readCache';
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+const PREFETCH_STALE_TIME_MS = 30_000;
+
+type ReadRoute = Route & { method: 'GET' };
+type PagedRoute = ReadRoute & { query: z.ZodObject; response: z.ZodType<Page<unknown>> };
+
+export interface ReadOptions {
+  /** Keeps the result in AsyncStorage for offline use. Never for pay, ratings, feedback, notes or analytics. */
+  persist?: boolean;
+  enabled?: boolean;
+  /** Shows the result for the previous input while the next one loads. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+  /** Applies only while the screen is visible and the app is in the foreground. */
+  refetchInterval?: number;
+}
+
+interface SharedQueryOptions extends Partial<typeof PERSISTED_QUERY_OPTIONS> {
+  enabled: boolean;
+  placeholderData?: typeof keepPreviousData;
+}
+
+/** Screens stay mounted, so a hidden screen's queries are disabled, and refetch when it is shown again. */
+function useSharedQueryOptions({
+  persist,
+  enabled = true,
+  keepPrevious,
+  ...timing
+}: ReadOptions): SharedQueryOptions {
+  const isScreenVisible = useIsScreenVisible();
+  return {
+    ...timing,
+    ...(persist && PERSISTED_QUERY_OPTIONS),
+    enabled: enabled && isScreenVisible,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+export function useRouteQuery<R extends ReadRoute>(
+  route: R,
+  input: RouteInput<R>,
+  options: ReadOptions = {},
+): UseQueryResult<RouteOutput<R>> {
+  return useQuery<RouteOutput<R>>({
+    ...useSharedQueryOptions(options),
+    queryKey: buildQueryKey(route, input),
+    queryFn: () => callRoute(route, input),
+  });
+}
+
+/** `data` is the first page's response, with the `items` of every loaded page. */
+export type PagedQueryResult<Data> = UseInfiniteQueryResult<Data> & {
+  /** For a list's `onEndReached`. It does nothing on the last page. */
+  loadNextPage: () => void;
+};
+
+function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
+  return {
+    ...pages[0],
+    items: pages.flatMap((page) => page.items),
+    nextCursor: pages.at(-1)?.nextCursor ?? null,
+  };
+}
+
+export function usePagedRouteQuery<R extends PagedRoute>(
+  route: R,
+  input: RouteInput<R> & { query: object },
+  options: ReadOptions = {},
+): PagedQueryResult<RouteOutput<R>> {
+  const result = useInfiniteQuery({
+    ...useSharedQueryOptions(options),
+    queryKey: [...buildQueryKey(route, input), 'pages'],
+    queryFn: ({ pageParam }) =>
+      callRoute(route, { ...input, query: { ...input.query, cursor: pageParam } }) as Promise<Page<unknown>>,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+  });
+
+  async function loadNextPage(): Promise<void> {
+    if (!result.hasNextPage) return;
+    // Fetching a page would cancel a refetch in flight and leave the earlier pages stale.
+    if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+    await result.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { ...(result as UseInfiniteQueryResult<RouteOutput<R>>), loadNextPage };
+}
+
+/** Returns a function that loads what `useRouteQuery` will show for the same route and input. */
+export function useRoutePrefetch<R extends ReadRoute>(
+  route: R,
+  { persist }: Pick<ReadOptions, 'persist'> = {},
+): (input: RouteInput<R>) => void {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (input) =>
+      void queryClient.prefetchQuery({
+        ...(persist && PERSISTED_QUERY_OPTIONS),
+        queryKey: buildQueryKey(route, input),
+        queryFn: () => callRoute(route, input),
+        staleTime: PREFETCH_STALE_TIME_MS,
+      }),
+    [queryClient, route, persist],
+  );
+}

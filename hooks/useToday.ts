@@ -1,0 +1,21 @@
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { getDateInTimeZone } from '@/domain/rules/dates';
+import { useSignedInWorker } from './useSignedInWorker';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+function subscribeToClock(listener: () => void): () => void {
+  const interval = setInterval(listener, CLOCK_INTERVAL_MS);
+  const unsubscribeFromFocus = focusManager.subscribe(listener);
+  return () => {
+    clearInterval(interval);
+    unsubscribeFromFocus();
+  };
+}
+
+/** Today as `YYYY-MM-DD` in the tenant's time zone. The component renders again when the date changes. */
+export function useToday(): string {
+  const { timeZone } = useSignedInWorker().tenant;
+  return useSyncExternalStore(subscribeToClock, () => getDateInTimeZone(new Date(), timeZone));
+}

@@ -1,0 +1,133 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
+import type { RouteInput } from '@/domain/api/route';
+import { sessionRoutes, type SignedInWorker, type Tokens } from '@/domain/api/sessions';
+import type { PublicTenant } from '@/domain/api/tenants';
+import { callRoute, closeHttpSession, openHttpSession } from '@/lib/httpClient';
+import { createQueryClient } from '@/lib/queryClient';
+import { openReadCache } from '@/lib/readCache';
+import { revokePendingSession, revokeSession } from '@/lib/sessionRevocation';
+import {
+  readStoredValue,
+  removeSessionValues,
+  removeStoredValue,
+  STORAGE_KEYS,
+  writeStoredValue,
+} from '@/lib/storage';
+import { clearTokens, getTokens, isCookieSession, restoreTokens, saveTokens } from '@/lib/tokens';
+import { resetSessionScopedStores } from './sessionScopedStore';
+
+/** Sign-in explains each reason other than 'requested'. */
+export type SignOutReason = 'requested' | 'expired' | 'passwordSet';
+
+interface SessionState {
+  tenant: PublicTenant | null;
+  worker: SignedInWorker | null;
+  /** False for a session restored from storage, until the server has accepted it. */
+  isVerified: boolean;
+  signOutReason: SignOutReason | null;
+  /** Replaced when a session ends, so that a late callback cannot write into the next user's cache. */
+  queryClient: QueryClient;
+}
+
+type Credentials = Omit<RouteInput<typeof sessionRoutes.signIn>['body'], 'useCookie'>;
+
+export const useSessionStore = create<SessionState>(() => ({
+  tenant: null,
+  worker: null,
+  isVerified: false,
+  signOutReason: null,
+  queryClient: createQueryClient(),
+}));
+
+let closeReadCache: (() => void) | null = null;
+
+/** Removes everything of the user from memory and storage. It needs no connection. */
+async function wipeSession(signOutReason: SignOutReason | null): Promise<void> {
+  const { queryClient } = useSessionStore.getState();
+  closeHttpSession();
+  closeReadCache?.();
+  closeReadCache = null;
+  useSessionStore.setState({
+    worker: null,
+    isVerified: false,
+    signOutReason,
+    queryClient: createQueryClient(),
+  });
+  queryClient.clear();
+  resetSessionScopedStores();
+  await Promise.all([clearTokens(), removeSessionValues()]);
+}
+
+function expireSession(): void {
+  void wipeSession('expired');
+}
+
+async function activateSession(worker: SignedInWorker, isVerified: boolean): Promise<void> {
+  const queryClient = createQueryClient();
+  closeReadCache = await openReadCache(queryClient, worker);
+  useSessionStore.setState({ worker, isVerified, signOutReason: null, queryClient });
+}
+
+/** Resumes the stored session without a request, so that the app also starts offline. */
+export async function restoreSession(): Promise<void> {
+  try {
+    const tenant = await readStoredValue<PublicTenant>(STORAGE_KEYS.tenant);
+    useSessionStore.setState({ tenant });
+    const worker = await readStoredValue<SignedInWorker>(STORAGE_KEYS.worker);
+    // The iOS keychain outlives an uninstall, so a first launch may find tokens to clear.
+    if (!worker) return await wipeSession(null);
+    await restoreTokens();
+    openHttpSession(expireSession);
+    await activateSession(worker, false);
+  } catch {
+    // Unreadable storage must not keep the app from starting.
+    await wipeSession('expired');
+  }
+}
+
+async function startSession(tokens: Tokens): Promise<void> {
+  try {
+    // The new cookie has replaced any that was waiting to be revoked.
+    await Promise.all([saveTokens(tokens), removeStoredValue(STORAGE_KEYS.pendingSignOut)]);
+    openHttpSession(expireSession);
+    const worker = await callRoute(sessionRoutes.getSignedInWorker, {});
+    await writeStoredValue(STORAGE_KEYS.worker, worker);
+    await activateSession(worker, true);
+  } catch (error) {
+    await signOut();
+    throw error;
+  }
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  useSessionStore.setState({ signOutReason: null });
+  await revokePendingSession();
+  const body = { ...credentials, useCookie: isCookieSession() };
+  await startSession(await callRoute(sessionRoutes.signIn, { body }));
+}
+
+/** Wipes the device at once, and tells the server in the background. */
+export async function signOut(reason: SignOutReason = 'requested'): Promise<void> {
+  const tokens = getTokens();
+  if (tokens || useSessionStore.getState().worker) void revokeSession(tokens);
+  await wipeSession(reason);
+}
+
+/** Stores the server's current record of the signed-in worker. */
+export async function updateSignedInWorker(worker: SignedInWorker): Promise<void> {
+  if (useSessionStore.getState().worker?.id !== worker.id) return;
+  useSessionStore.setState({ worker, isVerified: true });
+  await writeStoredValue(STORAGE_KEYS.worker, worker);
+}
+
+export async function selectTenant(tenant: PublicTenant): Promise<void> {
+  useSessionStore.setState({ tenant });
+  await writeStoredValue(STORAGE_KEYS.tenant, tenant);
+}
+
+/** Signs out and returns to Tenant entry. */
+export async function clearTenant(): Promise<void> {
+  useSessionStore.setState({ tenant: null });
+  await Promise.all([signOut(), removeStoredValue(STORAGE_KEYS.tenant)]);
+}
