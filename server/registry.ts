@@ -5,6 +5,9 @@ import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { compensationEndpoints } from './features/compensation/routes';
 import { positionEndpoints } from './features/positions/routes';
 import { ratingEndpoints } from './features/ratings/routes';
+import { orgUnitEndpoints } from './features/orgUnits/routes';
+import { workerAdminEndpoints } from './features/workers/adminRoutes';
+import { applyScheduledExitsJob } from './features/workers/exits';
 import { workerEndpoints } from './features/workers/routes';
 import type { Endpoint } from './platform/endpoint';
 import type { Job } from './platform/jobs';
@@ -13,7 +16,9 @@ import { sendMailJob } from './platform/mail';
 export const endpoints: Endpoint[] = [
   // Express matches in this order.
   ...healthEndpoints,
+  ...orgUnitEndpoints,
   ...workerEndpoints,
+  ...workerAdminEndpoints,
   ...timeOffTypeEndpoints,
   ...grantEndpoints,
   ...compensationEndpoints,
@@ -25,4 +30,5 @@ export const endpoints: Endpoint[] = [
 export const jobs: Job[] = [
   // Every server runs every job.
   sendMailJob,
+  applyScheduledExitsJob,
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ROLES } from '@/domain/rules/permissions';
-import { idParams } from './fields';
+import { idParams, lineField } from './fields';
+import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 
 /** The fields that identify a worker in a list row or beside another record. */
@@ -31,6 +32,14 @@ export const workerSchema = workerSummarySchema.extend({
 export type Worker = z.output<typeof workerSchema>;
 
 export const workerRoutes = {
+  searchWorkers: defineRoute({
+    method: 'GET',
+    path: '/workers',
+    summary: 'Find active workers with a name word that starts with each word of q',
+    access: 'manager',
+    query: pageQuery.extend({ q: lineField.default('') }),
+    response: createPageSchema(workerSchema),
+  }),
   getWorker: defineRoute({
     method: 'GET',
     path: '/workers/:id',

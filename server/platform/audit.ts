@@ -19,14 +19,25 @@ function pickChangedValues(values?: AuditValues, otherValues?: AuditValues): Aud
   return values ? pickBy(values, (value, field) => value !== otherValues?.[field]) : null;
 }
 
-/** Records a change in the transaction that makes it. Fields with equal values before and after are left out. */
-export async function writeAuditEntry(
+/** Records changes in the transaction that makes them. Fields with equal values before and after are left out. */
+export async function writeAuditEntries(
   { db, tenantId, actorId, now }: TenantContext,
-  { entityType, entityId, action, workerId = null, before, after }: AuditEntry,
+  entries: AuditEntry[],
 ): Promise<void> {
+  if (entries.length === 0) return;
+  const rows = entries.map(({ before, after, ...entry }) => ({
+    ...entry,
+    before: pickChangedValues(before, after),
+    after: pickChangedValues(after, before),
+  }));
   await db.execute(sql`
     INSERT INTO audit_entries
       (tenant_id, actor_id, worker_id, entity_type, entity_id, action, before, after, created_at)
-    VALUES (${tenantId}, ${actorId}, ${workerId}, ${entityType}, ${entityId}, ${action},
-            ${pickChangedValues(before, after)}, ${pickChangedValues(after, before)}, ${now})`);
+    SELECT ${tenantId}, ${actorId}, "workerId", "entityType", "entityId", action, before, after, ${now}
+    FROM jsonb_to_recordset(${JSON.stringify(rows)})
+      AS entry ("workerId" uuid, "entityType" text, "entityId" uuid, action text, before jsonb, after jsonb)`);
+}
+
+export function writeAuditEntry(context: TenantContext, entry: AuditEntry): Promise<void> {
+  return writeAuditEntries(context, [entry]);
 }

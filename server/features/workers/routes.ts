@@ -2,10 +2,16 @@ import { workerRoutes } from '@/domain/api/workers';
 import { canReadProfile } from '@/domain/rules/permissions';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { ForbiddenError } from '@/server/platform/errors';
+import { searchActiveWorkers } from './lists';
 import { loadWorker, redactWorker } from './queries';
 import { getRelation } from './relation';
 
 export const workerEndpoints: Endpoint[] = [
+  defineEndpoint(workerRoutes.searchWorkers, async (context, { query }) => {
+    const page = await searchActiveWorkers(context, query);
+    return { ...page, items: page.items.map((worker) => redactWorker(context.viewer, worker)) };
+  }),
+
   defineEndpoint(workerRoutes.getWorker, async (context, { params }) => {
     const worker = await loadWorker(context, params.id);
     if (!canReadProfile(getRelation(context.viewer, worker))) throw new ForbiddenError();

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { ROLES } from '@/domain/rules/permissions';
+import { compensationFields } from './compensation';
+import {
+  clientIdField,
+  dateField,
+  emailField,
+  idField,
+  idParams,
+  jobLevelField,
+  lineField,
+  nameField,
+  versionField,
+} from './fields';
+import { newGrantSchema } from './grants';
+import { defineRoute } from './route';
+import { workerSchema } from './workers';
+
+const MAX_FIRST_GRANTS = 50;
+
+const switchField = z.boolean('Use true or false');
+const roleField = z.enum(ROLES, 'Choose employee, manager or admin');
+
+export const workerFields = z.object({
+  firstName: nameField,
+  lastName: nameField,
+  email: emailField,
+  jobTitle: nameField,
+  jobLevel: jobLevelField,
+  orgUnitId: idField,
+  managerId: idField.nullish(),
+  location: lineField,
+  hireDate: dateField,
+  exitDate: dateField.nullish(),
+  userEnabled: switchField.nullish(),
+  role: roleField.nullish(),
+});
+
+const newWorkerSchema = workerFields.extend({
+  id: clientIdField,
+  compensation: compensationFields.nullish(),
+  grants: z
+    .array(newGrantSchema.omit({ id: true, workerId: true }), 'Use a list of grants')
+    .max(MAX_FIRST_GRANTS, `Add at most ${MAX_FIRST_GRANTS} grants`)
+    .nullish(),
+});
+export type NewWorker = z.output<typeof newWorkerSchema>;
+
+export const workerAdminRoutes = {
+  createWorker: defineRoute({
+    method: 'POST',
+    path: '/workers',
+    summary: 'Create a worker, optionally with first pay, grants and an invitation',
+    access: 'admin',
+    status: 201,
+    body: newWorkerSchema,
+    response: workerSchema,
+  }),
+  updateWorker: defineRoute({
+    method: 'PATCH',
+    path: '/workers/:id',
+    summary: 'Edit a worker. Job changes are dated from today, unless correction is true',
+    access: 'admin',
+    params: idParams,
+    body: workerFields.partial().extend({
+      /** Null is accepted only for the first admin, while they have no unit. */
+      orgUnitId: idField.nullish(),
+      correction: switchField.nullish(),
+      version: versionField,
+    }),
+    response: workerSchema,
+  }),
+  deactivateWorker: defineRoute({
+    method: 'POST',
+    path: '/workers/:id/deactivation',
+    summary: "Record, schedule or change a worker's exit",
+    access: 'admin',
+    params: idParams,
+    body: z.object({
+      exitDate: dateField,
+      /** Defaults to the leaver's own manager. A member of the leaver's team takes the leaver's place. */
+      newManagerId: idField.nullish(),
+      reopenPosition: switchField.nullish(),
+      version: versionField,
+    }),
+    response: workerSchema,
+  }),
+  withdrawDeactivation: defineRoute({
+    method: 'DELETE',
+    path: '/workers/:id/deactivation',
+    summary: 'Withdraw a scheduled exit, or undo one that was recorded by mistake',
+    access: 'admin',
+    params: idParams,
+  }),
+  rehireWorker: defineRoute({
+    method: 'POST',
+    path: '/workers/:id/rehire',
+    summary: 'Start a new employment for a leaver',
+    access: 'admin',
+    params: idParams,
+    body: z.object({
+      hireDate: dateField,
+      orgUnitId: idField.nullish(),
+      /** Null means no manager. Defaults to the nearest active manager in the leaver's reporting line. */
+      managerId: idField.nullish(),
+      jobTitle: nameField.nullish(),
+      jobLevel: jobLevelField.nullish(),
+      version: versionField,
+    }),
+    response: workerSchema,
+  }),
+};

@@ -1,0 +1,81 @@
+import isEqual from 'lodash/isEqual';
+import { workerAdminRoutes } from '@/domain/api/workerAdmin';
+import { formatLongDate } from '@/domain/rules/dates';
+import type { TenantContext } from '@/server/platform/context';
+import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
+import { assertCurrentVersion, RuleError } from '@/server/platform/errors';
+import { createWorker } from './creation';
+import { editWorker } from './edits';
+import { findExitPlan, loadEligibleSuccessor, type ExitPlan } from './exitPlans';
+import { beginWorkerWrite } from './exits';
+import { loadWorker, type WorkerRow } from './queries';
+
+const DEFAULT_EXIT_PLAN: ExitPlan = { newManagerId: null, newManagerName: null, reopenPosition: false };
+
+async function loadWorkerForWrite(
+  context: TenantContext,
+  id: string,
+  version?: number | null,
+): Promise<WorkerRow> {
+  await beginWorkerWrite(context);
+  const worker = await loadWorker(context, id);
+  assertCurrentVersion(worker, version);
+  return worker;
+}
+
+export const workerAdminEndpoints: Endpoint[] = [
+  defineEndpoint(workerAdminRoutes.createWorker, (context, { body }) => createWorker(context, body)),
+
+  defineEndpoint(workerAdminRoutes.updateWorker, async (context, { params, body }) => {
+    const { version, correction, role, userEnabled, ...fields } = body;
+    return editWorker(context, await loadWorkerForWrite(context, params.id, version), {
+      action: correction ? 'corrected' : 'updated',
+      changes: { ...fields, role: role ?? undefined, userEnabled: userEnabled ?? undefined },
+    });
+  }),
+
+  defineEndpoint(workerAdminRoutes.deactivateWorker, async (context, { params, body }) => {
+    const { exitDate, newManagerId = null, reopenPosition, version } = body;
+    const worker = await loadWorkerForWrite(context, params.id, version);
+    const successor = newManagerId
+      ? await loadEligibleSuccessor(context, worker, newManagerId, exitDate)
+      : undefined;
+    const before = (await findExitPlan(context, worker.id)) ?? DEFAULT_EXIT_PLAN;
+    const after = {
+      newManagerId,
+      newManagerName: successor?.fullName ?? null,
+      reopenPosition: reopenPosition ?? false,
+    };
+    return editWorker(context, worker, {
+      action: exitDate > context.today ? 'exitScheduled' : 'deactivated',
+      changes: { exitDate },
+      exitPlan: isEqual(before, after) ? undefined : { before, after },
+    });
+  }),
+
+  defineEndpoint(workerAdminRoutes.withdrawDeactivation, async (context, { params }) => {
+    const worker = await loadWorkerForWrite(context, params.id);
+    await editWorker(context, worker, { action: 'exitWithdrawn', changes: { exitDate: null } });
+  }),
+
+  defineEndpoint(workerAdminRoutes.rehireWorker, async (context, { params, body }) => {
+    const worker = await loadWorkerForWrite(context, params.id, body.version);
+    if (worker.status === 'active') {
+      const message = worker.exitDate
+        ? `${worker.fullName} does not leave until ${formatLongDate(worker.exitDate)}. Withdraw the exit, or rehire them once they have left.`
+        : `${worker.fullName} is already active. To change the hire date, edit the worker.`;
+      throw new RuleError('still_active', message);
+    }
+    return editWorker(context, worker, {
+      action: 'rehired',
+      changes: {
+        hireDate: body.hireDate,
+        exitDate: null,
+        managerId: body.managerId,
+        orgUnitId: body.orgUnitId ?? undefined,
+        jobTitle: body.jobTitle ?? undefined,
+        jobLevel: body.jobLevel ?? undefined,
+      },
+    });
+  }),
+];

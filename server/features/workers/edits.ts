@@ -1,0 +1,154 @@
+// The one path by which an existing worker changes: edit, deactivation, its withdrawal, and rehire.
+import isMatch from 'lodash/isMatch';
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
+import { isActiveOn, JOB_FIELDS, type JobField } from '@/domain/rules/organization';
+import { reassignPendingApprovals } from '@/server/features/approvals/routing';
+import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
+import { writeAuditEntry } from '@/server/platform/audit';
+import type { TenantContext } from '@/server/platform/context';
+import { RuleError } from '@/server/platform/errors';
+import { changeEmploymentDates, findPreviousExitDate } from './employmentDates';
+import { deleteExitPlan, scheduleExit, type ExitPlan } from './exitPlans';
+import { applyDueExits } from './exits';
+import { correctLatestJobPeriod, recordJobChanges, startEmployment } from './jobChanges';
+import { loadWorker, type WorkerRow } from './queries';
+import { buildWorkerAuditValues, updateWorkerRow, type WorkerRecord } from './records';
+import { findNearestManager, measureSubtrees, moveSubtrees, promoteToManager } from './reportingLines';
+import {
+  assertDemotable,
+  assertEmailUnused,
+  assertExitNotBeforeHire,
+  assertHireNotBeforeExit,
+  assertNoCycle,
+  assertNotAnonymized,
+  assertWithinDepthLimit,
+  loadEligibleManager,
+} from './validation';
+
+export interface WorkerEdit {
+  /** Names the edit in the audit log. 'corrected' and 'rehired' also change how job history is written. */
+  action: 'updated' | 'corrected' | 'deactivated' | 'exitScheduled' | 'exitWithdrawn' | 'rehired';
+  /** An undefined field keeps its value. */
+  changes: Partial<Omit<WorkerRecord, 'id'>>;
+  /** Given when the exit plan changes. */
+  exitPlan?: { before: ExitPlan; after: ExitPlan };
+}
+
+interface Transition {
+  action: WorkerEdit['action'];
+  before: WorkerRow;
+  after: WorkerRecord;
+  isActive: boolean;
+  /** A leaver becomes active again, so their unchanged unit and manager must be checked too. */
+  isReturning: boolean;
+}
+
+function hasChanged({ before, after }: Transition, ...fields: (keyof WorkerRecord)[]): boolean {
+  return fields.some((field) => before[field] !== after[field]);
+}
+
+async function validateFields(context: TenantContext, transition: Transition): Promise<void> {
+  const { action, before, after, isReturning } = transition;
+  if (before.status === 'inactive') await assertNotAnonymized(context, before.id);
+  if (hasChanged(transition, 'role') && after.role === 'employee') await assertDemotable(context, before);
+  if (hasChanged(transition, 'email')) await assertEmailUnused(context, after.email);
+
+  assertExitNotBeforeHire(after, hasChanged(transition, 'exitDate') ? 'exitDate' : 'hireDate');
+  if (action === 'rehired') assertHireNotBeforeExit(after.hireDate, before.exitDate);
+  else if (hasChanged(transition, 'hireDate')) {
+    assertHireNotBeforeExit(after.hireDate, await findPreviousExitDate(context, before.id));
+  }
+
+  const isUnitChanged = hasChanged(transition, 'orgUnitId');
+  if (after.orgUnitId === null) {
+    if (isUnitChanged)
+      throw new RuleError('missing_org_unit', 'Every worker needs an org unit. Choose one.', 'orgUnitId');
+  } else if (isUnitChanged || isReturning) {
+    await assertOrgUnitExists(context, after.orgUnitId, 'orgUnitId');
+  }
+}
+
+async function assignManager(context: TenantContext, transition: Transition): Promise<void> {
+  const { before, after, isActive } = transition;
+  if (after.managerId) {
+    const [manager, { levelCount }] = await Promise.all([
+      loadEligibleManager(context, after.managerId, { field: 'managerId', isReportActive: isActive }),
+      measureSubtrees(context, [before.id]),
+    ]);
+    assertNoCycle(before, manager);
+    assertWithinDepthLimit(manager, levelCount, 'managerId');
+    if (isActive) await promoteToManager(context, manager);
+  }
+  if (hasChanged(transition, 'managerId')) await moveSubtrees(context, [before.id], after.managerId);
+}
+
+async function writeJobHistory(
+  context: TenantContext,
+  transition: Transition,
+  correctedFields: JobField[],
+): Promise<void> {
+  const { action, before, after, isReturning } = transition;
+  if (action === 'rehired' || before.orgUnitId === null) return startEmployment(context, before.id);
+  if (hasChanged(transition, 'hireDate', 'exitDate')) await changeEmploymentDates(context, before, after);
+  if (correctedFields.length > 0) await correctLatestJobPeriod(context, before.id, correctedFields);
+  if (isReturning || hasChanged(transition, ...JOB_FIELDS))
+    await recordJobChanges(context, [before.id], context.today);
+}
+
+async function updateAccess(context: TenantContext, transition: Transition): Promise<void> {
+  const { before, after, isReturning } = transition;
+  if (isReturning || hasChanged(transition, 'managerId', 'role', 'userEnabled')) {
+    await reassignPendingApprovals(context, [before.id]);
+  }
+}
+
+async function updateExit(
+  context: TenantContext,
+  { before, after, isActive }: Transition,
+  plan?: ExitPlan,
+): Promise<void> {
+  if (after.exitDate === null) return deleteExitPlan(context, before.id);
+  // A leaver's exit has been applied already, and a new past date changes only their history.
+  if (before.status === 'inactive' && !isActive) return;
+  await scheduleExit(context, before.id, plan);
+  if (!isActive) await applyDueExits(context);
+}
+
+/** `before` must have been loaded after `beginWorkerWrite`. */
+export async function editWorker(
+  context: TenantContext,
+  before: WorkerRow,
+  edit: WorkerEdit,
+): Promise<WorkerRow> {
+  const { action, exitPlan } = edit;
+  const changes: WorkerEdit['changes'] = omitBy(edit.changes, isUndefined);
+  const correctedFields = action === 'corrected' ? JOB_FIELDS.filter((field) => field in changes) : [];
+  if (isMatch(before, changes) && !exitPlan && correctedFields.length === 0) return before;
+
+  const after = { ...before, ...changes };
+  const isActive = isActiveOn(after, context.today);
+  const isReturning = isActive && before.status === 'inactive';
+  if (isReturning && changes.managerId === undefined) {
+    after.managerId = (await findNearestManager(context, before))?.id ?? null;
+  }
+  const transition = { action, before, after, isActive, isReturning };
+
+  await validateFields(context, transition);
+  if (isReturning || hasChanged(transition, 'managerId')) await assignManager(context, transition);
+  await updateWorkerRow(context, after);
+  await writeJobHistory(context, transition, correctedFields);
+  await updateAccess(context, transition);
+  if (exitPlan || hasChanged(transition, 'exitDate')) await updateExit(context, transition, exitPlan?.after);
+
+  const saved = await loadWorker(context, before.id);
+  await writeAuditEntry(context, {
+    entityType: 'worker',
+    entityId: saved.id,
+    workerId: saved.id,
+    action,
+    before: { ...buildWorkerAuditValues(before), ...exitPlan?.before },
+    after: { ...buildWorkerAuditValues(saved), ...exitPlan?.after },
+  });
+  return saved;
+}

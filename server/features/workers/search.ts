@@ -1,0 +1,26 @@
+// Name search as SQL conditions. `alias` is a literal table alias.
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+/** A prefix match as a range, which keeps its index under row security. `column` has the C collation. */
+export function startsWith(column: Sql, prefix: Sql): Sql {
+  // chr(1114111) is the highest code point.
+  return sql`(${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111))`;
+}
+
+/** Each word of `query` starts a word of the row's `search_text`, ignoring case and accents. */
+export function matchesSearchText(alias: string, query: string): Sql {
+  return sql`${raw(alias)}.search_text LIKE ALL ((SELECT build_search_patterns(${query}))::text[])`;
+}
+
+/** Selects rows of `worker_name_words`: one or more for each worker whose name matches `query`. */
+export function matchesNameWord(alias: string, query: string): Sql {
+  const longestWord = sql`(SELECT get_longest_search_word(${query}))`;
+  return sql`(${startsWith(raw(`${alias}.word`), longestWord)} AND ${matchesSearchText(alias, query)})`;
+}
+
+/** Each word of `query` starts a word of this worker's name. An empty query matches everyone. */
+export function matchesName(alias: string, query: string | undefined): Sql {
+  if (!query) return sql`true`;
+  return sql`(${raw(alias)}.tenant_id, ${raw(alias)}.id) IN (
+    SELECT tenant_id, worker_id FROM worker_name_words name_word WHERE ${matchesNameWord('name_word', query)})`;
+}
