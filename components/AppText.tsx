@@ -12,6 +12,7 @@ const VARIANT_CLASSES = {
   button: 'font-heading text-[0.9375rem] leading-5',
   body: 'font-body text-sm leading-[1.375rem]',
   label: 'font-body-medium text-sm',
+  segment: 'font-body-medium text-[0.8125rem] leading-5',
   caption: 'font-body text-xs leading-[1.125rem]',
   captionStrong: 'font-body-medium text-xs leading-[1.125rem]',
 };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { CORNER_RATIOS } from '@/constants/tokens';
 import { formatMonogram, type PersonName } from '@/domain/rules/names';
 import { pickPastel } from '@/utils/pastels';
 
-const CORNER_RATIOS = { square: 0.3, circle: 0.5 };
 const FONT_SIZE_RATIO = 0.36;
 
 export interface Person extends PersonName {

@@ -1,11 +1,13 @@
 import type { KeyboardEvent, ReactElement, Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 
 const HOVER_CLASSES =
   'web:hover:after:pointer-events-none web:hover:after:absolute web:hover:after:inset-0 web:hover:after:rounded-[inherit] web:hover:after:bg-hover';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
+  /** The state of a toggle button, which browsers and devices expose through different props. */
+  selected?: boolean;
   ref?: Ref<View>;
 }
 
@@ -14,6 +16,7 @@ export function Touchable({
   role = 'button',
   className = '',
   disabled,
+  selected,
   onPress,
   onKeyDown,
   ...pressableProps
@@ -30,9 +33,11 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
       disabled={disabled}
       onPress={() => onPress?.()}
-      onKeyDown={handleKeyDown}
+      onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}
       className={`min-h-target min-w-target active:opacity-70 web:select-none ${disabled ? '' : HOVER_CLASSES} ${className}`}
       {...pressableProps}
     />

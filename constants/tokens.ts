@@ -7,6 +7,7 @@ const LIGHT_PALETTE = {
   inset: '#F0F3F7',
   raised: '#FFFFFF',
   border: '#E0E5EB',
+  controlOff: '#858B94',
   hover: '#5B4CCC12',
   backdrop: '#000000',
   foreground: '#000000',
@@ -44,6 +45,7 @@ const DARK_PALETTE: Palette = {
   inset: '#1A1A1A',
   raised: '#2F2F2F',
   border: '#413E47',
+  controlOff: '#6E6B75',
   hover: '#FFFFFF14',
   foreground: '#FFFFFF',
   muted: '#919191',
@@ -83,6 +85,9 @@ export const PASTELS = [
 ] as const;
 
 export type Pastel = (typeof PASTELS)[number];
+
+/** The corner radius of an avatar or icon tile, as a fraction of its size. */
+export const CORNER_RATIOS = { square: 0.3, circle: 0.5 };
 
 export const FONT_FAMILIES = {
   body: 'Poppins_400Regular',

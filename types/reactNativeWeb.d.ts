@@ -1,5 +1,5 @@
 // Props that react-native-web forwards to the DOM and that React Native's types omit.
-import type { KeyboardEvent as BrowserKeyboardEvent } from 'react';
+import type { KeyboardEvent as BrowserKeyboardEvent, MouseEvent as BrowserMouseEvent } from 'react';
 
 declare module 'react-native' {
   interface AccessibilityProps {
@@ -14,7 +14,9 @@ declare module 'react-native' {
     'aria-pressed'?: boolean;
   }
 
-  interface PressableProps {
+  interface ViewProps {
     onKeyDown?: (event: BrowserKeyboardEvent) => void;
+    onKeyUp?: (event: BrowserKeyboardEvent) => void;
+    onMouseDown?: (event: BrowserMouseEvent) => void;
   }
 }

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+import { ConfirmPanel, DISCARD_QUESTION, type Confirmation } from '@/components/ConfirmPanel';
+import { IconButton } from '@/components/IconButton';
+import { ModalFrame, type DialogSize } from '@/components/ModalFrame';
+import { PaneContent, type PaneContentProps } from '@/components/PaneContent';
+import { DialogCloseContext } from '@/context/DialogCloseContext';
+
+interface DialogProps extends Omit<PaneContentProps, 'actions'> {
+  visible: boolean;
+  title: string;
+  size?: DialogSize;
+  onClose: () => void;
+  /** Makes every way of closing ask before it discards. */
+  hasUnsavedChanges?: boolean;
+  /** A question to show in place of the content, which stays mounted. */
+  confirmation?: Confirmation | null;
+}
+
+export function Dialog({
+  visible,
+  size = 'medium',
+  onClose,
+  hasUnsavedChanges = false,
+  confirmation,
+  ...contentProps
+}: DialogProps): ReactElement {
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  // The question resets on the next opening, so the form does not reappear during the exit animation.
+  const [wasVisible, setWasVisible] = useState(visible);
+  if (visible !== wasVisible) {
+    setWasVisible(visible);
+    if (visible) setIsAskingToDiscard(false);
+  }
+
+  function requestClose(): void {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+    if (hasUnsavedChanges) setIsAskingToDiscard(true);
+    else onClose();
+  }
+
+  const question: Confirmation | null | undefined = isAskingToDiscard
+    ? { ...DISCARD_QUESTION, onConfirm: onClose, onCancel: () => setIsAskingToDiscard(false) }
+    : confirmation;
+
+  return (
+    <ModalFrame
+      visible={visible}
+      label={question?.title ?? contentProps.title}
+      size={question ? 'small' : size}
+      onRequestClose={question?.onCancel ?? requestClose}
+    >
+      {question && <ConfirmPanel {...question} />}
+      <View className="shrink" style={{ display: question ? 'none' : 'flex' }}>
+        <DialogCloseContext value={requestClose}>
+          <PaneContent
+            {...contentProps}
+            actions={
+              <IconButton icon="close" label="Close" color="muted" className="-mr-2" onPress={requestClose} />
+            }
+          />
+        </DialogCloseContext>
+      </View>
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,110 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { Platform, RefreshControl, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/IconButton';
+import { ScreenHeader, type ScreenHeaderProps } from '@/components/ScreenHeader';
+import { useLayout } from '@/hooks/useLayout';
+import { usePalette } from '@/hooks/usePalette';
+import { useRefresh, type RefreshHandler } from '@/hooks/useRefresh';
+import { useScrollViewProps } from '@/hooks/useScrollViewProps';
+
+// Space between a focused field and the keyboard, for the footer and the field's error or suggestions.
+const KEYBOARD_CLEARANCE = 160;
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** False when `children` fill the screen and scroll on their own, as a PagedList or SplitView does. */
+  scroll?: boolean;
+  /** Adds a Refresh button in browsers, and pull-to-refresh on devices when `scroll` is true. */
+  onRefresh?: RefreshHandler;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  scroll = true,
+  onRefresh,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isPhone = useLayout() === 'phone';
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const scrollViewProps = useScrollViewProps();
+  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
+
+  const isBrowser = Platform.OS === 'web';
+  const hasBottomTabBar = isPhone && tabBarHeight !== undefined;
+  const contentClasses = `gap-4 ${isPhone ? 'px-4 pb-4' : 'px-6 pb-6'} ${title ? 'pt-1' : 'pt-4'}`;
+  const refreshButton = onRefresh && isBrowser && (
+    <IconButton
+      icon="refresh-outline"
+      label="Refresh"
+      color="muted"
+      loading={isRefreshing}
+      onPress={startRefresh}
+    />
+  );
+  const refreshControl =
+    onRefresh && !isBrowser ? (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
+        tintColor={palette.primary}
+        colors={[palette.primary]}
+      />
+    ) : undefined;
+  const footerBar = footer ? (
+    <View className={`border-t border-border bg-page py-3 ${isPhone ? 'px-4' : 'px-6'}`}>{footer}</View>
+  ) : null;
+
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: hasBottomTabBar ? 0 : insets.bottom,
+      }}
+    >
+      {title ? (
+        <View className={`z-10 pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>
+          <ScreenHeader title={title} refreshButton={refreshButton} {...headerProps} />
+        </View>
+      ) : null}
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            {...scrollViewProps}
+            bottomOffset={KEYBOARD_CLEARANCE}
+            contentContainerStyle={{ flexGrow: 1 }}
+            refreshControl={refreshControl}
+          >
+            <View className={`grow ${contentClasses}`}>{children}</View>
+          </KeyboardAwareScrollView>
+          {footerBar && (
+            <KeyboardStickyView offset={{ opened: hasBottomTabBar ? tabBarHeight : insets.bottom }}>
+              {footerBar}
+            </KeyboardStickyView>
+          )}
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+          <View className={`flex-1 ${contentClasses}`}>{children}</View>
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}

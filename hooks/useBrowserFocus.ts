@@ -1,0 +1,26 @@
+// Keyboard focus in the browser. On devices the system moves the focus into and out of modals.
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+
+/** Focuses the referenced view when it mounts. */
+export function useInitialFocus(isEnabled = true): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (Platform.OS === 'web' && isEnabled) ref.current?.focus();
+  }, [isEnabled]);
+  return ref;
+}
+
+/**
+ * On unmount, focuses the element that had the focus before the first render. react-native-web's
+ * modal records that element too late when its content focuses itself.
+ */
+export function useFocusReturn(): void {
+  const [previousElement] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(
+    () => () => {
+      if (previousElement && previousElement instanceof HTMLElement) previousElement.focus();
+    },
+    [previousElement],
+  );
+}

@@ -1,0 +1,18 @@
+// Instants are shown in the device's time zone. Calendar dates are formatted in domain/rules/dates.
+import moment from 'moment';
+
+/** For example "Now", "5 min", "3 h" or "2 d", and from a week on "4 Jun" or "4 Jun 2026". */
+export function formatRelativeTime(timestamp: string, now = new Date()): string {
+  const instant = moment(timestamp);
+  const age = moment.duration(moment(now).diff(instant));
+  if (age.asMinutes() < 1) return 'Now';
+  if (age.asHours() < 1) return `${age.minutes()} min`;
+  if (age.asDays() < 1) return `${age.hours()} h`;
+  if (age.asWeeks() < 1) return `${age.days()} d`;
+  return instant.format(instant.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** For example "4 June 2027, 14:05". */
+export function formatTimestamp(timestamp: string): string {
+  return moment(timestamp).format('D MMMM YYYY, HH:mm');
+}
