@@ -1,3 +1,7 @@
+import { deleteExpiredRecordsJob } from './features/accounts/cleanup';
+import { sendInvitationJob, sendPasswordResetJob } from './features/accounts/codeMail';
+import { passwordEndpoints } from './features/accounts/passwordRoutes';
+import { accountEndpoints } from './features/accounts/routes';
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
 import { swirlEndpoints } from './features/swirl/routes';
@@ -8,6 +12,10 @@ import { ratingEndpoints } from './features/ratings/routes';
 import { orgUnitEndpoints } from './features/orgUnits/routes';
 import { workerAdminEndpoints } from './features/workers/adminRoutes';
 import { applyScheduledExitsJob } from './features/workers/exits';
+import { secondFactorEndpoints } from './features/secondFactor/routes';
+import { deviceSessionEndpoints } from './features/sessions/deviceRoutes';
+import { sessionEndpoints } from './features/sessions/routes';
+import { tenantEndpoints } from './features/tenants/routes';
 import { workerEndpoints } from './features/workers/routes';
 import type { Endpoint } from './platform/endpoint';
 import type { Job } from './platform/jobs';
@@ -16,6 +24,12 @@ import { sendMailJob } from './platform/mail';
 export const endpoints: Endpoint[] = [
   // Express matches in this order.
   ...healthEndpoints,
+  ...tenantEndpoints,
+  ...sessionEndpoints,
+  ...deviceSessionEndpoints,
+  ...passwordEndpoints,
+  ...accountEndpoints,
+  ...secondFactorEndpoints,
   ...orgUnitEndpoints,
   ...workerEndpoints,
   ...workerAdminEndpoints,
@@ -30,5 +44,8 @@ export const endpoints: Endpoint[] = [
 export const jobs: Job[] = [
   // Every server runs every job.
   sendMailJob,
+  sendInvitationJob,
+  sendPasswordResetJob,
+  deleteExpiredRecordsJob,
   applyScheduledExitsJob,
 ];

@@ -63,3 +63,15 @@ BEGIN
 END $$;
 REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION enqueue_job TO orrery_request;
+
+-- One job per payload, in one statement. Jobs with a lower priority number run first.
+CREATE FUNCTION enqueue_jobs(job_name text, payloads json[], priority integer) RETURNS void
+LANGUAGE plpgsql STRICT SECURITY DEFINER SET search_path = pg_catalog AS $$
+BEGIN
+  PERFORM graphile_worker.add_jobs(ARRAY(
+    SELECT (job_name, payload, NULL, NULL, NULL, NULL, priority, NULL)::graphile_worker.job_spec
+    FROM unnest(payloads) AS payload
+  ));
+END $$;
+REVOKE ALL ON FUNCTION enqueue_jobs FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION enqueue_jobs TO orrery_request;

@@ -59,3 +59,17 @@ export function runInTenant<Result>(
     });
   });
 }
+
+/** For a job or token that can outlive its tenant or worker: resolves to undefined when either is gone. */
+export async function runInTenantIfExists<Result>(
+  services: Services,
+  tenantId: string,
+  work: (context: TenantContext) => Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await runInTenant(services, tenantId, work);
+  } catch (error) {
+    if (error instanceof NotFoundError) return undefined;
+    throw error;
+  }
+}

@@ -45,7 +45,11 @@ async function authenticateRequest({ services, request }: HttpContext): Promise<
  */
 export function defineEndpoint<R extends Route & { access: Exclude<Access, 'public'> }>(
   route: R,
-  handler: (context: ViewerContext, input: ParsedRouteInput<R>) => Promise<RouteOutput<R> | ApiError>,
+  handler: (
+    context: ViewerContext,
+    input: ParsedRouteInput<R>,
+    http: HttpContext,
+  ) => Promise<RouteOutput<R> | ApiError>,
 ): Endpoint {
   async function handleRequest(http: HttpContext): Promise<unknown> {
     const { services, request } = http;
@@ -55,7 +59,7 @@ export function defineEndpoint<R extends Route & { access: Exclude<Access, 'publ
     const outcome = await runInTransaction(services.pool, options, async (db) => {
       const context = await loadViewerContext(services, db, claims);
       if (!hasRoleAtLeast(context.viewer.role, route.access)) throw new ForbiddenError();
-      const result = await handler(context, parseRouteInput(route, request));
+      const result = await handler(context, parseRouteInput(route, request), http);
       return result instanceof ApiError ? result : route.response?.parse(result);
     });
     if (outcome instanceof ApiError) throw outcome;

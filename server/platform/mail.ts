@@ -1,12 +1,15 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { runInTenant, type TenantContext } from './context';
+import { runInTenant, runInTenantIfExists, type TenantContext } from './context';
 import type { Job } from './jobs';
 import { renderMail, type MailContent } from './mailTemplate';
 import type { Services } from './services';
 
 // With the queue's exponential backoff, the last attempt comes after about a day.
 const MAX_DELIVERY_ATTEMPTS = 14;
+
+const DEFAULT_PRIORITY = 0;
+const BULK_PRIORITY = 10;
 
 export interface MailMessage {
   workerId: string;
@@ -67,7 +70,7 @@ export async function sendMail(
 export function defineMailJob(name: string, prepareContent: PrepareContent): Job {
   async function run(services: Services, rawPayload: unknown, attemptNumber: number): Promise<void> {
     const payload = payloadSchema.parse(rawPayload);
-    const message = await runInTenant(services, payload.tenantId, (context) =>
+    const message = await runInTenantIfExists(services, payload.tenantId, (context) =>
       prepareMessage(context, payload.messageId, prepareContent),
     );
     if (!message) return;
@@ -87,20 +90,40 @@ export function defineMailJob(name: string, prepareContent: PrepareContent): Job
 
 export const sendMailJob = defineMailJob('send_mail', async (_context, { content }) => content);
 
+interface QueueOptions {
+  job: Job;
+  /** Bulk mail leaves only while no other mail is waiting. */
+  isBulk: boolean;
+}
+
+/** Queues a message per row of `selection` (worker id, kind, recipient, content), and returns their number. */
+export async function queueSelectedMail(
+  { db, tenantId, now }: TenantContext,
+  selection: Sql,
+  { job, isBulk }: QueueOptions,
+): Promise<number> {
+  const { messageCount } = await db.queryRow<{ messageCount: number }>(sql`
+    WITH message (worker_id, kind, recipient, content) AS (${selection}),
+    queued AS (
+      INSERT INTO mail_messages (tenant_id, worker_id, kind, recipient, content, created_at)
+      SELECT ${tenantId}, worker_id, kind, recipient, content, ${now} FROM message
+      RETURNING json_build_object('tenantId', tenant_id, 'messageId', id) AS payload
+    )
+    SELECT count(*) AS message_count,
+           enqueue_jobs(${job.name}, array_agg(payload), ${isBulk ? BULK_PRIORITY : DEFAULT_PRIORITY})
+    FROM queued`);
+  return messageCount;
+}
+
 /** Queues messages in the caller's transaction, in one statement. */
 export async function queueMail(
-  { db, tenantId, now }: TenantContext,
+  context: TenantContext,
   messages: MailMessage[],
   job: Job = sendMailJob,
 ): Promise<void> {
   if (messages.length === 0) return;
-  await db.execute(sql`
-    WITH queued AS (
-      INSERT INTO mail_messages (tenant_id, worker_id, kind, recipient, content, created_at)
-      SELECT ${tenantId}, "workerId", kind, recipient, content, ${now}
-      FROM jsonb_to_recordset(${JSON.stringify(messages)})
-        AS message ("workerId" uuid, kind text, recipient text, content jsonb)
-      RETURNING tenant_id, id
-    )
-    SELECT enqueue_job(${job.name}, json_build_object('tenantId', tenant_id, 'messageId', id)) FROM queued`);
+  const selection = sql`
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(messages)})
+      AS ("workerId" uuid, kind text, recipient text, content jsonb)`;
+  await queueSelectedMail(context, selection, { job, isBulk: false });
 }

@@ -1,8 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { idField } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import { RuleError } from './errors';
 
 type SortKey = readonly (string | number)[];
+
+/** The sort key of a list in order of creation. PostgreSQL has no year 0, which ISO 8601 allows. */
+export const createdAtCursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[12]/), idField]);
 
 /** Returns the sort key of the previous page's last row. `keySchema` must reject what SQL cannot cast. */
 export function decodeCursor<Key extends SortKey>(

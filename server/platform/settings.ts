@@ -22,6 +22,20 @@ const environmentSchema = z.object({
     .pipe(z.array(originSchema)),
   WEB_BUILD_DIRECTORY: z.string().min(1, 'must be a directory path').default(DEFAULT_WEB_BUILD_DIRECTORY),
   TOKEN_SECRET: z.string('must have 32 characters or more').min(32),
+  // The first key encrypts and all keys decrypt. Separate from TOKEN_SECRET, so that rotating that loses nothing.
+  ENCRYPTION_KEYS: z
+    .string()
+    .default('')
+    .transform((list) =>
+      list
+        .split(',')
+        .map((key) => key.trim())
+        .filter(Boolean),
+    )
+    .refine(
+      (keys) => keys.every((key) => key.length >= 32),
+      'must be comma-separated keys of 32 characters or more',
+    ),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be the sender address of outgoing mail').includes('@'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a positive integer').int().min(1).default(1200),

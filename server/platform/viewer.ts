@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { isSecondFactorRequired, type SecondFactorRequirement } from '@/domain/rules/accounts';
 import { getDateInTimeZone } from '@/domain/rules/dates';
 import type { AccessTokenClaims } from './accessTokens';
 import type { Viewer, ViewerContext } from './context';
@@ -10,6 +11,8 @@ interface SessionRow extends Viewer {
   exitDate: string | null;
   timeZone: string;
   dataVersion: number;
+  hasSecondFactor: boolean;
+  secondFactorRequirement: SecondFactorRequirement;
 }
 
 /** Reads the live worker behind a token, so that a change of role or status applies to the next request. */
@@ -20,7 +23,8 @@ export async function loadViewerContext(
 ): Promise<ViewerContext> {
   const row = await db.queryOptionalRow<SessionRow>(sql`
     SELECT worker.id, session.id AS session_id, worker.role, worker.full_name, worker.manager_id,
-           worker.org_unit_id, worker.path, worker.exit_date, tenant.time_zone, tenant.data_version
+           worker.org_unit_id, worker.path, worker.exit_date, tenant.time_zone, tenant.data_version,
+           session.has_second_factor, tenant.second_factor_requirement
     FROM sessions session
     JOIN workers worker ON worker.tenant_id = session.tenant_id AND worker.id = session.worker_id
     JOIN tenants tenant ON tenant.id = session.tenant_id
@@ -28,7 +32,10 @@ export async function loadViewerContext(
       AND worker.user_enabled AND NOT tenant.suspended`);
   if (!row) throw new UnauthenticatedError();
 
-  const { exitDate, timeZone, dataVersion, ...viewer } = row;
+  const { exitDate, timeZone, dataVersion, hasSecondFactor, secondFactorRequirement, ...viewer } = row;
+  if (!hasSecondFactor && isSecondFactorRequired(secondFactorRequirement, viewer.role)) {
+    throw new UnauthenticatedError();
+  }
   const now = clock();
   const today = getDateInTimeZone(now, timeZone);
   if (exitDate !== null && exitDate <= today) throw new UnauthenticatedError();

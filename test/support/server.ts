@@ -10,6 +10,7 @@ export function buildEnvironment(databaseUrl: string, smtpUrl: string) {
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     TOKEN_SECRET: 'a token secret that is used only in tests',
+    ENCRYPTION_KEYS: 'an encryption key that is used only in tests',
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'people@orrery.example',
     RATE_LIMIT_PER_MINUTE: '1000000',

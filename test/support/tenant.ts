@@ -1,10 +1,18 @@
 import { randomBytes } from 'node:crypto';
+import once from 'lodash/once';
+import { hashPassword } from '@/server/features/accounts/passwords';
+import { savePasswordHash } from '@/server/features/accounts/queries';
 import { createSession } from '@/server/features/sessions/queries';
 import { createTenant } from '@/server/features/tenants/provisioning';
 import { signAccessToken } from '@/server/platform/accessTokens';
 import { runInTenant } from '@/server/platform/context';
 import { createApiClient } from './apiClient';
 import type { TestServer } from './server';
+
+/** The password of every worker that `signInAs` has signed in. */
+export const TEST_PASSWORD = 'a password that is used only in tests';
+
+const getTestPasswordHash = once(() => hashPassword(TEST_PASSWORD));
 
 /** Creates an empty tenant with a signed-in admin. */
 export async function createTestTenant(server: TestServer, { name = 'Example Ltd', timeZone = 'UTC' } = {}) {
@@ -20,9 +28,13 @@ export async function createTestTenant(server: TestServer, { name = 'Example Ltd
     adminLastName: 'Admin',
   });
 
-  /** Skips the password hash, and signs a new access token per request so that the clock may jump. */
+  /** Skips password verification, and signs a new access token per request so that the clock may jump. */
   async function signInAs(worker) {
-    const sessionId = await runInTenant(services, tenantId, (context) => createSession(context, worker.id));
+    const passwordHash = await getTestPasswordHash();
+    const sessionId = await runInTenant(services, tenantId, async (context) => {
+      await savePasswordHash(context, worker.id, passwordHash);
+      return createSession(context, worker.id);
+    });
     const claims = { tenantId, workerId: worker.id, sessionId, role: worker.role };
     const getAccessToken = () => signAccessToken(claims, services.settings.TOKEN_SECRET, services.clock());
     return {

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { getDateInTimeZone } from '@/domain/rules/dates';
+import { createPasswordCode, INVITATION_LIFETIME_MS } from '@/server/features/accounts/codes';
+import { deleteTenantSessions } from '@/server/features/sessions/queries';
 import { runInTransaction } from '@/server/platform/database';
 import { RuleError } from '@/server/platform/errors';
 import type { Services } from '@/server/platform/services';
@@ -17,6 +19,8 @@ export interface NewTenant {
 export interface CreatedTenant {
   tenantId: string;
   adminId: string;
+  /** The first admin sets their password with it. */
+  setupCode: string;
 }
 
 export function createTenant({ pool, clock }: Services, tenant: NewTenant): Promise<CreatedTenant> {
@@ -36,6 +40,29 @@ export function createTenant({ pool, clock }: Services, tenant: NewTenant): Prom
       VALUES (${tenantId}, ${adminId}, ${tenant.adminFirstName}, ${tenant.adminLastName}, ${tenant.adminEmail},
               'Administrator', 1, generate_path_segment(), '', ${getDateInTimeZone(now, tenant.timeZone)},
               true, 'admin')`);
-    return { tenantId, adminId };
+    const setupCode = await createPasswordCode({ db, tenantId, now }, adminId, INVITATION_LIFETIME_MS);
+    return { tenantId, adminId, setupCode };
+  });
+}
+
+export async function setTenantSuspended(
+  { pool }: Services,
+  tenantId: string,
+  suspended: boolean,
+): Promise<void> {
+  await runInTransaction(pool, { tenantId: null }, async (db) => {
+    const changedCount = await db.execute(
+      sql`UPDATE tenants SET suspended = ${suspended} WHERE id = ${tenantId} AND suspended <> ${suspended}`,
+    );
+    // Also on resuming, for a sign-in that was in flight when the tenant was suspended.
+    if (changedCount > 0) await deleteTenantSessions({ db, tenantId });
+  });
+}
+
+export async function deleteTenant({ pool }: Services, tenantId: string): Promise<void> {
+  await runInTransaction(pool, { tenantId: null }, async (db) => {
+    // Workers go first: their history and requests restrict the deletion of org units and time off types.
+    await db.execute(sql`DELETE FROM workers WHERE tenant_id = ${tenantId}`);
+    await db.execute(sql`DELETE FROM tenants WHERE id = ${tenantId}`);
   });
 }

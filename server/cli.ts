@@ -1,0 +1,22 @@
+import { CommanderError } from 'commander';
+import { operatorCommands } from './commands';
+import { runCommandLine } from './platform/command';
+import { createServices } from './platform/services';
+import { parseSettings } from './platform/settings';
+
+function reportError(error: Error): void {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode;
+    return;
+  }
+  console.error(`error: ${error.message}`);
+  if (error.cause instanceof Error) console.error(`cause: ${error.cause.message}`);
+  process.exitCode = 1;
+}
+
+runCommandLine(operatorCommands, process.argv.slice(2), {
+  // The log shares standard output with the command's result.
+  createServices: () => createServices({ ...parseSettings(process.env), LOG_LEVEL: 'silent' }),
+  writeOut: (text) => process.stdout.write(text),
+  writeErr: (text) => process.stderr.write(text),
+}).catch(reportError);

@@ -1,0 +1,56 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { loadTenant } from '@/server/features/tenants/queries';
+import { writeAuditEntry } from '@/server/platform/audit';
+import type { TenantContext } from '@/server/platform/context';
+import { queueSelectedMail } from '@/server/platform/mail';
+import { buildInvitationOpening, sendInvitationJob } from './codeMail';
+import { isAuthorizedUser, needsInvitation } from './conditions';
+import { SECURITY_EMAIL } from './queries';
+
+/** `soleWorkerId` is null for a bulk invitation, whose mail yields to all other mail. */
+async function inviteMatchingWorkers(
+  context: TenantContext,
+  condition: Sql,
+  soleWorkerId: string | null,
+): Promise<number> {
+  const { tenantId, now } = context;
+  const content = buildInvitationOpening(await loadTenant(context));
+  const messages = sql`
+    INSERT INTO accounts AS account (tenant_id, worker_id, invited_at)
+    SELECT tenant_id, id, ${now} FROM workers worker WHERE worker.tenant_id = ${tenantId} AND ${condition}
+    ON CONFLICT (tenant_id, worker_id) DO UPDATE SET invited_at = excluded.invited_at
+    RETURNING worker_id, 'invitation',
+      (SELECT ${SECURITY_EMAIL} FROM workers worker
+       WHERE worker.tenant_id = account.tenant_id AND worker.id = account.worker_id),
+      ${JSON.stringify(content)}::jsonb`;
+  const isBulk = soleWorkerId === null;
+  const workerCount = await queueSelectedMail(context, messages, { job: sendInvitationJob, isBulk });
+  if (workerCount > 0) {
+    await writeAuditEntry(context, {
+      entityType: 'account',
+      entityId: soleWorkerId,
+      workerId: soleWorkerId,
+      action: 'invited',
+      after: isBulk ? { workerCount } : undefined,
+    });
+  }
+  return workerCount;
+}
+
+/** Invites and audits. Skips workers who are inactive or not `userEnabled`, and returns the number invited. */
+export function inviteWorkers(context: TenantContext, workerIds: string[]): Promise<number> {
+  const condition = sql`worker.id = ANY(${workerIds}::uuid[]) AND ${isAuthorizedUser('worker', context.today)}`;
+  const [firstWorkerId = null] = workerIds;
+  return inviteMatchingWorkers(context, condition, workerIds.length === 1 ? firstWorkerId : null);
+}
+
+export function inviteUninvitedWorkers(context: TenantContext): Promise<number> {
+  return inviteMatchingWorkers(context, needsInvitation('worker', context.today), null);
+}
+
+export async function countUninvitedWorkers({ db, tenantId, today }: TenantContext): Promise<number> {
+  const { count } = await db.queryRow<{ count: number }>(sql`
+    SELECT count(*) FROM workers worker
+    WHERE worker.tenant_id = ${tenantId} AND ${needsInvitation('worker', today)}`);
+  return count;
+}

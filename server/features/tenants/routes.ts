@@ -1,0 +1,48 @@
+import pick from 'lodash/pick';
+import { TENANT_NOT_FOUND_MESSAGE, tenantRoutes } from '@/domain/api/tenants';
+import { loadAccount } from '@/server/features/accounts/queries';
+import { writeAuditEntry } from '@/server/platform/audit';
+import type { ViewerContext } from '@/server/platform/context';
+import { defineEndpoint, definePublicEndpoint, type Endpoint } from '@/server/platform/endpoint';
+import { assertCurrentVersion, NotFoundError, RuleError } from '@/server/platform/errors';
+import { lockOrganization } from '@/server/platform/locks';
+import { findActiveTenant, loadTenant, updateTenant } from './queries';
+
+const AUDITED_FIELDS = ['name', 'timeZone', 'secondFactorRequirement'] as const;
+
+/** Every requirement covers admins, so it would end the session of a viewer who has not enrolled. */
+async function assertViewerHasSecondFactor(context: ViewerContext): Promise<void> {
+  const { hasSecondFactor } = await loadAccount(context, context.viewer.id);
+  if (hasSecondFactor) return;
+  throw new RuleError(
+    'own_second_factor_missing',
+    'Turn on two-step verification for yourself in Settings before you require it.',
+    'secondFactorRequirement',
+  );
+}
+
+export const tenantEndpoints: Endpoint[] = [
+  definePublicEndpoint(tenantRoutes.findTenant, async ({ services }, { params }) => {
+    const tenant = await findActiveTenant(services, params.code);
+    if (!tenant) throw new NotFoundError(TENANT_NOT_FOUND_MESSAGE);
+    return tenant;
+  }),
+
+  defineEndpoint(tenantRoutes.getTenantSettings, loadTenant),
+
+  defineEndpoint(tenantRoutes.updateTenantSettings, async (context, { body: { version, ...changes } }) => {
+    await lockOrganization(context);
+    const tenant = await loadTenant(context);
+    assertCurrentVersion(tenant, version);
+    const editedTenant = { ...tenant, ...changes };
+    if (editedTenant.secondFactorRequirement !== 'optional') await assertViewerHasSecondFactor(context);
+    await writeAuditEntry(context, {
+      entityType: 'tenant',
+      entityId: tenant.id,
+      action: 'updated',
+      before: pick(tenant, AUDITED_FIELDS),
+      after: pick(editedTenant, AUDITED_FIELDS),
+    });
+    return updateTenant(context, editedTenant);
+  }),
+];
