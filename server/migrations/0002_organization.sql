@@ -43,7 +43,7 @@ CREATE TABLE workers (
   FOREIGN KEY (tenant_id, manager_id) REFERENCES workers
 );
 CREATE UNIQUE INDEX workers_by_path ON workers (tenant_id, path) INCLUDE (id, exit_date, org_unit_id);
-CREATE INDEX workers_by_manager ON workers (tenant_id, manager_id, full_name, id);
+CREATE INDEX workers_by_manager ON workers (tenant_id, manager_id, full_name, id) INCLUDE (hire_date, exit_date, org_unit_id);
 CREATE INDEX workers_by_org_unit ON workers (tenant_id, org_unit_id) INCLUDE (exit_date);
 CREATE INDEX workers_by_name ON workers (tenant_id, full_name, id);
 CALL isolate_by_tenant('workers');
@@ -91,7 +91,7 @@ CREATE TABLE job_periods (
 );
 CREATE INDEX job_periods_by_worker ON job_periods (tenant_id, worker_id, valid_from);
 CREATE INDEX job_periods_by_org_unit ON job_periods (tenant_id, org_unit_id);
-CREATE INDEX job_periods_by_manager ON job_periods (tenant_id, manager_id);
+CREATE INDEX job_periods_by_manager ON job_periods (tenant_id, manager_id) INCLUDE (worker_id, valid_from, valid_to);
 CALL isolate_by_tenant('job_periods');
 
 -- Job periods that a changed hire or exit date left outside the employment. They count nowhere, and
@@ -127,4 +127,5 @@ CREATE TABLE positions (
 );
 CREATE INDEX positions_by_org_unit ON positions (tenant_id, org_unit_id, state);
 CREATE INDEX positions_by_worker ON positions (tenant_id, worker_id);
+CREATE INDEX positions_by_title ON positions (tenant_id, title, id);
 CALL isolate_by_tenant('positions');

@@ -73,3 +73,14 @@ END $$;
 
 CREATE TRIGGER index_name BEFORE INSERT OR UPDATE OF name ON org_units
   FOR EACH ROW EXECUTE FUNCTION index_org_unit_name();
+
+ALTER TABLE positions ADD COLUMN search_text text COLLATE "C" NOT NULL DEFAULT '';
+
+CREATE FUNCTION index_position_title() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.search_text := build_search_text(NEW.title);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER index_title BEFORE INSERT OR UPDATE OF title ON positions
+  FOR EACH ROW EXECUTE FUNCTION index_position_title();
