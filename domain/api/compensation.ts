@@ -1,7 +1,17 @@
 import { z } from 'zod';
-import { clientIdField, currencyField, dateField, idParams, moneyField, versionField } from './fields';
+import {
+  clientIdField,
+  currencyField,
+  dateField,
+  idField,
+  idParams,
+  lineField,
+  moneyField,
+  versionField,
+} from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
+import { workerSummarySchema } from './workers';
 
 const compensationShape = {
   effectiveDate: dateField,
@@ -32,6 +42,7 @@ export type CompensationStatus = (typeof COMPENSATION_STATUSES)[number];
 const compensationRecordSchema = z.object({
   id: z.string(),
   workerId: z.string(),
+  worker: workerSummarySchema,
   effectiveDate: z.string(),
   baseSalary: z.number(),
   currency: z.string(),
@@ -44,7 +55,31 @@ const compensationRecordSchema = z.object({
 });
 export type CompensationRecord = z.output<typeof compensationRecordSchema>;
 
+const compensationListQuery = pageQuery.extend({
+  /** Matches the worker's name. */
+  q: lineField.optional(),
+  workerId: idField.optional(),
+  status: z.enum(COMPENSATION_STATUSES, 'Choose scheduled, current or past').optional(),
+});
+export type CompensationListQuery = z.output<typeof compensationListQuery>;
+
 export const compensationRoutes = {
+  listCompensationRecords: defineRoute({
+    method: 'GET',
+    path: '/compensation',
+    summary: "List the tenant's pay records by worker name, then newest first",
+    access: 'admin',
+    query: compensationListQuery,
+    response: createPageSchema(compensationRecordSchema),
+  }),
+  getCompensationRecord: defineRoute({
+    method: 'GET',
+    path: '/compensation/:id',
+    summary: 'Read a pay record',
+    access: 'admin',
+    params: idParams,
+    response: compensationRecordSchema,
+  }),
   listWorkerCompensation: defineRoute({
     method: 'GET',
     path: '/workers/:id/compensation',

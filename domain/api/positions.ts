@@ -1,17 +1,27 @@
 import { z } from 'zod';
 import { POSITION_STATES } from '@/domain/rules/positions';
-import { clientIdField, idField, idParams, jobLevelField, nameField, versionField } from './fields';
+import {
+  clientIdField,
+  idField,
+  idParams,
+  jobLevelField,
+  lineField,
+  nameField,
+  versionField,
+} from './fields';
+import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
+
+const stateField = z.enum(POSITION_STATES, 'Choose open, filled or closed');
 
 export const positionFields = z.object({
   orgUnitId: idField,
   title: nameField,
   jobLevel: jobLevelField,
   /** Defaults to `filled` with a `workerId`, and to `open` without one. */
-  state: z.enum(POSITION_STATES, 'Choose open, filled or closed').nullish(),
+  state: stateField.nullish(),
   workerId: idField.nullish(),
 });
-export type PositionFields = z.output<typeof positionFields>;
 
 const positionSchema = z.object({
   id: z.string(),
@@ -29,7 +39,33 @@ const positionSchema = z.object({
 });
 export type Position = z.output<typeof positionSchema>;
 
+const positionListQuery = pageQuery.extend({
+  /** Matches the title or the worker's name. */
+  q: lineField.optional(),
+  state: stateField.optional(),
+  /** Includes the units below it. */
+  orgUnitId: idField.optional(),
+  workerId: idField.optional(),
+});
+export type PositionListQuery = z.output<typeof positionListQuery>;
+
 export const positionRoutes = {
+  listPositions: defineRoute({
+    method: 'GET',
+    path: '/positions',
+    summary: 'List positions by title',
+    access: 'admin',
+    query: positionListQuery,
+    response: createPageSchema(positionSchema),
+  }),
+  getPosition: defineRoute({
+    method: 'GET',
+    path: '/positions/:id',
+    summary: 'Read a position',
+    access: 'admin',
+    params: idParams,
+    response: positionSchema,
+  }),
   createPosition: defineRoute({
     method: 'POST',
     path: '/positions',

@@ -1,7 +1,17 @@
 import { z } from 'zod';
-import { clientIdField, createIntegerField, idParams, MAX_YEAR, MIN_YEAR, versionField } from './fields';
+import {
+  clientIdField,
+  createIntegerField,
+  idField,
+  idParams,
+  lineField,
+  MAX_YEAR,
+  MIN_YEAR,
+  versionField,
+} from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
+import { workerSummarySchema } from './workers';
 
 export const ratingPeriodField = z
   .string('Enter a year such as 2027')
@@ -24,6 +34,7 @@ export type RatingFields = z.output<typeof ratingFields>;
 const ratingSchema = z.object({
   id: z.string(),
   workerId: z.string(),
+  worker: workerSummarySchema,
   period: z.string(),
   performance: z.number(),
   potential: z.number(),
@@ -34,7 +45,31 @@ const ratingSchema = z.object({
 });
 export type Rating = z.output<typeof ratingSchema>;
 
+const ratingListQuery = pageQuery.extend({
+  /** Matches the worker's name. */
+  q: lineField.optional(),
+  workerId: idField.optional(),
+  period: ratingPeriodField.optional(),
+});
+export type RatingListQuery = z.output<typeof ratingListQuery>;
+
 export const ratingRoutes = {
+  listRatings: defineRoute({
+    method: 'GET',
+    path: '/ratings',
+    summary: "List the tenant's talent ratings by worker name, then newest first",
+    access: 'admin',
+    query: ratingListQuery,
+    response: createPageSchema(ratingSchema),
+  }),
+  getRating: defineRoute({
+    method: 'GET',
+    path: '/ratings/:id',
+    summary: 'Read a talent rating',
+    access: 'admin',
+    params: idParams,
+    response: ratingSchema,
+  }),
   listWorkerRatings: defineRoute({
     method: 'GET',
     path: '/workers/:id/ratings',

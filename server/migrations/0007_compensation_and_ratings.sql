@@ -20,6 +20,7 @@ CREATE TABLE compensation_records (
   UNIQUE (tenant_id, worker_id, effective_date),
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE
 );
+CREATE INDEX compensation_records_by_date ON compensation_records (tenant_id, effective_date);
 CALL isolate_by_tenant('compensation_records');
 
 CREATE TABLE talent_ratings (
@@ -38,5 +39,6 @@ CREATE TABLE talent_ratings (
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
   FOREIGN KEY (tenant_id, rated_by) REFERENCES workers ON DELETE SET NULL (rated_by)
 );
+CREATE INDEX talent_ratings_by_year ON talent_ratings (tenant_id, year);
 CREATE INDEX talent_ratings_by_rater ON talent_ratings (tenant_id, rated_by);
 CALL isolate_by_tenant('talent_ratings');

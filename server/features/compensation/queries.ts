@@ -1,51 +1,67 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import type { CompensationFields, CompensationRecord } from '@/domain/api/compensation';
-import { dateField } from '@/domain/api/fields';
-import type { Page, PageQuery } from '@/domain/api/pagination';
+import type {
+  CompensationFields,
+  CompensationListQuery,
+  CompensationRecord,
+  CompensationStatus,
+} from '@/domain/api/compensation';
+import { dateField, idField, storableString } from '@/domain/api/fields';
+import type { Page } from '@/domain/api/pagination';
 import { toHundredths } from '@/domain/rules/decimals';
+import { formatFullName } from '@/domain/rules/names';
+import { pageByWorker } from '@/server/features/workers/recordPaging';
+import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
-function selectStatus(today: string): Sql {
-  return sql`
-    CASE WHEN record.effective_date > ${today} THEN 'scheduled'
-         WHEN record.valid_to > ${today} THEN 'current'
-         ELSE 'past' END`;
+const cursorSchema = z.tuple([storableString, idField, dateField]);
+
+function hasStatus(status: CompensationStatus, today: string): Sql {
+  switch (status) {
+    case 'scheduled':
+      return sql`record.effective_date > ${today}`;
+    case 'current':
+      return sql`record.effective_date <= ${today} AND record.valid_to > ${today}`;
+    case 'past':
+      return sql`record.valid_to <= ${today}`;
+  }
 }
 
-function selectRecordColumns(today: string): Sql {
+function selectRecords({ tenantId, today }: TenantContext): Sql {
   return sql`
-    record.id, record.worker_id, record.effective_date, record.currency, record.version,
-    record.base_salary_hundredths / 100.0 AS base_salary, record.range_min_hundredths / 100.0 AS range_min,
-    record.range_mid_hundredths / 100.0 AS range_mid, record.range_max_hundredths / 100.0 AS range_max,
-    record.compa_ratio_hundredths / 100.0 AS compa_ratio, ${selectStatus(today)} AS status`;
+    SELECT record.id, record.worker_id, record.effective_date, record.currency, record.version,
+           record.base_salary_hundredths / 100.0 AS base_salary, record.range_min_hundredths / 100.0 AS range_min,
+           record.range_mid_hundredths / 100.0 AS range_mid, record.range_max_hundredths / 100.0 AS range_max,
+           record.compa_ratio_hundredths / 100.0 AS compa_ratio, ${buildWorkerSummary('worker')} AS worker,
+           CASE WHEN ${hasStatus('scheduled', today)} THEN 'scheduled'
+                WHEN ${hasStatus('past', today)} THEN 'past'
+                ELSE 'current' END AS status
+    FROM compensation_records record
+    JOIN workers worker ON worker.tenant_id = record.tenant_id AND worker.id = record.worker_id
+    WHERE record.tenant_id = ${tenantId}`;
 }
 
 export async function loadCompensationRecord(
-  { db, tenantId, today }: TenantContext,
+  context: TenantContext,
   id: string,
 ): Promise<CompensationRecord> {
-  const record = await db.queryOptionalRow<CompensationRecord>(sql`
-    SELECT ${selectRecordColumns(today)} FROM compensation_records record
-    WHERE record.tenant_id = ${tenantId} AND record.id = ${id}`);
+  const record = await context.db.queryOptionalRow<CompensationRecord>(
+    sql`${selectRecords(context)} AND record.id = ${id}`,
+  );
   if (!record) throw new NotFoundError('This pay record does not exist, or was deleted.');
   return record;
 }
 
-export async function listWorkerCompensation(
-  { db, tenantId, today }: TenantContext,
-  workerId: string,
-  { cursor, limit }: PageQuery,
+export async function listCompensationRecords(
+  context: TenantContext,
+  { q, workerId, status, cursor, limit }: CompensationListQuery,
 ): Promise<Page<CompensationRecord>> {
-  const after = decodeCursor(cursor, z.tuple([dateField]));
-  const rows = await db.queryRows<CompensationRecord>(sql`
-    SELECT ${selectRecordColumns(today)} FROM compensation_records record
-    WHERE record.tenant_id = ${tenantId} AND record.worker_id = ${workerId}
-      ${after ? sql`AND record.effective_date < ${after[0]}` : empty}
-    ORDER BY record.effective_date DESC LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, (row) => [row.effectiveDate]);
+  const rows = await context.db.queryRows<CompensationRecord>(sql`
+    ${selectRecords(context)} ${status ? sql`AND ${hasStatus(status, context.today)}` : empty}
+    ${pageByWorker(sql`record.effective_date`, { q, workerId, limit, after: decodeCursor(cursor, cursorSchema) })}`);
+  return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.effectiveDate]);
 }
 
 export async function hasRecordOnDate(

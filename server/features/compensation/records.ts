@@ -6,6 +6,7 @@ import {
 } from '@/domain/api/compensation';
 import { formatLongDate } from '@/domain/rules/dates';
 import { canReadPayAndRatings } from '@/domain/rules/permissions';
+import { alertOtherAdmins } from '@/server/features/inbox/adminAlerts';
 import { authorizeForWorker } from '@/server/features/workers/relation';
 import { writeAuditEntry, type AuditEntry } from '@/server/platform/audit';
 import type { ViewerContext } from '@/server/platform/context';
@@ -49,6 +50,7 @@ async function applySideEffects(
     recomputeCompensationValidity(context, workerId),
     writeAuditEntry(context, { ...change, entityType: 'compensation', workerId }),
   ]);
+  await alertOtherAdmins(context, workerId, 'pay');
 }
 
 export async function createCompensationRecord(

@@ -1,9 +1,17 @@
-import sql from 'sql-template-tag';
-import type { Position } from '@/domain/api/positions';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { idField, storableString } from '@/domain/api/fields';
+import type { Page } from '@/domain/api/pagination';
+import type { Position, PositionListQuery } from '@/domain/api/positions';
+import { selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
+import { matchesName, matchesSearchText } from '@/server/features/workers/search';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
+import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
 export type PositionValues = Pick<Position, 'orgUnitId' | 'title' | 'jobLevel' | 'state' | 'workerId'>;
+
+const cursorSchema = z.tuple([storableString, idField]);
 
 const SELECT_POSITIONS = sql`
   SELECT position.id, position.tenant_id, position.org_unit_id, position.title, position.job_level,
@@ -22,20 +30,21 @@ export async function loadPosition({ db, tenantId }: TenantContext, id: string):
   return position;
 }
 
-export function findPositionOfWorker(
+export async function listPositions(
   { db, tenantId }: TenantContext,
-  workerId: string,
-): Promise<Position | undefined> {
-  return db.queryOptionalRow<Position>(
-    sql`${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId} AND position.worker_id = ${workerId}`,
-  );
-}
-
-export async function isCurrentOrgUnit({ db, tenantId }: TenantContext, id: string): Promise<boolean> {
-  const rowCount = await db.execute(
-    sql`SELECT FROM org_units WHERE tenant_id = ${tenantId} AND id = ${id} AND NOT archived`,
-  );
-  return rowCount > 0;
+  { q, state, orgUnitId, workerId, cursor, limit }: PositionListQuery,
+): Promise<Page<Position>> {
+  const after = decodeCursor(cursor, cursorSchema);
+  const orgUnits = orgUnitId && selectOrgUnitSubtree(tenantId, orgUnitId);
+  const rows = await db.queryRows<Position>(sql`
+    ${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId}
+      ${q ? sql`AND (${matchesSearchText('position', q)} OR ${matchesName('worker', q)})` : empty}
+      ${state ? sql`AND position.state = ${state}` : empty}
+      ${orgUnits ? sql`AND position.org_unit_id IN (SELECT id FROM (${orgUnits}) unit)` : empty}
+      ${workerId ? sql`AND position.worker_id = ${workerId}` : empty}
+      ${after ? sql`AND (position.title, position.id) > (${after[0]}, ${after[1]})` : empty}
+    ORDER BY position.title, position.id LIMIT ${limit + 1}`);
+  return buildPage(rows, limit, (row) => [row.title, row.id]);
 }
 
 export async function insertPosition(

@@ -1,6 +1,8 @@
-import isEqual from 'lodash/isEqual';
-import { positionRoutes } from '@/domain/api/positions';
+import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
+import { positionRoutes, type Position } from '@/domain/api/positions';
 import { applyStaffingChange, findStaffingError, OPEN_STAFFING } from '@/domain/rules/positions';
+import { loadOrgUnit } from '@/server/features/orgUnits/queries';
 import { loadWorker } from '@/server/features/workers/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
@@ -10,22 +12,20 @@ import { reserveRecordId } from '@/server/platform/idempotency';
 import { lockOrganization } from '@/server/platform/locks';
 import {
   deletePosition,
-  findPositionOfWorker,
   insertPosition,
-  isCurrentOrgUnit,
+  listPositions,
   loadPosition,
   updatePosition,
   type PositionValues,
 } from './queries';
 
-function pickValues({ orgUnitId, title, jobLevel, state, workerId }: PositionValues): PositionValues {
-  return { orgUnitId, title, jobLevel, state, workerId };
-}
+const STORED_FIELDS = ['orgUnitId', 'title', 'jobLevel', 'state', 'workerId'] as const;
+const AUDITED_FIELDS = [...STORED_FIELDS, 'orgUnitName', 'workerName'] as const;
 
 async function assertWorkerAssignable(context: TenantContext, workerId: string): Promise<void> {
-  const [worker, filledPosition] = await Promise.all([
+  const [worker, positions] = await Promise.all([
     loadWorker(context, workerId, 'workerId'),
-    findPositionOfWorker(context, workerId),
+    listPositions(context, { workerId, limit: 1 }),
   ]);
   if (worker.status === 'inactive') {
     throw new RuleError(
@@ -34,6 +34,7 @@ async function assertWorkerAssignable(context: TenantContext, workerId: string):
       'workerId',
     );
   }
+  const [filledPosition] = positions.items;
   if (filledPosition) {
     const message = `${worker.fullName} already fills the position ${filledPosition.title}. Reopen or close that one first.`;
     throw new RuleError('worker_has_position', message, 'workerId');
@@ -49,9 +50,7 @@ async function validatePosition(
   if (staffingError) throw new RuleError('invalid_staffing', staffingError, 'workerId');
   // A closed position may stay in a unit that has since been deleted.
   const needsCurrentUnit = after.state !== 'closed' || after.orgUnitId !== before?.orgUnitId;
-  if (needsCurrentUnit && !(await isCurrentOrgUnit(context, after.orgUnitId))) {
-    throw new RuleError('unknown_org_unit', 'This org unit does not exist, or was deleted.', 'orgUnitId');
-  }
+  if (needsCurrentUnit) await loadOrgUnit(context, after.orgUnitId, 'orgUnitId');
   if (after.workerId && after.workerId !== before?.workerId)
     await assertWorkerAssignable(context, after.workerId);
 }
@@ -59,46 +58,57 @@ async function validatePosition(
 function auditPosition(
   context: TenantContext,
   entityId: string,
-  change: { action: string; before?: PositionValues; after?: PositionValues },
+  { action, before, after }: { action: string; before?: Position; after?: Position },
 ): Promise<void> {
-  const workerId = change.after?.workerId ?? change.before?.workerId;
-  return writeAuditEntry(context, { ...change, entityType: 'position', entityId, workerId });
+  return writeAuditEntry(context, {
+    entityType: 'position',
+    entityId,
+    action,
+    workerId: after?.workerId ?? before?.workerId,
+    before: before && pick(before, AUDITED_FIELDS),
+    after: after && pick(after, AUDITED_FIELDS),
+  });
 }
 
 export const positionEndpoints: Endpoint[] = [
+  defineEndpoint(positionRoutes.listPositions, async (context, { query }) => {
+    if (query.orgUnitId) await loadOrgUnit(context, query.orgUnitId, 'orgUnitId');
+    if (query.workerId) await loadWorker(context, query.workerId, 'workerId');
+    return listPositions(context, query);
+  }),
+
+  defineEndpoint(positionRoutes.getPosition, (context, { params }) => loadPosition(context, params.id)),
+
   defineEndpoint(positionRoutes.createPosition, async (context, { body }) => {
     await lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'position', body);
-    if (!isRepeat) {
-      const after = pickValues({ ...body, ...applyStaffingChange(OPEN_STAFFING, body) });
-      await validatePosition(context, after);
-      await Promise.all([
-        insertPosition(context, id, after),
-        auditPosition(context, id, { action: 'created', after }),
-      ]);
-    }
-    return loadPosition(context, id);
+    if (isRepeat) return loadPosition(context, id);
+
+    const values = { ...body, ...applyStaffingChange(OPEN_STAFFING, body) };
+    await validatePosition(context, values);
+    await insertPosition(context, id, values);
+    const after = await loadPosition(context, id);
+    await auditPosition(context, id, { action: 'created', after });
+    return after;
   }),
 
   defineEndpoint(positionRoutes.updatePosition, async (context, { params: { id }, body }) => {
     await lockOrganization(context);
-    const position = await loadPosition(context, id);
-    assertCurrentVersion(position, body.version);
-    const before = pickValues(position);
-    const after = pickValues({ ...before, ...body, ...applyStaffingChange(before, body) });
-    if (isEqual(before, after)) return position;
+    const before = await loadPosition(context, id);
+    assertCurrentVersion(before, body.version);
+    const values = pick({ ...before, ...body, ...applyStaffingChange(before, body) }, STORED_FIELDS);
+    if (isMatch(before, values)) return before;
 
-    await validatePosition(context, after, before);
-    await Promise.all([
-      updatePosition(context, id, after),
-      auditPosition(context, id, { action: 'updated', before, after }),
-    ]);
-    return loadPosition(context, id);
+    await validatePosition(context, values, before);
+    await updatePosition(context, id, values);
+    const after = await loadPosition(context, id);
+    await auditPosition(context, id, { action: 'updated', before, after });
+    return after;
   }),
 
   defineEndpoint(positionRoutes.deletePosition, async (context, { params: { id } }) => {
     await lockOrganization(context);
-    const before = pickValues(await loadPosition(context, id));
+    const before = await loadPosition(context, id);
     await Promise.all([
       deletePosition(context, id),
       auditPosition(context, id, { action: 'deleted', before }),

@@ -1,36 +1,49 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import type { Page, PageQuery } from '@/domain/api/pagination';
-import { ratingPeriodField, type Rating, type RatingFields } from '@/domain/api/ratings';
+import { idField, storableString } from '@/domain/api/fields';
+import type { Page } from '@/domain/api/pagination';
+import {
+  ratingPeriodField,
+  type Rating,
+  type RatingFields,
+  type RatingListQuery,
+} from '@/domain/api/ratings';
+import { formatFullName } from '@/domain/rules/names';
+import { pageByWorker } from '@/server/features/workers/recordPaging';
+import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
-const RATING_COLUMNS = sql`
-  rating.id, rating.worker_id, rating.year::text AS period, rating.performance, rating.potential,
-  rating.rated_by, rating.version,
-  (SELECT full_name FROM workers WHERE tenant_id = rating.tenant_id AND id = rating.rated_by) AS rated_by_name`;
+const cursorSchema = z.tuple([storableString, idField, ratingPeriodField]);
 
-export async function loadRating({ db, tenantId }: TenantContext, id: string): Promise<Rating> {
-  const rating = await db.queryOptionalRow<Rating>(sql`
-    SELECT ${RATING_COLUMNS} FROM talent_ratings rating
-    WHERE rating.tenant_id = ${tenantId} AND rating.id = ${id}`);
+function selectRatings({ tenantId }: TenantContext): Sql {
+  return sql`
+    SELECT rating.id, rating.worker_id, rating.year::text AS period, rating.performance, rating.potential,
+           rating.rated_by, rating.version, ${buildWorkerSummary('worker')} AS worker,
+           (SELECT full_name FROM workers WHERE tenant_id = rating.tenant_id AND id = rating.rated_by)
+             AS rated_by_name
+    FROM talent_ratings rating
+    JOIN workers worker ON worker.tenant_id = rating.tenant_id AND worker.id = rating.worker_id
+    WHERE rating.tenant_id = ${tenantId}`;
+}
+
+export async function loadRating(context: TenantContext, id: string): Promise<Rating> {
+  const rating = await context.db.queryOptionalRow<Rating>(
+    sql`${selectRatings(context)} AND rating.id = ${id}`,
+  );
   if (!rating) throw new NotFoundError('This rating does not exist, or was deleted.');
   return rating;
 }
 
-export async function listWorkerRatings(
-  { db, tenantId }: TenantContext,
-  workerId: string,
-  { cursor, limit }: PageQuery,
+export async function listRatings(
+  context: TenantContext,
+  { q, workerId, period, cursor, limit }: RatingListQuery,
 ): Promise<Page<Rating>> {
-  const after = decodeCursor(cursor, z.tuple([ratingPeriodField]));
-  const rows = await db.queryRows<Rating>(sql`
-    SELECT ${RATING_COLUMNS} FROM talent_ratings rating
-    WHERE rating.tenant_id = ${tenantId} AND rating.worker_id = ${workerId}
-      ${after ? sql`AND rating.year < ${after[0]}` : empty}
-    ORDER BY rating.year DESC LIMIT ${limit + 1}`);
-  return buildPage(rows, limit, (row) => [row.period]);
+  const rows = await context.db.queryRows<Rating>(sql`
+    ${selectRatings(context)} ${period ? sql`AND rating.year = ${period}` : empty}
+    ${pageByWorker(sql`rating.year`, { q, workerId, limit, after: decodeCursor(cursor, cursorSchema) })}`);
+  return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.period]);
 }
 
 export async function hasRatingForPeriod(
@@ -44,29 +57,27 @@ export async function hasRatingForPeriod(
   return rowCount > 0;
 }
 
-export function insertRating(
+export async function insertRating(
   { db, tenantId, actorId }: TenantContext,
   id: string,
   workerId: string,
   { period, performance, potential }: RatingFields,
-): Promise<Rating> {
-  return db.queryRow<Rating>(sql`
-    INSERT INTO talent_ratings AS rating (tenant_id, id, worker_id, year, performance, potential, rated_by)
-    VALUES (${tenantId}, ${id}, ${workerId}, ${period}, ${performance}, ${potential}, ${actorId})
-    RETURNING ${RATING_COLUMNS}`);
+): Promise<void> {
+  await db.execute(sql`
+    INSERT INTO talent_ratings (tenant_id, id, worker_id, year, performance, potential, rated_by)
+    VALUES (${tenantId}, ${id}, ${workerId}, ${period}, ${performance}, ${potential}, ${actorId})`);
 }
 
-export function updateRating(
+export async function updateRating(
   { db, tenantId, actorId }: TenantContext,
   id: string,
   { period, performance, potential }: RatingFields,
-): Promise<Rating> {
-  return db.queryRow<Rating>(sql`
-    UPDATE talent_ratings rating
+): Promise<void> {
+  await db.execute(sql`
+    UPDATE talent_ratings
     SET year = ${period}, performance = ${performance}, potential = ${potential}, rated_by = ${actorId},
         version = version + 1
-    WHERE tenant_id = ${tenantId} AND id = ${id}
-    RETURNING ${RATING_COLUMNS}`);
+    WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
 export async function deleteRating({ db, tenantId }: TenantContext, id: string): Promise<void> {

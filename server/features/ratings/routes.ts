@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { ratingFields, ratingRoutes } from '@/domain/api/ratings';
 import { canReadPayAndRatings } from '@/domain/rules/permissions';
+import { alertOtherAdmins } from '@/server/features/inbox/adminAlerts';
 import { authorizeForWorker } from '@/server/features/workers/relation';
 import { writeAuditEntry, type AuditEntry } from '@/server/platform/audit';
 import type { ViewerContext } from '@/server/platform/context';
@@ -12,7 +13,7 @@ import {
   deleteRating,
   hasRatingForPeriod,
   insertRating,
-  listWorkerRatings,
+  listRatings,
   loadRating,
   recomputeRatingValidity,
   updateRating,
@@ -34,28 +35,33 @@ async function applySideEffects(
     recomputeRatingValidity(context, workerId),
     writeAuditEntry(context, { ...change, entityType: 'rating', workerId }),
   ]);
+  await alertOtherAdmins(context, workerId, 'rating');
 }
 
 export const ratingEndpoints: Endpoint[] = [
+  defineEndpoint(ratingRoutes.listRatings, async (context, { query }) => {
+    if (query.workerId) await authorizeForWorker(context, query.workerId, canReadPayAndRatings, 'workerId');
+    return listRatings(context, query);
+  }),
+
+  defineEndpoint(ratingRoutes.getRating, (context, { params }) => loadRating(context, params.id)),
+
   defineEndpoint(ratingRoutes.listWorkerRatings, async (context, { params, query }) => {
     await authorizeForWorker(context, params.id, canReadPayAndRatings);
-    return listWorkerRatings(context, params.id, query);
+    return listRatings(context, { ...query, workerId: params.id });
   }),
 
   defineEndpoint(ratingRoutes.createRating, async (context, { params: { id: workerId }, body }) => {
     await lockOrganization(context);
     await authorizeForWorker(context, workerId, canReadPayAndRatings);
     const { id, isRepeat } = await reserveRecordId(context, 'rating', { ...body, workerId });
-    if (isRepeat) return loadRating(context, id);
-
-    await assertPeriodUnused(context, workerId, body.period);
-    const rating = await insertRating(context, id, workerId, body);
-    await applySideEffects(context, workerId, {
-      entityId: id,
-      action: 'created',
-      after: ratingFields.parse(rating),
-    });
-    return rating;
+    if (!isRepeat) {
+      const after = ratingFields.parse(body);
+      await assertPeriodUnused(context, workerId, after.period);
+      await insertRating(context, id, workerId, after);
+      await applySideEffects(context, workerId, { entityId: id, action: 'created', after });
+    }
+    return loadRating(context, id);
   }),
 
   defineEndpoint(ratingRoutes.updateRating, async (context, { params: { id }, body }) => {
@@ -68,9 +74,9 @@ export const ratingEndpoints: Endpoint[] = [
     if (isEqual(before, after)) return rating;
 
     if (after.period !== before.period) await assertPeriodUnused(context, rating.workerId, after.period);
-    const updatedRating = await updateRating(context, id, after);
+    await updateRating(context, id, after);
     await applySideEffects(context, rating.workerId, { entityId: id, action: 'updated', before, after });
-    return updatedRating;
+    return loadRating(context, id);
   }),
 
   defineEndpoint(ratingRoutes.deleteRating, async (context, { params: { id } }) => {
