@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createIntegerField, createQueryNumberField, idParams } from './fields';
+import { createIntegerField, createQueryNumberField, dateField, idField, idParams } from './fields';
 import { defineRoute } from './route';
 import { workerSummarySchema } from './workers';
 
@@ -27,7 +27,46 @@ const ringPageSchema = z.object({
 });
 export type RingPage = z.output<typeof ringPageSchema>;
 
+const centerWorkerSchema = ringWorkerSchema.omit({ reportCount: true, teamSize: true }).extend({
+  email: z.string(),
+  location: z.string(),
+  hireDate: z.string(),
+});
+export type CenterWorker = z.output<typeof centerWorkerSchema>;
+
+const swirlViewSchema = ringPageSchema.extend({
+  /** Null when the tenant is in the center, with its top-level workers on the ring. */
+  center: centerWorkerSchema.nullable(),
+  /** From the top-level worker down to the center's own manager. */
+  managers: z.array(workerSummarySchema),
+  /** The page that `items` holds. */
+  page: z.number(),
+  /** Everyone below the center. */
+  teamSize: z.number(),
+});
+export type SwirlView = z.output<typeof swirlViewSchema>;
+
+const swirlQuery = z.object({
+  /** Defaults to the tenant. */
+  centerId: idField.optional(),
+  /** A page past the last gives the last. */
+  page: ringPageField.default(1),
+  /** Overrides `page` with the page that holds this worker, when they are on the ring. */
+  reportId: idField.optional(),
+  /** A past date gives the view as it was then. Defaults to today. */
+  date: dateField.optional(),
+});
+export type SwirlQuery = z.output<typeof swirlQuery>;
+
 export const swirlRoutes = {
+  getSwirlView: defineRoute({
+    method: 'GET',
+    path: '/swirl',
+    summary: 'Read one view of the org chart, today or on a past date',
+    access: 'manager',
+    query: swirlQuery,
+    response: swirlViewSchema,
+  }),
   listReports: defineRoute({
     method: 'GET',
     path: '/workers/:id/reports',

@@ -1,34 +1,49 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
-import type { RingPage, RingWorker } from '@/domain/api/swirl';
-import { RING_PAGE_SIZE } from '@/domain/rules/swirl';
+// Today's rings. A team size is an index-only count over a range of `workers.path`.
+import sumBy from 'lodash/sumBy';
+import sql, { type Sql } from 'sql-template-tag';
 import { isActive, isBelowPath } from '@/server/features/workers/conditions';
 import type { TenantContext } from '@/server/platform/context';
+import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
-function isInOrgChart(alias: string, { tenantId, today }: TenantContext): Sql {
-  return sql`${raw(alias)}.tenant_id = ${tenantId} AND ${raw(alias)}.org_unit_id IS NOT NULL AND ${isActive(alias, today)}`;
+/** The active workers who have an org unit, aliased as `report`. */
+function fromOrgChart({ tenantId, today }: TenantContext): Sql {
+  return sql`
+    FROM workers report
+    WHERE report.tenant_id = ${tenantId} AND report.org_unit_id IS NOT NULL AND ${isActive('report', today)}`;
 }
 
-export async function loadCurrentRingPage(
-  context: TenantContext,
-  centerId: string,
-  page: number,
-): Promise<RingPage> {
-  const { db, today } = context;
-  const ringMembers = sql`FROM workers worker WHERE ${isInOrgChart('worker', context)} AND worker.manager_id = ${centerId}`;
-  const countMembers = sql`SELECT count(*) FROM workers member WHERE ${isInOrgChart('member', context)}`;
-  const [items, { total }] = await Promise.all([
-    db.queryRows<RingWorker>(sql`
-      SELECT worker.id, worker.first_name, worker.last_name, worker.job_title, worker.org_unit_id,
-             (SELECT name FROM org_units WHERE tenant_id = worker.tenant_id AND id = worker.org_unit_id) AS org_unit_name,
-             CASE WHEN worker.hire_date > ${today} THEN 'notStarted' ELSE 'employed' END AS employment,
-             (${countMembers} AND member.manager_id = worker.id) AS report_count,
-             (${countMembers} AND ${isBelowPath('member', sql`worker.path`)}) AS team_size
-      FROM (
-        SELECT * ${ringMembers} ORDER BY full_name, id
-        LIMIT ${RING_PAGE_SIZE} OFFSET ${(page - 1) * RING_PAGE_SIZE}
-      ) worker
-      ORDER BY worker.full_name, worker.id`),
-    db.queryRow<{ total: number }>(sql`SELECT count(*) AS total ${ringMembers}`),
-  ]);
-  return { items, total };
+function selectTeamSize(context: TenantContext, path: Sql): Sql {
+  return sql`SELECT count(*) AS team_size ${fromOrgChart(context)} AND ${isBelowPath('report', path)}`;
+}
+
+async function countTeam(context: TenantContext, centerId?: string): Promise<number> {
+  const path = centerId
+    ? sql`(SELECT path FROM workers WHERE tenant_id = ${context.tenantId} AND id = ${centerId})`
+    : sql`''`;
+  const { teamSize } = await context.db.queryRow<{ teamSize: number }>(selectTeamSize(context, path));
+  return teamSize;
+}
+
+export async function loadCurrentRing(context: TenantContext, query: RingQuery): Promise<Ring> {
+  const selectItem = sql`
+    SELECT id, first_name AS "firstName", last_name AS "lastName", job_title AS "jobTitle",
+           org_unit_id AS "orgUnitId",
+           (SELECT name FROM org_units WHERE tenant_id = worker.tenant_id AND id = worker.org_unit_id)
+             AS "orgUnitName",
+           CASE WHEN hire_date > ${context.today} THEN 'notStarted' ELSE 'employed' END AS employment,
+           (SELECT count(*) ${fromOrgChart(context)} AND report.manager_id = worker.id) AS "reportCount",
+           (${selectTeamSize(context, sql`worker.path`)}) AS "teamSize"
+    FROM workers worker WHERE tenant_id = ${context.tenantId} AND id = member.id`;
+  const ring = await context.db.queryRow<Omit<Ring, 'teamSize'>>(sql`
+    WITH member AS NOT MATERIALIZED (
+      SELECT id, full_name, manager_id ${fromOrgChart(context)}
+        AND ${query.centerId ? sql`manager_id = ${query.centerId}` : sql`manager_id IS NULL`}
+    )
+    ${selectRingPage(query, selectItem)}`);
+  // A ring of one page has already counted the whole team.
+  const teamSize =
+    ring.items.length === ring.total
+      ? ring.total + sumBy(ring.items, 'teamSize')
+      : await countTeam(context, query.centerId);
+  return { ...ring, teamSize };
 }

@@ -1,12 +1,42 @@
-import { swirlRoutes } from '@/domain/api/swirl';
+import { swirlRoutes, type SwirlQuery, type SwirlView } from '@/domain/api/swirl';
 import { canReadProfile } from '@/domain/rules/permissions';
 import { authorizeForWorker } from '@/server/features/workers/relation';
+import type { TenantContext } from '@/server/platform/context';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
-import { loadCurrentRingPage } from './currentRing';
+import { RuleError } from '@/server/platform/errors';
+import { loadCurrentRing } from './currentRing';
+import { loadManagerChain } from './managerChain';
+import { loadPastRing } from './pastRing';
+
+async function loadSwirlView(
+  context: TenantContext,
+  { date = context.today, ...query }: SwirlQuery,
+): Promise<SwirlView> {
+  // A future view would reveal scheduled exits.
+  if (date > context.today) throw new RuleError('future_date', 'Choose today or an earlier date.', 'date');
+  const isPast = date < context.today;
+  const [chain, ring] = await Promise.all([
+    query.centerId ? loadManagerChain(context, query.centerId, date) : [],
+    isPast ? loadPastRing(context, query, date) : loadCurrentRing(context, query),
+  ]);
+  const center = chain.find(({ id }) => id === query.centerId) ?? null;
+  if (query.centerId && (!center || (!isPast && center.employment === 'exited'))) {
+    throw new RuleError('not_in_org_chart', 'This worker is not in the org chart.', 'centerId');
+  }
+  const managers = chain
+    .slice(0, -1)
+    .filter(({ employment }) => (isPast ? employment === 'employed' : employment !== 'exited'));
+  return { ...ring, center, managers };
+}
 
 export const swirlEndpoints: Endpoint[] = [
-  defineEndpoint(swirlRoutes.listReports, async (context, { params, query }) => {
-    await authorizeForWorker(context, params.id, canReadProfile);
-    return loadCurrentRingPage(context, params.id, query.page);
+  defineEndpoint(swirlRoutes.getSwirlView, (context, { query }) => loadSwirlView(context, query)),
+
+  defineEndpoint(swirlRoutes.listReports, async (context, { params, query: { page } }) => {
+    const [, ring] = await Promise.all([
+      authorizeForWorker(context, params.id, canReadProfile),
+      loadCurrentRing(context, { centerId: params.id, page }),
+    ]);
+    return { items: ring.page === page ? ring.items : [], total: ring.total };
   }),
 ];

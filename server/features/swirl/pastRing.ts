@@ -1,0 +1,50 @@
+// Rings on a past date, from `job_periods`. A recorded manager may not have been employed on that date,
+// as when a company is entered with today's reporting lines. Their reports then count under the next
+// manager up who was, so that everyone employed is on exactly one ring.
+import sql, { empty, type Sql } from 'sql-template-tag';
+import type { TenantContext } from '@/server/platform/context';
+import { coversDate } from './managerChain';
+import { selectRingPage, type Ring, type RingQuery } from './ringPage';
+
+/** `managerCondition` completes `manager_id`, such as `IS NULL`. */
+function selectReports(tenantId: string, date: string, managerCondition: Sql): Sql {
+  const fromPeriods = sql`FROM job_periods period WHERE period.tenant_id = ${tenantId} AND ${coversDate('period', date)}`;
+  return sql`
+    SELECT worker_id AS id, true AS is_employed ${fromPeriods} AND manager_id ${managerCondition}
+    UNION ALL
+    SELECT id, false FROM workers worker
+    WHERE tenant_id = ${tenantId} AND manager_id ${managerCondition} AND (hire_date > ${date} OR exit_date <= ${date})
+      AND NOT EXISTS (SELECT ${fromPeriods} AND period.worker_id = worker.id OFFSET 0)`;
+}
+
+export function loadPastRing({ db, tenantId }: TenantContext, query: RingQuery, date: string): Promise<Ring> {
+  const { centerId } = query;
+  const selectItem = sql`
+    SELECT worker.id, first_name AS "firstName", last_name AS "lastName", period.job_title AS "jobTitle",
+           period.org_unit_id AS "orgUnitId",
+           (SELECT name FROM org_units WHERE tenant_id = period.tenant_id AND id = period.org_unit_id)
+             AS "orgUnitName",
+           'employed' AS employment, member.report_count AS "reportCount", member.team_size AS "teamSize"
+    FROM workers worker
+    JOIN job_periods period ON period.tenant_id = worker.tenant_id AND period.worker_id = worker.id
+    WHERE worker.tenant_id = ${tenantId} AND worker.id = member.id AND ${coversDate('period', date)}`;
+  // `depth` counts employed workers only, and `member_id` is the first of them below the center. Each
+  // worker has one manager, so a cycle that is reachable from the center passes through the center.
+  return db.queryRow<Ring>(sql`
+    WITH RECURSIVE team AS (
+      SELECT id, is_employed, is_employed::int AS depth, CASE WHEN is_employed THEN id END AS member_id
+      FROM (${selectReports(tenantId, date, centerId ? sql`= ${centerId}` : sql`IS NULL`)}) report
+      UNION ALL
+      SELECT report.id, report.is_employed, depth + report.is_employed::int,
+             coalesce(member_id, CASE WHEN report.is_employed THEN report.id END)
+      FROM team, LATERAL (${selectReports(tenantId, date, sql`= team.id`)}) report
+      ${centerId ? sql`WHERE report.id <> ${centerId}` : empty}
+    ), member AS (
+      SELECT member_id AS id, NULL AS manager_id, count(*) - 1 AS team_size,
+             count(*) FILTER (WHERE depth = 2) AS report_count,
+             (SELECT full_name FROM workers WHERE tenant_id = ${tenantId} AND id = member_id)
+      FROM team WHERE is_employed GROUP BY member_id
+    )
+    SELECT *, (SELECT coalesce(sum(team_size + 1), 0) FROM member) AS team_size
+    FROM (${selectRingPage(query, selectItem)}) ring_page`);
+}
