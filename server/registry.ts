@@ -2,8 +2,11 @@ import { deleteExpiredRecordsJob } from './features/accounts/cleanup';
 import { sendInvitationJob, sendPasswordResetJob } from './features/accounts/codeMail';
 import { passwordEndpoints } from './features/accounts/passwordRoutes';
 import { accountEndpoints } from './features/accounts/routes';
+import { auditEndpoints } from './features/audit/routes';
+import { feedbackEndpoints } from './features/feedback/routes';
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
+import { noteEndpoints } from './features/notes/routes';
 import { swirlEndpoints } from './features/swirl/routes';
 import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { compensationEndpoints } from './features/compensation/routes';
@@ -39,6 +42,9 @@ export const endpoints: Endpoint[] = [
   ...ratingEndpoints,
   ...positionEndpoints,
   ...swirlEndpoints,
+  ...auditEndpoints,
+  ...feedbackEndpoints,
+  ...noteEndpoints,
 ];
 
 export const jobs: Job[] = [

@@ -22,6 +22,13 @@ export function getDateInTimeZone(instant: Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+/** The first instant of `date` in `timeZone`. UTC offsets are multiples of 15 minutes, up to +14 hours. */
+export function getStartOfDayInTimeZone(date: string, timeZone: string): Date {
+  const instant = parseDate(date).subtract(14, 'hours');
+  while (getDateInTimeZone(instant.toDate(), timeZone) < date) instant.add(15, 'minutes');
+  return instant.toDate();
+}
+
 export function getYear(date: string): number {
   return Number(date.slice(0, 4));
 }

@@ -15,7 +15,7 @@ export function hasRoleAtLeast(role: Role, minimumRole: Role): boolean {
   return ROLES.indexOf(role) >= ROLES.indexOf(minimumRole);
 }
 
-function overseesWorker({ role, isInScope }: Relation): boolean {
+export function overseesWorker({ role, isInScope }: Relation): boolean {
   return role === 'admin' || (role === 'manager' && isInScope);
 }
 

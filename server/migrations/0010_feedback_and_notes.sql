@@ -13,7 +13,7 @@ CREATE TABLE feedback (
   FOREIGN KEY (tenant_id, author_id) REFERENCES workers ON DELETE CASCADE
 );
 CREATE INDEX feedback_by_worker ON feedback (tenant_id, worker_id, created_at, id);
-CREATE INDEX feedback_by_author ON feedback (tenant_id, author_id);
+CREATE INDEX feedback_by_author ON feedback (tenant_id, author_id, created_at, id);
 CALL isolate_by_tenant('feedback');
 
 CREATE TABLE private_notes (
@@ -29,6 +29,6 @@ CREATE TABLE private_notes (
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
   FOREIGN KEY (tenant_id, author_id) REFERENCES workers ON DELETE CASCADE
 );
-CREATE INDEX private_notes_by_worker ON private_notes (tenant_id, worker_id, author_id);
+CREATE INDEX private_notes_by_worker ON private_notes (tenant_id, worker_id, author_id, created_at, id);
 CREATE INDEX private_notes_by_author ON private_notes (tenant_id, author_id, created_at, id);
 CALL isolate_by_tenant('private_notes');

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
 import { expect, test } from 'vitest';
-import { addDays, countWeekdays, formatDateRange, getDateInTimeZone } from '@/domain/rules/dates';
+import {
+  addDays,
+  countWeekdays,
+  formatDateRange,
+  getDateInTimeZone,
+  getStartOfDayInTimeZone,
+} from '@/domain/rules/dates';
 
 test('countWeekdays equals a day-by-day count', () => {
   fc.assert(
@@ -33,4 +39,12 @@ test.each([
   ['2027-12-30', '2028-01-03', '30 December 2027 – 3 January 2028'],
 ])('%s to %s is formatted as "%s" in 2027', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate, '2027-03-01')).toBe(expected);
+});
+
+test.each([
+  ['Asia/Kathmandu', '2027-03-10', '2027-03-09T18:15:00.000Z'],
+  ['Pacific/Kiritimati', '2027-03-10', '2027-03-09T10:00:00.000Z'],
+  ['America/Santiago', '2024-09-08', '2024-09-08T04:00:00.000Z'], // Daylight saving time skips midnight.
+])('in %s, %s starts at %s', (timeZone, date, expected) => {
+  expect(getStartOfDayInTimeZone(date, timeZone).toISOString()).toBe(expected);
 });

@@ -17,11 +17,9 @@ export function createUnknownWorkerError(field?: string): NotFoundError | RuleEr
     : new NotFoundError(WORKER_NOT_FOUND_MESSAGE);
 }
 
-/** Returns the viewer's relation to a worker, or refuses with 403 when `isAllowed` rejects it. */
-export async function authorizeForWorker(
+export async function loadRelation(
   { db, tenantId, viewer }: ViewerContext,
   workerId: string,
-  isAllowed: (relation: Relation) => boolean,
   field?: string,
 ): Promise<Relation> {
   const worker =
@@ -31,7 +29,17 @@ export async function authorizeForWorker(
           sql`SELECT id, path FROM workers WHERE tenant_id = ${tenantId} AND id = ${workerId}`,
         );
   if (!worker) throw createUnknownWorkerError(field);
-  const relation = getRelation(viewer, worker);
+  return getRelation(viewer, worker);
+}
+
+/** Returns the viewer's relation to a worker, or refuses with 403 when `isAllowed` rejects it. */
+export async function authorizeForWorker(
+  context: ViewerContext,
+  workerId: string,
+  isAllowed: (relation: Relation) => boolean,
+  field?: string,
+): Promise<Relation> {
+  const relation = await loadRelation(context, workerId, field);
   if (!isAllowed(relation)) throw new ForbiddenError();
   return relation;
 }
