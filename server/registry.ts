@@ -7,6 +7,7 @@ import { feedbackEndpoints } from './features/feedback/routes';
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
 import { noteEndpoints } from './features/notes/routes';
+import { setupEndpoints } from './features/setup/routes';
 import { swirlEndpoints } from './features/swirl/routes';
 import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { compensationEndpoints } from './features/compensation/routes';
@@ -19,6 +20,7 @@ import { secondFactorEndpoints } from './features/secondFactor/routes';
 import { deviceSessionEndpoints } from './features/sessions/deviceRoutes';
 import { sessionEndpoints } from './features/sessions/routes';
 import { tenantEndpoints } from './features/tenants/routes';
+import { rosterEndpoints } from './features/workers/roster';
 import { workerEndpoints } from './features/workers/routes';
 import type { Endpoint } from './platform/endpoint';
 import type { Job } from './platform/jobs';
@@ -36,6 +38,8 @@ export const endpoints: Endpoint[] = [
   ...orgUnitEndpoints,
   ...workerEndpoints,
   ...workerAdminEndpoints,
+  ...rosterEndpoints,
+  ...setupEndpoints,
   ...timeOffTypeEndpoints,
   ...grantEndpoints,
   ...compensationEndpoints,

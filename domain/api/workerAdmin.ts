@@ -14,7 +14,7 @@ import {
 } from './fields';
 import { newGrantSchema } from './grants';
 import { defineRoute } from './route';
-import { workerSchema } from './workers';
+import { workerSchema, workerSummarySchema } from './workers';
 
 const MAX_FIRST_GRANTS = 50;
 
@@ -43,8 +43,28 @@ const newWorkerSchema = workerFields.extend({
     .array(newGrantSchema.omit({ id: true, workerId: true }), 'Use a list of grants')
     .max(MAX_FIRST_GRANTS, `Add at most ${MAX_FIRST_GRANTS} grants`)
     .nullish(),
+  invite: switchField.nullish(),
 });
 export type NewWorker = z.output<typeof newWorkerSchema>;
+
+const teamMoveFields = z.object({
+  /** May be one of the direct reports, who then keeps their manager and takes over the others. */
+  newManagerId: idField,
+});
+
+const teamMoveSummarySchema = z.object({
+  /** The direct reports who get the new manager. */
+  reportCount: z.number(),
+  /** The first few of them, by name. */
+  sampleReports: z.array(workerSummarySchema),
+  /** Those reports and every active worker below them. */
+  teamSize: z.number(),
+  /** The pending time off requests that follow the reports. */
+  pendingRequestCount: z.number(),
+  /** The new manager's role changes from employee to manager. */
+  promotesNewManager: z.boolean(),
+});
+export type TeamMoveSummary = z.output<typeof teamMoveSummarySchema>;
 
 export const workerAdminRoutes = {
   createWorker: defineRoute({
@@ -108,5 +128,38 @@ export const workerAdminRoutes = {
       version: versionField,
     }),
     response: workerSchema,
+  }),
+  previewTeamMove: defineRoute({
+    method: 'GET',
+    path: '/workers/:id/team-move',
+    summary: "Preview moving a manager's direct reports to another manager",
+    access: 'admin',
+    params: idParams,
+    query: teamMoveFields,
+    response: teamMoveSummarySchema,
+  }),
+  moveTeam: defineRoute({
+    method: 'POST',
+    path: '/workers/:id/team-move',
+    summary: "Move a manager's direct reports to another manager",
+    access: 'admin',
+    params: idParams,
+    body: teamMoveFields,
+    response: teamMoveSummarySchema,
+  }),
+  anonymizeWorker: defineRoute({
+    method: 'POST',
+    path: '/workers/:id/anonymization',
+    summary: "Erase a leaver's personal data for good. Past figures stay the same",
+    access: 'admin',
+    params: idParams,
+    response: workerSchema,
+  }),
+  deleteWorker: defineRoute({
+    method: 'DELETE',
+    path: '/workers/:id',
+    summary: 'Delete a worker who was entered by mistake, with their pay, ratings and grants',
+    access: 'admin',
+    params: idParams,
   }),
 };

@@ -5,6 +5,8 @@ CREATE TABLE mail_messages (
   kind text NOT NULL,
   recipient text NOT NULL,
   content jsonb NOT NULL,
+  -- The other worker whose name is in content, so that anonymization can find the text.
+  mentioned_worker_id uuid,
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'retrying', 'sent', 'failed')),
   last_error text,
   created_at timestamptz(3) NOT NULL,

@@ -17,6 +17,8 @@ export interface MailMessage {
   kind: string;
   recipient: string;
   content: MailContent;
+  /** The other worker whose name is in `content`. */
+  mentionedWorkerId?: string | null;
 }
 
 const payloadSchema = z.object({ tenantId: z.string(), messageId: z.string() });
@@ -96,17 +98,17 @@ interface QueueOptions {
   isBulk: boolean;
 }
 
-/** Queues a message per row of `selection` (worker id, kind, recipient, content), and returns their number. */
+/** Queues a message per row of `selection`, which has the columns of a `MailMessage`. Returns their number. */
 export async function queueSelectedMail(
   { db, tenantId, now }: TenantContext,
   selection: Sql,
   { job, isBulk }: QueueOptions,
 ): Promise<number> {
   const { messageCount } = await db.queryRow<{ messageCount: number }>(sql`
-    WITH message (worker_id, kind, recipient, content) AS (${selection}),
+    WITH message (worker_id, kind, recipient, content, mentioned_worker_id) AS (${selection}),
     queued AS (
-      INSERT INTO mail_messages (tenant_id, worker_id, kind, recipient, content, created_at)
-      SELECT ${tenantId}, worker_id, kind, recipient, content, ${now} FROM message
+      INSERT INTO mail_messages (tenant_id, worker_id, kind, recipient, content, mentioned_worker_id, created_at)
+      SELECT ${tenantId}, worker_id, kind, recipient, content, mentioned_worker_id, ${now} FROM message
       RETURNING json_build_object('tenantId', tenant_id, 'messageId', id) AS payload
     )
     SELECT count(*) AS message_count,
@@ -124,6 +126,6 @@ export async function queueMail(
   if (messages.length === 0) return;
   const selection = sql`
     SELECT * FROM jsonb_to_recordset(${JSON.stringify(messages)})
-      AS ("workerId" uuid, kind text, recipient text, content jsonb)`;
+      AS ("workerId" uuid, kind text, recipient text, content jsonb, "mentionedWorkerId" uuid)`;
   await queueSelectedMail(context, selection, { job, isBulk: false });
 }

@@ -26,6 +26,7 @@ const REQUEST_BUILDERS = {
     { ...newWorker, managerId: otherId, exitDate: date },
   ],
   move: ({ path, otherId, flag }) => ['PATCH', path, { managerId: otherId, correction: flag }],
+  moveTeam: ({ path, otherId }) => ['POST', `${path}/team-move`, { newManagerId: otherId }],
   editJob: ({ path, jobLevel, flag }) => ['PATCH', path, { jobLevel, correction: flag }],
   editHireDate: ({ path, date }) => ['PATCH', path, { hireDate: date }],
   editExitAndManager: ({ path, date, otherId }) => ['PATCH', path, { exitDate: date, managerId: otherId }],

@@ -94,7 +94,7 @@ export async function queuePasswordReset(
   email: string,
 ): Promise<void> {
   const message = sql`
-    SELECT worker.id, 'passwordReset', ${SECURITY_EMAIL}, ${JSON.stringify(buildPasswordResetOpening(tenant))}::jsonb
+    SELECT worker.id, 'passwordReset', ${SECURITY_EMAIL}, ${JSON.stringify(buildPasswordResetOpening(tenant))}::jsonb, NULL::uuid
     FROM workers worker
     LEFT JOIN accounts account ON account.tenant_id = worker.tenant_id AND account.worker_id = worker.id
     WHERE worker.tenant_id = ${tenant.id} AND worker.email = ${email}`;

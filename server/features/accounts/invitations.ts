@@ -22,7 +22,7 @@ async function inviteMatchingWorkers(
     RETURNING worker_id, 'invitation',
       (SELECT ${SECURITY_EMAIL} FROM workers worker
        WHERE worker.tenant_id = account.tenant_id AND worker.id = account.worker_id),
-      ${JSON.stringify(content)}::jsonb`;
+      ${JSON.stringify(content)}::jsonb, NULL::uuid`;
   const isBulk = soleWorkerId === null;
   const workerCount = await queueSelectedMail(context, messages, { job: sendInvitationJob, isBulk });
   if (workerCount > 0) {

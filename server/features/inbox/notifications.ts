@@ -23,14 +23,17 @@ interface MailedNotification {
   title: string;
   body: string;
   targetId: string;
+  mentionedWorkerId: string | null;
 }
 
-function buildMail({ recipientId, email, kind, title, body, targetId }: MailedNotification): MailMessage {
+function buildMail(notification: MailedNotification): MailMessage {
+  const { recipientId, email, kind, title, body, targetId, mentionedWorkerId } = notification;
   const { targetType } = NOTIFICATION_KINDS[kind];
   return {
     workerId: recipientId,
     kind,
     recipient: email,
+    mentionedWorkerId,
     content: {
       subject: title,
       paragraphs: [body],
@@ -58,7 +61,7 @@ export async function sendNotifications(
       FROM jsonb_to_recordset(${JSON.stringify(items)})
         AS item ("recipientId" uuid, kind text, category text, title text, body text, "targetType" text,
                  "targetId" uuid, "mentionedWorkerId" uuid)
-      RETURNING recipient_id, kind, category, title, body, target_id
+      RETURNING recipient_id, kind, category, title, body, target_id, mentioned_worker_id
     )
     SELECT inserted.*, worker.email
     FROM inserted

@@ -1,14 +1,18 @@
 import isEqual from 'lodash/isEqual';
+import type { ExitPlan } from '@/domain/api/roster';
 import { workerAdminRoutes } from '@/domain/api/workerAdmin';
 import { formatLongDate } from '@/domain/rules/dates';
 import type { TenantContext } from '@/server/platform/context';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { assertCurrentVersion, RuleError } from '@/server/platform/errors';
+import { anonymizeWorker } from './anonymization';
 import { createWorker } from './creation';
+import { deleteWorker } from './deletion';
 import { editWorker } from './edits';
-import { findExitPlan, loadEligibleSuccessor, type ExitPlan } from './exitPlans';
+import { findExitPlan, loadEligibleSuccessor } from './exitPlans';
 import { beginWorkerWrite } from './exits';
 import { loadWorker, type WorkerRow } from './queries';
+import { moveReports, planTeamMove } from './teamMoves';
 
 const DEFAULT_EXIT_PLAN: ExitPlan = { newManagerId: null, newManagerName: null, reopenPosition: false };
 
@@ -78,4 +82,25 @@ export const workerAdminEndpoints: Endpoint[] = [
       },
     });
   }),
+
+  defineEndpoint(workerAdminRoutes.previewTeamMove, async (context, { params, query }) => {
+    const { summary } = await planTeamMove(context, await loadWorker(context, params.id), query.newManagerId);
+    return summary;
+  }),
+
+  defineEndpoint(workerAdminRoutes.moveTeam, async (context, { params, body }) => {
+    const manager = await loadWorkerForWrite(context, params.id);
+    const { move, summary } = await planTeamMove(context, manager, body.newManagerId);
+    await moveReports(context, move);
+    return summary;
+  }),
+
+  defineEndpoint(workerAdminRoutes.anonymizeWorker, async (context, { params }) => {
+    await anonymizeWorker(context, await loadWorkerForWrite(context, params.id));
+    return loadWorker(context, params.id);
+  }),
+
+  defineEndpoint(workerAdminRoutes.deleteWorker, async (context, { params }) =>
+    deleteWorker(context, await loadWorkerForWrite(context, params.id)),
+  ),
 ];

@@ -7,6 +7,11 @@ export function isActive(alias: string, today: string): Sql {
   return sql`(${raw(alias)}.exit_date IS NULL OR ${raw(alias)}.exit_date > ${today})`;
 }
 
+/** Active, and not the first admin before their placement, who appears in no search or figure. */
+export function isActiveInOrgUnit(alias: string, today: string): Sql {
+  return sql`(${raw(alias)}.org_unit_id IS NOT NULL AND ${isActive(alias, today)})`;
+}
+
 /** Reports, directly or transitively, to the worker with this path. '~' sorts after every path character. */
 export function isBelowPath(alias: string, path: string | Sql): Sql {
   return sql`(${raw(alias)}.path > ${path} AND ${raw(alias)}.path < ${path} || '~')`;

@@ -1,12 +1,13 @@
 import mapKeys from 'lodash/mapKeys';
 import type { NewWorker } from '@/domain/api/workerAdmin';
 import { isActiveOn } from '@/domain/rules/organization';
+import { inviteWorkers } from '@/server/features/accounts/invitations';
 import { createCompensationRecord } from '@/server/features/compensation/records';
 import { createGrant } from '@/server/features/grants/writes';
 import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { ViewerContext } from '@/server/platform/context';
-import { ApiError } from '@/server/platform/errors';
+import { ApiError, RuleError } from '@/server/platform/errors';
 import { reserveRecordId } from '@/server/platform/idempotency';
 import { scheduleExit } from './exitPlans';
 import { beginWorkerWrite } from './exits';
@@ -35,7 +36,7 @@ async function prefixFieldErrors(path: string, write: Promise<unknown>): Promise
 async function createFirstRecords(
   context: ViewerContext,
   worker: WorkerRow,
-  { compensation, grants }: NewWorker,
+  { compensation, grants, invite }: NewWorker,
 ): Promise<void> {
   if (compensation) {
     await prefixFieldErrors('compensation', createCompensationRecord(context, worker.id, compensation));
@@ -43,6 +44,15 @@ async function createFirstRecords(
   for (const [index, grant] of (grants ?? []).entries()) {
     await prefixFieldErrors(`grants.${index}`, createGrant(context, { ...grant, workerId: worker.id }));
   }
+  if (!invite) return;
+  if (!worker.userEnabled || worker.status === 'inactive') {
+    throw new RuleError(
+      'not_invitable',
+      'Only an active worker who is allowed to sign in can be invited. Allow sign-in, or save without the invitation.',
+      'invite',
+    );
+  }
+  await inviteWorkers(context, [worker.id]);
 }
 
 export async function createWorker(context: ViewerContext, input: NewWorker): Promise<WorkerRow> {

@@ -2,14 +2,17 @@
 import isMatch from 'lodash/isMatch';
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
+import type { ExitPlan } from '@/domain/api/roster';
 import { isActiveOn, JOB_FIELDS, type JobField } from '@/domain/rules/organization';
+import { handleEmailChange } from '@/server/features/accounts/emailChange';
 import { reassignPendingApprovals } from '@/server/features/approvals/routing';
 import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
+import { deleteWorkerSessions } from '@/server/features/sessions/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
 import { changeEmploymentDates, findPreviousExitDate } from './employmentDates';
-import { deleteExitPlan, scheduleExit, type ExitPlan } from './exitPlans';
+import { deleteExitPlan, scheduleExit } from './exitPlans';
 import { applyDueExits } from './exits';
 import { correctLatestJobPeriod, recordJobChanges, startEmployment } from './jobChanges';
 import { loadWorker, type WorkerRow } from './queries';
@@ -22,6 +25,7 @@ import {
   assertHireNotBeforeExit,
   assertNoCycle,
   assertNotAnonymized,
+  assertNotLastAdmin,
   assertWithinDepthLimit,
   loadEligibleManager,
 } from './validation';
@@ -48,9 +52,19 @@ function hasChanged({ before, after }: Transition, ...fields: (keyof WorkerRecor
   return fields.some((field) => before[field] !== after[field]);
 }
 
+/** The field whose change takes admin access away, now or on a later date. */
+function findAdminRemovingField(transition: Transition): string | undefined {
+  const { after } = transition;
+  if (hasChanged(transition, 'role')) return 'role';
+  if (hasChanged(transition, 'userEnabled') && !after.userEnabled) return 'userEnabled';
+  return hasChanged(transition, 'exitDate') && after.exitDate !== null ? 'exitDate' : undefined;
+}
+
 async function validateFields(context: TenantContext, transition: Transition): Promise<void> {
   const { action, before, after, isReturning } = transition;
   if (before.status === 'inactive') await assertNotAnonymized(context, before.id);
+  const adminRemovingField = findAdminRemovingField(transition);
+  if (adminRemovingField) await assertNotLastAdmin(context, before, adminRemovingField);
   if (hasChanged(transition, 'role') && after.role === 'employee') await assertDemotable(context, before);
   if (hasChanged(transition, 'email')) await assertEmailUnused(context, after.email);
 
@@ -98,6 +112,14 @@ async function writeJobHistory(
 
 async function updateAccess(context: TenantContext, transition: Transition): Promise<void> {
   const { before, after, isReturning } = transition;
+  if (hasChanged(transition, 'userEnabled') || isReturning) await deleteWorkerSessions(context, before.id);
+  if (hasChanged(transition, 'email')) {
+    await handleEmailChange(context, {
+      workerId: before.id,
+      previousEmail: before.email,
+      newEmail: after.email,
+    });
+  }
   if (isReturning || hasChanged(transition, 'managerId', 'role', 'userEnabled')) {
     await reassignPendingApprovals(context, [before.id]);
   }

@@ -1,18 +1,12 @@
 // What is to happen on a worker's exit date. `exits.ts` carries it out.
 import sql from 'sql-template-tag';
+import type { ExitPlan } from '@/domain/api/roster';
 import { formatLongDate } from '@/domain/rules/dates';
 import type { TenantContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
 import type { WorkerRow } from './queries';
 import { isInSubtree, listReportIds, measureSubtrees } from './reportingLines';
 import { assertWithinDepthLimit, loadEligibleManager } from './validation';
-
-export interface ExitPlan {
-  /** Null moves the reports to the leaver's own manager. */
-  newManagerId: string | null;
-  newManagerName: string | null;
-  reopenPosition: boolean;
-}
 
 /** Loads the worker chosen to take over the leaver's reports on `exitDate`. */
 export async function loadEligibleSuccessor(

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { getDateInTimeZone } from '@/domain/rules/dates';
 import { isActiveOn } from '@/domain/rules/organization';
 import { reassignPendingApprovals } from '@/server/features/approvals/routing';
+import { deleteWorkerSessions } from '@/server/features/sessions/queries';
 import { runInTenant, type TenantContext } from '@/server/platform/context';
 import { runInTransaction } from '@/server/platform/database';
 import type { Job } from '@/server/platform/jobs';
@@ -69,6 +70,7 @@ async function applyExit(context: TenantContext, exit: DueExit): Promise<void> {
   const leaver = await loadWorker(context, exit.workerId);
   await reassignReports(context, exit, leaver);
   await deleteExitPlan(context, leaver.id);
+  await deleteWorkerSessions(context, leaver.id);
   await clearUnitHead(context, leaver);
   if (exit.reopenPosition) await reopenPositions(context, leaver);
   await reassignPendingApprovals(context, [leaver.id]);

@@ -4,22 +4,23 @@ import { idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
-import { isActive } from './conditions';
+import { isActiveInOrgUnit } from './conditions';
 import { selectWorkerColumns, type WorkerRow } from './queries';
 import { matchesNameWord } from './search';
 
 const nameCursorSchema = z.tuple([storableString, idField]);
 const wordCursorSchema = z.tuple([storableString, storableString, idField]);
 
-/** `condition` refers to a row of `workers` aliased as `worker`. */
-export async function listWorkersByName(
-  { db, tenantId, today }: TenantContext,
+/** `columns` and `condition` refer to a row of `workers` aliased as `worker`. */
+export async function listWorkersByName<Row extends WorkerRow>(
+  { db, tenantId }: TenantContext,
+  columns: Sql,
   condition: Sql,
   { limit, cursor }: PageQuery,
-): Promise<Page<WorkerRow>> {
+): Promise<Page<Row>> {
   const key = decodeCursor(cursor, nameCursorSchema);
-  const workers = await db.queryRows<WorkerRow>(sql`
-    SELECT ${selectWorkerColumns(today)} FROM workers worker
+  const workers = await db.queryRows<Row>(sql`
+    SELECT ${columns} FROM workers worker
     WHERE worker.tenant_id = ${tenantId} AND ${condition}
       ${key ? sql`AND (worker.full_name, worker.id) > (${key[0]}, ${key[1]})` : empty}
     ORDER BY worker.full_name, worker.id LIMIT ${limit + 1}`);
@@ -35,8 +36,8 @@ export async function searchActiveWorkers(
   { q, limit, cursor }: PageQuery & { q: string },
 ): Promise<Page<WorkerRow>> {
   const { db, tenantId, today } = context;
-  const isSearchable = sql`worker.org_unit_id IS NOT NULL AND ${isActive('worker', today)}`;
-  if (!q) return listWorkersByName(context, isSearchable, { limit, cursor });
+  const isSearchable = isActiveInOrgUnit('worker', today);
+  if (!q) return listWorkersByName(context, selectWorkerColumns(today), isSearchable, { limit, cursor });
 
   const key = decodeCursor(cursor, wordCursorSchema);
   const workers = await db.queryRows<WorkerRow & { word: string }>(sql`

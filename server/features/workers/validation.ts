@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { formatLongDate } from '@/domain/rules/dates';
 import { MAX_HIERARCHY_DEPTH } from '@/domain/rules/organization';
 import { formatCount } from '@/domain/rules/text';
+import { canSignIn } from '@/server/features/accounts/conditions';
 import type { TenantContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
 import { loadWorker, selectWorkerColumns, type WorkerRow } from './queries';
@@ -89,6 +90,24 @@ export async function assertDemotable(context: TenantContext, worker: WorkerRow)
     'has_reports',
     `${worker.fullName} still has ${formatCount(reportCount, 'direct report')}. Move the team to another manager first.`,
     'role',
+  );
+}
+
+/** An admin with a scheduled exit does not count as a remaining one, or exits could remove them all. */
+export async function assertNotLastAdmin(
+  { db, tenantId, today }: TenantContext,
+  worker: WorkerRow,
+  field?: string,
+): Promise<void> {
+  if (worker.role !== 'admin') return;
+  const { isLastAdmin } = await db.queryRow<{ isLastAdmin: boolean | null }>(sql`
+    SELECT bool_or(id = ${worker.id}) AND NOT bool_or(id <> ${worker.id} AND exit_date IS NULL) AS is_last_admin
+    FROM workers admin WHERE tenant_id = ${tenantId} AND role = 'admin' AND ${canSignIn('admin', today)}`);
+  if (!isLastAdmin) return;
+  throw new RuleError(
+    'last_admin',
+    `${worker.fullName} is the last admin who can sign in and is not due to leave. First make someone else an admin and have them accept their invitation.`,
+    field,
   );
 }
 

@@ -1,0 +1,88 @@
+// The admin's reads of workers. Unlike the search, they include leavers and the unplaced first admin.
+import compact from 'lodash/compact';
+import sql, { join, type Sql } from 'sql-template-tag';
+import { rosterRoutes, type RosterEntry, type RosterQuery } from '@/domain/api/roster';
+import { assertOrgUnitExists, selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
+import { listPositions } from '@/server/features/positions/queries';
+import { buildProblemConditions, selectProblems } from '@/server/features/setup/problems';
+import type { TenantContext } from '@/server/platform/context';
+import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
+import { isActive } from './conditions';
+import { findExitPlan } from './exitPlans';
+import { listJobPeriods } from './jobHistory';
+import { listWorkersByName } from './lists';
+import { loadWorker, selectWorkerColumns, type WorkerRow } from './queries';
+import { createUnknownWorkerError } from './relation';
+import { listReportIds } from './reportingLines';
+import { matchesNameWord, startsWith } from './search';
+
+type RosterRow = WorkerRow & RosterEntry;
+
+function selectRosterColumns(context: TenantContext): Sql {
+  return sql`${selectWorkerColumns(context.today)}, worker.anonymized, ${selectProblems(context)} AS problems`;
+}
+
+function matchesNameOrEmail(tenantId: string, query: string): Sql {
+  return sql`worker.id IN (
+    SELECT worker_id FROM worker_name_words name_word
+    WHERE tenant_id = ${tenantId} AND ${matchesNameWord('name_word', query)}
+    UNION ALL
+    SELECT id FROM workers WHERE tenant_id = ${tenantId} AND ${startsWith(sql`email`, sql`${query.toLowerCase()}`)})`;
+}
+
+function isInOrgUnit(tenantId: string, orgUnitId: string, isDirectOnly = false): Sql {
+  if (isDirectOnly) return sql`worker.org_unit_id = ${orgUnitId}`;
+  return sql`worker.org_unit_id IN (SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree)`;
+}
+
+function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
+  const { tenantId, today } = context;
+  const { q, status, role, orgUnitId, direct, managerId, problem } = query;
+  const conditions = compact([
+    q && matchesNameOrEmail(tenantId, q),
+    status === 'active' && isActive('worker', today),
+    status === 'inactive' && sql`NOT ${isActive('worker', today)}`,
+    role && sql`worker.role = ${role}`,
+    orgUnitId && isInOrgUnit(tenantId, orgUnitId, direct),
+    managerId && sql`worker.manager_id = ${managerId}`,
+    problem && buildProblemConditions(context)[problem],
+  ]);
+  return join([sql`true`, ...conditions], ' AND ');
+}
+
+export const rosterEndpoints: Endpoint[] = [
+  defineEndpoint(rosterRoutes.listRosterEntries, async (context, { query }) => {
+    const [page] = await Promise.all([
+      listWorkersByName<RosterRow>(
+        context,
+        selectRosterColumns(context),
+        buildRosterCondition(context, query),
+        query,
+      ),
+      query.orgUnitId && assertOrgUnitExists(context, query.orgUnitId, 'orgUnitId'),
+      query.managerId && loadWorker(context, query.managerId, 'managerId'),
+    ]);
+    return page;
+  }),
+
+  defineEndpoint(rosterRoutes.getRosterEntry, async (context, { params: { id } }) => {
+    const [worker, reportIds, exitPlan = null, positions] = await Promise.all([
+      context.db.queryOptionalRow<RosterRow>(sql`
+        SELECT ${selectRosterColumns(context)} FROM workers worker
+        WHERE worker.tenant_id = ${context.tenantId} AND worker.id = ${id}`),
+      listReportIds(context, id),
+      findExitPlan(context, id),
+      listPositions(context, { workerId: id, state: 'filled', limit: 1 }),
+    ]);
+    if (!worker) throw createUnknownWorkerError();
+    return { ...worker, reportCount: reportIds.length, exitPlan, position: positions.items[0] ?? null };
+  }),
+
+  defineEndpoint(rosterRoutes.listJobHistory, async (context, { params, query }) => {
+    const [, page] = await Promise.all([
+      loadWorker(context, params.id),
+      listJobPeriods(context, params.id, query),
+    ]);
+    return page;
+  }),
+];
