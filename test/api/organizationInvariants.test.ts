@@ -1,16 +1,12 @@
 import fc from 'fast-check';
-import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
-import pick from 'lodash/pick';
 import { expect, test } from 'vitest';
 import { addDays, getDateInTimeZone } from '@/domain/rules/dates';
 import { applyScheduledExitsJob } from '@/server/features/workers/exits';
 import { setUpServer, TODAY } from '@/test/support/apiFixture';
+import { expectOrganizationInvariants } from '@/test/support/organizationInvariants';
 import { createTestTenant } from '@/test/support/tenant';
 
 const server = setUpServer();
-
-const JOB_COLUMNS = ['org_unit_id', 'manager_id', 'job_title', 'job_level'];
 
 const getToday = () => getDateInTimeZone(server.clock.getTime(), 'UTC');
 
@@ -52,45 +48,6 @@ const stepArbitrary = fc.noBias(
   }),
 );
 
-function expectValidReportingLine(worker, manager) {
-  const isActive = ({ exit_date }) => exit_date === null || exit_date > getToday();
-  // A path that extends the manager's path also rules out a cycle.
-  expect(worker.path.replace(/[^.]+\.$/, '')).toBe(manager?.path ?? '');
-  if (manager && isActive(worker)) {
-    expect(isActive(manager)).toBe(true);
-    expect(manager.role).not.toBe('employee');
-  }
-}
-
-function expectValidJobPeriods(worker, periods) {
-  expect(periods[0].starts_with_hire).toBe(true);
-  periods.slice(1).forEach((period, index) => {
-    const previous = periods[index];
-    expect(period.starts_with_hire).toBe(previous.ends_with_exit);
-    if (period.starts_with_hire) expect(period.valid_from >= previous.valid_to).toBe(true);
-    else expect(period.valid_from).toBe(previous.valid_to);
-  });
-  expect(periods.findLast((period) => period.starts_with_hire).valid_from).toBe(worker.hire_date);
-  const latest = periods.at(-1);
-  expect(latest).toMatchObject({
-    valid_to: worker.exit_date ?? 'infinity',
-    ends_with_exit: worker.exit_date !== null,
-  });
-  if (latest.valid_to > getToday()) expect(latest).toMatchObject(pick(worker, JOB_COLUMNS));
-}
-
-async function expectInvariants(tenantId: string) {
-  const queryRows = async (text) => (await server.services.pool.query(text, [tenantId])).rows;
-  const workers = await queryRows('SELECT * FROM workers WHERE tenant_id = $1 AND org_unit_id IS NOT NULL');
-  const periods = await queryRows('SELECT * FROM job_periods WHERE tenant_id = $1 ORDER BY valid_from, id');
-  const workersById = keyBy(workers, 'id');
-  const periodsByWorkerId = groupBy(periods, 'worker_id');
-  for (const worker of workers) {
-    expectValidReportingLine(worker, workersById[worker.manager_id]);
-    expectValidJobPeriods(worker, periodsByWorkerId[worker.id]);
-  }
-}
-
 test('reporting lines and job history stay consistent through random changes', async () => {
   const acceptedKinds = new Set();
   const property = fc.asyncProperty(
@@ -116,7 +73,7 @@ test('reporting lines and job history stay consistent through random changes', a
         if (status !== 422) acceptedKinds.add(step.kind);
         server.clock.advanceTime({ days: step.elapsedDays });
         await applyScheduledExitsJob.run(server.services);
-        await expectInvariants(workers[0].tenantId);
+        await expectOrganizationInvariants(server, workers[0].tenantId, getToday());
       }
     },
   );
