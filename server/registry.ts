@@ -4,11 +4,16 @@ import { passwordEndpoints } from './features/accounts/passwordRoutes';
 import { accountEndpoints } from './features/accounts/routes';
 import { auditEndpoints } from './features/audit/routes';
 import { feedbackEndpoints } from './features/feedback/routes';
+import { remindApproversJob } from './features/approvals/reminders';
+import { approvalEndpoints } from './features/approvals/routes';
 import { grantEndpoints } from './features/grants/routes';
 import { healthEndpoints } from './features/health/routes';
 import { noteEndpoints } from './features/notes/routes';
 import { setupEndpoints } from './features/setup/routes';
 import { swirlEndpoints } from './features/swirl/routes';
+import { holidayEndpoints } from './features/holidays/routes';
+import { inboxEndpoints } from './features/inbox/routes';
+import { timeOffEndpoints } from './features/timeOff/routes';
 import { timeOffTypeEndpoints } from './features/timeOff/types';
 import { compensationEndpoints } from './features/compensation/routes';
 import { positionEndpoints } from './features/positions/routes';
@@ -42,6 +47,10 @@ export const endpoints: Endpoint[] = [
   ...setupEndpoints,
   ...timeOffTypeEndpoints,
   ...grantEndpoints,
+  ...timeOffEndpoints,
+  ...holidayEndpoints,
+  ...approvalEndpoints,
+  ...inboxEndpoints,
   ...compensationEndpoints,
   ...ratingEndpoints,
   ...positionEndpoints,
@@ -57,5 +66,6 @@ export const jobs: Job[] = [
   sendInvitationJob,
   sendPasswordResetJob,
   deleteExpiredRecordsJob,
+  remindApproversJob,
   applyScheduledExitsJob,
 ];

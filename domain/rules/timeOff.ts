@@ -46,7 +46,12 @@ export interface RequestViolation {
 }
 
 interface RequestCheck extends Omit<RequestViolation, 'message'> {
-  findMessage(draft: RequestDraft, constraints: RequestConstraints): string | undefined;
+  /** `allDrafts` holds `draft` and those submitted with it. */
+  findMessage(
+    draft: RequestDraft,
+    constraints: RequestConstraints,
+    allDrafts: RequestDraft[],
+  ): string | undefined;
 }
 
 export function formatHours(hours: number): string {
@@ -100,12 +105,18 @@ function findOverlapMessage(
   return `These dates overlap your ${conflict.status} request for ${dates}`;
 }
 
-function findBalanceMessage(draft: RequestDraft, { balances }: RequestConstraints): string | undefined {
+function findBalanceMessage(
+  draft: RequestDraft,
+  { balances }: RequestConstraints,
+  allDrafts: RequestDraft[],
+): string | undefined {
   const year = getYear(draft.startDate);
   const balance = balances.find((candidate) => candidate.year === year);
   if (!balance) return `Insufficient balance: you have no time off of this type granted for ${year}`;
-  if (calculateAvailableAfter(balance.available, draft) >= 0) return undefined;
-  return `Insufficient balance: this needs ${formatHours(calculateTotalHours(draft))} and you have ${formatHours(balance.available)} available in ${year}`;
+  const draftsOfYear = allDrafts.filter(({ startDate }) => getYear(startDate) === year);
+  const requiredHours = sumHours(draftsOfYear.map(calculateTotalHours));
+  if (requiredHours <= balance.available) return undefined;
+  return `Insufficient balance: this needs ${formatHours(requiredHours)} and you have ${formatHours(balance.available)} available in ${year}`;
 }
 
 const REQUEST_CHECKS: RequestCheck[] = [
@@ -142,33 +153,26 @@ const REQUEST_CHECKS: RequestCheck[] = [
         ? `Time off cannot start before your hire date, ${formatLongDate(hireDate)}`
         : undefined,
   },
+  {
+    code: 'overlapping_parts',
+    field: 'startDate',
+    findMessage: (draft, _constraints, allDrafts) =>
+      allDrafts.filter((other) => hasOverlap(other, draft)).length > 1
+        ? 'The parts of this request overlap each other'
+        : undefined,
+  },
   { code: 'overlapping_request', field: 'startDate', findMessage: findOverlapMessage },
   { code: 'insufficient_balance', field: 'typeId', findMessage: findBalanceMessage },
 ];
-
-function reserveDraft(constraints: RequestConstraints, draft: RequestDraft): RequestConstraints {
-  return {
-    ...constraints,
-    requests: [...constraints.requests, { ...draft, status: 'pending' }],
-    balances: constraints.balances.map(({ year, available }) => ({
-      year,
-      available: year === getYear(draft.startDate) ? calculateAvailableAfter(available, draft) : available,
-    })),
-  };
-}
 
 /** Returns the first rule that `drafts` break when they are submitted together. */
 export function findRequestViolation(
   drafts: RequestDraft[],
   constraints: RequestConstraints,
 ): RequestViolation | undefined {
-  let remaining = constraints;
-  for (const draft of drafts) {
-    for (const { code, field, findMessage } of REQUEST_CHECKS) {
-      const message = findMessage(draft, remaining);
-      if (message) return { code, field, message };
-    }
-    remaining = reserveDraft(remaining, draft);
+  for (const { code, field, findMessage } of REQUEST_CHECKS) {
+    const message = drafts.map((draft) => findMessage(draft, constraints, drafts)).find(Boolean);
+    if (message) return { code, field, message };
   }
   return undefined;
 }
@@ -193,4 +197,20 @@ export function splitDateRange(range: DateRange, holidayDates: string[]): DateRa
     startDate = addDays(holiday ?? lastDate, 1);
   }
   return parts;
+}
+
+/**
+ * The age in calendar days from which a pending request has waited `REMINDER_WORKING_DAYS`.
+ * Undefined when `today` is not a working day, on which nobody is reminded.
+ */
+export function calculateReminderAgeDays(today: string, holidayDates: string[]): number | undefined {
+  const isWorkingDay = (date: string): boolean => isWeekday(date) && !holidayDates.includes(date);
+  if (!isWorkingDay(today)) return undefined;
+  let ageDays = 0;
+  let workingDayCount = 0;
+  while (workingDayCount < REMINDER_WORKING_DAYS) {
+    ageDays++;
+    if (isWorkingDay(addDays(today, -ageDays))) workingDayCount++;
+  }
+  return ageDays;
 }

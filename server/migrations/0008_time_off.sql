@@ -21,6 +21,8 @@ CREATE TABLE time_off_grants (
   type_id uuid NOT NULL,
   year smallint NOT NULL,
   hours_hundredths integer NOT NULL CHECK (hours_hundredths >= 0),
+  -- The part of the hours that came from the previous year. Copying to the next year leaves it out.
+  carry_over_hundredths integer NOT NULL DEFAULT 0 CHECK (carry_over_hundredths BETWEEN 0 AND hours_hundredths),
   version integer NOT NULL DEFAULT 1,
   PRIMARY KEY (tenant_id, id),
   UNIQUE (tenant_id, worker_id, year, type_id),
@@ -28,6 +30,15 @@ CREATE TABLE time_off_grants (
   FOREIGN KEY (tenant_id, type_id) REFERENCES time_off_types
 );
 CALL isolate_by_tenant('time_off_grants');
+
+-- The reply to each bulk action, which a repeat with the same client id gets again.
+CREATE TABLE bulk_grant_results (
+  tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,
+  id uuid NOT NULL,
+  result jsonb NOT NULL,
+  PRIMARY KEY (tenant_id, id)
+);
+CALL isolate_by_tenant('bulk_grant_results');
 
 -- Balances are derived from grants and requests, and never stored.
 CREATE TABLE time_off_requests (
@@ -61,9 +72,14 @@ CREATE TABLE time_off_requests (
 );
 CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date);
 CREATE INDEX time_off_requests_by_approver ON time_off_requests (tenant_id, approver_id);
+CREATE INDEX time_off_requests_by_date ON time_off_requests (tenant_id, end_date, start_date)
+  INCLUDE (worker_id) WHERE status IN ('pending', 'approved');
 CREATE INDEX time_off_requests_pending ON time_off_requests (tenant_id, assignee_id, created_at, start_date, id)
   INCLUDE (worker_id) WHERE status = 'pending';
 CALL isolate_by_tenant('time_off_requests');
+
+-- Finds the admins, who decide the requests that no manager holds.
+CREATE INDEX workers_admins ON workers (tenant_id) WHERE role = 'admin';
 
 CREATE TABLE public_holidays (
   tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,

@@ -16,7 +16,9 @@ CREATE TABLE notifications (
   PRIMARY KEY (tenant_id, id),
   FOREIGN KEY (tenant_id, recipient_id) REFERENCES workers ON DELETE CASCADE
 );
-CREATE INDEX notifications_by_recipient ON notifications (tenant_id, recipient_id, created_at, id);
+CREATE INDEX notifications_by_recipient ON notifications (tenant_id, recipient_id, category, created_at, id);
+CREATE INDEX notifications_unread ON notifications (tenant_id, recipient_id, category, created_at, id)
+  WHERE NOT read AND NOT dismissed;
 CREATE INDEX notifications_by_target ON notifications (tenant_id, target_id);
 CALL isolate_by_tenant('notifications');
 

@@ -1,6 +1,6 @@
 // Lock order: the tenant's advisory lock, then worker rows in id order, then anything else. Read the
 // protected rows in a later statement than the lock, so that the snapshot includes what was waited for.
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { TenantContext } from './context';
 
 /**
@@ -14,8 +14,11 @@ export async function lockOrganization({ db, tenantId }: TenantContext): Promise
   ]);
 }
 
-/** Serializes writes to these workers' grants and requests, and holds the reporting lines still. */
-export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: string[]): Promise<void> {
+/**
+ * Serializes writes to these workers' grants and requests, and holds the reporting lines still.
+ * `workerIds` may be an SQL array expression, which saves the round trip that reads them.
+ */
+export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: string[] | Sql): Promise<void> {
   await Promise.all([
     db.execute(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${tenantId}, 0))`),
     db.execute(sql`

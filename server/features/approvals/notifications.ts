@@ -1,6 +1,14 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { formatRequestSummary, type DateRange } from '@/domain/rules/timeOff';
+import type { Decision } from '@/domain/api/approvals';
+import { formatDateRange, getYear } from '@/domain/rules/dates';
+import {
+  formatHours,
+  formatRequestSummary,
+  REMINDER_WORKING_DAYS,
+  type DateRange,
+} from '@/domain/rules/timeOff';
 import type { NewNotification } from '@/server/features/inbox/notifications';
+import type { TenantContext } from '@/server/platform/context';
 
 /** The facts of a request that its notifications name. */
 export interface RequestSubject extends DateRange {
@@ -29,4 +37,64 @@ export function buildApprovalItem(
     targetId: request.id,
     mentionedWorkerId: request.workerId,
   };
+}
+
+export function buildReminder(
+  request: RequestSubject,
+  recipientIds: string[],
+  today: string,
+): NewNotification {
+  return {
+    ...buildApprovalItem(request, recipientIds, today),
+    kind: 'approvalOverdue',
+    title: `A request has waited ${REMINDER_WORKING_DAYS} days`,
+    body: `${request.workerName} · ${formatDateRange(request.startDate, request.endDate, today)}`,
+  };
+}
+
+export function buildCancellationNotice(
+  request: RequestSubject,
+  recipientIds: string[],
+  today: string,
+): NewNotification {
+  return {
+    ...buildApprovalItem(request, recipientIds, today),
+    kind: 'timeOffCancelled',
+    title: `${request.workerName} cancelled time off`,
+  };
+}
+
+export function buildDecisionNotice(
+  request: RequestSubject,
+  decision: Decision['decision'],
+  today: string,
+): NewNotification {
+  return {
+    kind: decision === 'approved' ? 'timeOffApproved' : 'timeOffDenied',
+    recipientIds: [request.workerId],
+    title: `Your time off was ${decision}`,
+    body: formatRequestSummary(request, today),
+    targetId: request.id,
+  };
+}
+
+export function buildLowBalanceAlert(request: RequestSubject & { available: number }): NewNotification {
+  return {
+    kind: 'lowBalance',
+    recipientIds: [request.workerId],
+    title: 'Your time off balance is low',
+    body: `${request.typeName} · ${formatHours(request.available)} available in ${getYear(request.startDate)}`,
+    targetId: request.id,
+  };
+}
+
+/** Deletes the approval items and reminders of requests that are no longer pending. */
+export async function settleApprovalItems(
+  { db, tenantId }: TenantContext,
+  requestIds: string[],
+): Promise<void> {
+  await db.execute(sql`
+    DELETE FROM notifications
+    WHERE tenant_id = ${tenantId} AND target_id = ANY(${requestIds}::uuid[])
+      AND kind IN ('approvalRequested', 'approvalOverdue')`);
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { sendNotifications } from '@/server/features/inbox/notifications';
+import { cancelRequestsAfterExit } from '@/server/features/timeOff/cancellation';
 import { joinWorkerAndType } from '@/server/features/timeOff/conditions';
 import type { TenantContext } from '@/server/platform/context';
 import { selectAssigneeId, selectDeciderIds } from './conditions';
@@ -30,9 +31,11 @@ async function listAffectedRequestIds(
 /**
  * Moves pending requests and their inbox items to those who may now decide them. Call it under
  * `lockOrganization`, after a change of these workers' manager, role, `userEnabled` or status.
+ * Also cancels a leaver's pending requests that start on or after the exit date.
  */
 export async function reassignPendingApprovals(context: TenantContext, workerIds: string[]): Promise<void> {
   const { db, tenantId, today } = context;
+  await cancelRequestsAfterExit(context, workerIds);
   const requestIds = await listAffectedRequestIds(context, workerIds);
   if (requestIds.length === 0) return;
   const isAffected = sql`request.tenant_id = ${tenantId} AND request.id = ANY(${requestIds}::uuid[])`;

@@ -112,7 +112,8 @@ export async function updateGrant(
   const [, after] = await Promise.all([
     context.db.execute(sql`
       UPDATE time_off_grants
-      SET type_id = ${typeId}, year = ${year}, hours_hundredths = ${toHundredths(hours)}, version = version + 1
+      SET type_id = ${typeId}, year = ${year}, hours_hundredths = ${toHundredths(hours)},
+          carry_over_hundredths = least(carry_over_hundredths, ${toHundredths(hours)}), version = version + 1
       WHERE tenant_id = ${context.tenantId} AND id = ${id}`),
     loadGrant(context, id),
   ]);

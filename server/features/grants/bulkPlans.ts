@@ -1,0 +1,93 @@
+// A bulk action is one query, its plan, which both the preview and the write read.
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { MAX_GRANT_HOURS, type BulkGrant, type GrantCopy } from '@/domain/api/grants';
+import type { AuditValues } from '@/domain/api/audit';
+import { toHundredths } from '@/domain/rules/decimals';
+import { loadOrgUnit, selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
+import { joinDrawnHours } from '@/server/features/timeOff/conditions';
+import { loadTimeOffType } from '@/server/features/timeOff/types';
+import { isActive } from '@/server/features/workers/conditions';
+import type { TenantContext } from '@/server/platform/context';
+
+export interface BulkPlan {
+  /**
+   * One row per grant: its key columns, the worker's `full_name`, `is_changed`, `is_limited` and,
+   * in hundredths, `hours`, `carry_over` and `previous_hours` (null for a new grant).
+   */
+  query: Sql;
+  auditAction: string;
+  auditValues: AuditValues;
+}
+
+type BulkTarget = Pick<BulkGrant, 'year' | 'orgUnitId' | 'overwrite'>;
+
+/**
+ * `proposals` gives `type_id`, `hours` and `carry_over` for one `worker`. OFFSET 0 keeps each lookup an index
+ * probe per worker: after a bulk write, the table statistics know nothing of the new year.
+ */
+function buildPlanQuery(
+  { tenantId, today }: TenantContext,
+  { year, orgUnitId, overwrite }: BulkTarget,
+  proposals: Sql,
+): Sql {
+  const isWritable = sql`(existing.hours IS NULL OR ${overwrite ?? false})`;
+  return sql`
+    SELECT worker.tenant_id, coalesce(existing.id, gen_random_uuid()) AS id, worker.id AS worker_id,
+           worker.full_name, proposal.type_id, ${year}::smallint AS year,
+           greatest(proposal.hours, existing.drawn) AS hours, proposal.carry_over, existing.hours AS previous_hours,
+           ${isWritable} AND greatest(proposal.hours, existing.drawn) IS DISTINCT FROM existing.hours AS is_changed,
+           ${isWritable} AND existing.drawn > proposal.hours AS is_limited
+    FROM workers worker
+    CROSS JOIN LATERAL (${proposals} OFFSET 0) proposal
+    LEFT JOIN LATERAL (
+      SELECT id, hours_hundredths AS hours, drawn.total AS drawn
+      FROM time_off_grants time_off_grant ${joinDrawnHours('time_off_grant')}
+      WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND year = ${year} AND type_id = proposal.type_id
+      OFFSET 0
+    ) existing ON true
+    WHERE worker.tenant_id = ${tenantId} AND ${isActive('worker', today)}
+      AND worker.hire_date <= ${`${year}-12-31`} AND ${isActive('worker', `${year}-01-01`)}
+      ${orgUnitId ? sql`AND worker.org_unit_id IN (SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree)` : empty}`;
+}
+
+/** Refuses an unknown unit or type, and returns their names for the audit entry. */
+async function loadTargetNames(
+  context: TenantContext,
+  { orgUnitId, typeId }: Pick<GrantCopy, 'orgUnitId' | 'typeId'>,
+): Promise<AuditValues> {
+  return {
+    orgUnitName: orgUnitId ? (await loadOrgUnit(context, orgUnitId, 'orgUnitId')).name : undefined,
+    typeName: typeId ? (await loadTimeOffType(context, typeId, 'typeId')).name : undefined,
+  };
+}
+
+export async function planBulkGrant(context: TenantContext, input: BulkGrant): Promise<BulkPlan> {
+  const { typeId, year, hours } = input;
+  const proposals = sql`SELECT ${typeId}::uuid AS type_id, ${toHundredths(hours)}::integer AS hours, 0 AS carry_over`;
+  return {
+    query: buildPlanQuery(context, input, proposals),
+    auditAction: 'bulkGranted',
+    auditValues: { ...(await loadTargetNames(context, input)), year, hours },
+  };
+}
+
+export async function planGrantCopy(context: TenantContext, input: GrantCopy): Promise<BulkPlan> {
+  const { fromYear, typeId, maxCarryOverHours } = input;
+  const year = fromYear + 1;
+  const activeTypeIds = sql`ARRAY(SELECT id FROM time_off_types WHERE tenant_id = ${context.tenantId} AND active)`;
+  // The source's own carry-over is no part of the yearly allowance, so it does not compound.
+  const allowance = sql`(source.hours_hundredths - source.carry_over_hundredths)`;
+  const carryOver = sql`least(
+    source.hours_hundredths - drawn.total, ${toHundredths(maxCarryOverHours)},
+    ${toHundredths(MAX_GRANT_HOURS)} - ${allowance})`;
+  const proposals = sql`
+    SELECT type_id, ${allowance} + ${carryOver} AS hours, ${carryOver} AS carry_over
+    FROM time_off_grants source ${joinDrawnHours('source')}
+    WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND year = ${fromYear}
+      AND ${typeId ? sql`type_id = ${typeId}` : sql`type_id = ANY(${activeTypeIds})`}`;
+  return {
+    query: buildPlanQuery(context, { ...input, year }, proposals),
+    auditAction: 'copied',
+    auditValues: { ...(await loadTargetNames(context, input)), fromYear, year, maxCarryOverHours },
+  };
+}

@@ -1,0 +1,100 @@
+import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { storableString } from '@/domain/api/fields';
+import type { Page, PageQuery } from '@/domain/api/pagination';
+import type { AbsentWorker } from '@/domain/api/timeOff';
+import { getLastDayOf, getYear } from '@/domain/rules/dates';
+import { formatFullName } from '@/domain/rules/names';
+import type { DateRange } from '@/domain/rules/timeOff';
+import { isOverseenBy } from '@/server/features/workers/conditions';
+import type { TenantContext, ViewerContext } from '@/server/platform/context';
+import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { isLiveRequest } from './conditions';
+
+const SPARSE_RANGE_REQUEST_COUNT = 500;
+
+export const NAME_ORDER = sql`worker.full_name, worker.id`;
+const nameSortKeySchema = z.tuple([storableString, z.guid()]);
+const pathSortKeySchema = z.tuple([storableString]);
+
+interface AbsentWorkerRow extends AbsentWorker {
+  path: string;
+}
+
+/** The live requests of `worker` that overlap the range, as a subquery. They end before the exit date. */
+export function selectAbsences({ startDate, endDate }: DateRange): Sql {
+  return sql`(
+    SELECT id, start_date AS "startDate", least(end_date, worker.exit_date - 1) AS "endDate", status,
+           hours_per_day_hundredths * 0.01 AS "hoursPerDay"
+    FROM time_off_requests request
+    WHERE tenant_id = worker.tenant_id AND worker_id = worker.id
+      AND year BETWEEN ${getYear(startDate)} AND ${getYear(endDate)}
+      AND ${isLiveRequest('request')}
+      AND greatest(start_date, ${startDate}) <= least(end_date, ${endDate}, worker.exit_date - 1)
+    ORDER BY start_date)`;
+}
+
+/** `condition` and `order` refer to `worker`. Only workers whom the viewer oversees are listed. */
+export function listAbsentWorkers(
+  { db, tenantId, viewer }: ViewerContext,
+  range: DateRange,
+  { condition, order, limit }: { condition: Sql; order: Sql; limit: number },
+): Promise<AbsentWorkerRow[]> {
+  return db.queryRows<AbsentWorkerRow>(sql`
+    SELECT worker.id, worker.first_name, worker.last_name, worker.job_title, worker.location, worker.path,
+           overlapping.absences
+    FROM workers worker
+    CROSS JOIN LATERAL (SELECT json_agg(absence) AS absences FROM ${selectAbsences(range)} absence) overlapping
+    WHERE worker.tenant_id = ${tenantId} AND ${isOverseenBy('worker', viewer)} AND ${condition}
+      AND overlapping.absences IS NOT NULL
+    ORDER BY ${order} LIMIT ${limit}`);
+}
+
+/**
+ * Scanning a scope fills a page quickly only when many are away. When the tenant has few requests in the
+ * range, this condition names their workers instead.
+ */
+async function buildSparseRangeCondition(
+  { db, tenantId }: TenantContext,
+  { startDate, endDate }: DateRange,
+): Promise<Sql> {
+  // No request crosses a year end, which bounds the index range.
+  const sparseRange = await db.queryOptionalRow<{ workerIds: string[] }>(sql`
+    SELECT coalesce(array_agg(worker_id), '{}') AS worker_ids FROM (
+      SELECT worker_id FROM time_off_requests request
+      WHERE tenant_id = ${tenantId} AND end_date BETWEEN ${startDate} AND ${getLastDayOf('year', endDate)}
+        AND start_date <= ${endDate} AND ${isLiveRequest('request')}
+      ORDER BY end_date LIMIT ${SPARSE_RANGE_REQUEST_COUNT}
+    ) overlapping
+    HAVING count(*) < ${SPARSE_RANGE_REQUEST_COUNT}`);
+  return sparseRange ? sql`worker.id = ANY(${sparseRange.workerIds}::uuid[])` : sql`true`;
+}
+
+export async function listAbsentReports(
+  context: ViewerContext,
+  range: DateRange,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AbsentWorker>> {
+  const after = decodeCursor(cursor, nameSortKeySchema);
+  const workers = await listAbsentWorkers(context, range, {
+    condition: sql`worker.manager_id = ${context.viewer.id} ${after ? sql`AND (${NAME_ORDER}) > (${join(after)})` : empty}`,
+    order: NAME_ORDER,
+    limit: limit + 1,
+  });
+  return buildPage(workers, limit, (worker) => [formatFullName(worker), worker.id]);
+}
+
+export async function listAbsentInScope(
+  context: ViewerContext,
+  range: DateRange,
+  { cursor, limit }: PageQuery,
+): Promise<Page<AbsentWorker>> {
+  const after = decodeCursor(cursor, pathSortKeySchema);
+  const isCandidate = await buildSparseRangeCondition(context, range);
+  const workers = await listAbsentWorkers(context, range, {
+    condition: sql`${isCandidate} ${after ? sql`AND worker.path > ${after[0]}` : empty}`,
+    order: sql`worker.path`,
+    limit: limit + 1,
+  });
+  return buildPage(workers, limit, ({ path }) => [path]);
+}
