@@ -1,6 +1,6 @@
 // Who decides a request. The fragments expect the request as `request` and its requester as `worker`.
 import sql, { type Sql } from 'sql-template-tag';
-import { isActive } from '@/server/features/workers/conditions';
+import { canSignIn, isAuthorizedUser } from '@/server/features/accounts/conditions';
 import type { ViewerContext } from '@/server/platform/context';
 
 /** The id of the manager who decides for `worker` today, or null when the admins do. */
@@ -9,7 +9,7 @@ export function selectAssigneeId(today: string): Sql {
   return sql`(
     SELECT manager.id FROM workers manager
     WHERE manager.tenant_id = worker.tenant_id AND manager.id = worker.manager_id
-      AND manager.role <> 'employee' AND manager.user_enabled AND ${isActive('manager', today)})`;
+      AND manager.role <> 'employee' AND ${isAuthorizedUser('manager', today)})`;
 }
 
 /** No other admin can sign in, so this admin decides their own requests. */
@@ -17,9 +17,7 @@ function isSoleAdmin(tenantId: string, adminId: string | Sql, today: string): Sq
   return sql`NOT EXISTS (
     SELECT FROM workers other_admin
     WHERE other_admin.tenant_id = ${tenantId} AND other_admin.role = 'admin' AND other_admin.id <> ${adminId}
-      AND other_admin.user_enabled AND ${isActive('other_admin', today)} AND EXISTS (
-        SELECT FROM accounts
-        WHERE tenant_id = ${tenantId} AND worker_id = other_admin.id AND password_hash IS NOT NULL))`;
+      AND ${canSignIn('other_admin', today)})`;
 }
 
 /** The ids of everyone who may decide for `worker` today, as an array. */
@@ -28,8 +26,7 @@ export function selectDeciderIds(tenantId: string, today: string): Sql {
     nullif(ARRAY${selectAssigneeId(today)}, '{}'),
     ARRAY(
       SELECT admin.id FROM workers admin
-      WHERE admin.tenant_id = ${tenantId} AND admin.role = 'admin' AND admin.user_enabled
-        AND ${isActive('admin', today)}
+      WHERE admin.tenant_id = ${tenantId} AND admin.role = 'admin' AND ${isAuthorizedUser('admin', today)}
         AND (admin.id <> worker.id OR ${isSoleAdmin(tenantId, sql`admin.id`, today)})))`;
 }
 

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/api/inbox';
 import { buildTargetPath } from '@/domain/rules/inbox';
-import { isActive } from '@/server/features/workers/conditions';
+import { isAuthorizedUser } from '@/server/features/accounts/conditions';
 import type { TenantContext } from '@/server/platform/context';
 import { queueMail, type MailMessage } from '@/server/platform/mail';
 
@@ -69,7 +69,7 @@ export async function sendNotifications(
     LEFT JOIN notification_preferences preference
       ON preference.tenant_id = worker.tenant_id AND preference.worker_id = worker.id
       AND preference.category = inserted.category
-    WHERE worker.user_enabled AND ${isActive('worker', today)} AND preference.email_enabled IS NOT FALSE`);
+    WHERE ${isAuthorizedUser('worker', today)} AND preference.email_enabled IS NOT FALSE`);
   await queueMail(context, mailedNotifications.map(buildMail));
 }
 

@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { canCancelRequest } from '@/domain/rules/timeOff';
+import { isAuthorizedUser } from '@/server/features/accounts/conditions';
 import { buildCancellationNotice, settleApprovalItems } from '@/server/features/approvals/notifications';
 import { sendNotification } from '@/server/features/inbox/notifications';
-import { isActive, isBelowPath } from '@/server/features/workers/conditions';
+import { isBelowPath } from '@/server/features/workers/conditions';
 import type { TenantContext, ViewerContext } from '@/server/platform/context';
 import { ForbiddenError, RuleError } from '@/server/platform/errors';
 import { auditStatusChanges } from './audit';
@@ -34,7 +35,7 @@ async function notifyOfCancellation(context: ViewerContext, request: LockedReque
     SELECT overseer.id FROM workers overseer
     JOIN workers worker ON worker.tenant_id = overseer.tenant_id AND worker.id = ${viewer.id}
     WHERE overseer.tenant_id = ${tenantId} AND overseer.id IN (${request.approverId}, ${viewer.managerId})
-      AND overseer.user_enabled AND ${isActive('overseer', today)}
+      AND ${isAuthorizedUser('overseer', today)}
       AND (overseer.role = 'admin' OR ${isBelowPath('worker', sql`overseer.path`)})`);
   const candidateIds = overseers.length > 0 ? overseers.map(({ id }) => id) : request.deciderIds;
   const recipientIds = candidateIds.filter((id) => id !== viewer.id);
