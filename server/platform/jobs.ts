@@ -28,6 +28,8 @@ export function startJobRunner(services: Services, jobs: Job[]): Promise<Runner>
     logger: createJobLogger(services.log),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Only with batching does stop() wait until the outcome of each job is stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList,
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
