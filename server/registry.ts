@@ -7,6 +7,9 @@ import { feedbackEndpoints } from './features/feedback/routes';
 import { remindApproversJob } from './features/approvals/reminders';
 import { approvalEndpoints } from './features/approvals/routes';
 import { grantEndpoints } from './features/grants/routes';
+import { analyticsEndpoints } from './features/analytics/routes';
+import { attentionEndpoints } from './features/attention/routes';
+import { lensEndpoints } from './features/lenses/routes';
 import { healthEndpoints } from './features/health/routes';
 import { noteEndpoints } from './features/notes/routes';
 import { setupEndpoints } from './features/setup/routes';
@@ -55,6 +58,9 @@ export const endpoints: Endpoint[] = [
   ...ratingEndpoints,
   ...positionEndpoints,
   ...swirlEndpoints,
+  ...analyticsEndpoints,
+  ...lensEndpoints,
+  ...attentionEndpoints,
   ...auditEndpoints,
   ...feedbackEndpoints,
   ...noteEndpoints,

@@ -24,6 +24,29 @@ async function countTeam(context: TenantContext, centerId?: string): Promise<num
   return teamSize;
 }
 
+function selectCurrentRingPage(context: TenantContext, query: RingQuery, selectItem: Sql): Sql {
+  return sql`
+    WITH member AS NOT MATERIALIZED (
+      SELECT id, full_name, manager_id ${fromOrgChart(context)}
+        AND ${query.centerId ? sql`manager_id = ${query.centerId}` : sql`manager_id IS NULL`}
+    )
+    ${selectRingPage(query, selectItem)}`;
+}
+
+export interface RingNode {
+  id: string;
+  path: string;
+}
+
+/** The workers of the page that `loadCurrentRing` returns, without the cost of their team sizes. */
+export async function loadCurrentRingNodes(context: TenantContext, query: RingQuery): Promise<RingNode[]> {
+  const selectItem = sql`SELECT id, path FROM workers WHERE tenant_id = ${context.tenantId} AND id = member.id`;
+  const { items } = await context.db.queryRow<{ items: RingNode[] }>(
+    selectCurrentRingPage(context, query, selectItem),
+  );
+  return items;
+}
+
 export async function loadCurrentRing(context: TenantContext, query: RingQuery): Promise<Ring> {
   const selectItem = sql`
     SELECT id, first_name AS "firstName", last_name AS "lastName", job_title AS "jobTitle",
@@ -34,12 +57,9 @@ export async function loadCurrentRing(context: TenantContext, query: RingQuery):
            (SELECT count(*) ${fromOrgChart(context)} AND report.manager_id = worker.id) AS "reportCount",
            (${selectTeamSize(context, sql`worker.path`)}) AS "teamSize"
     FROM workers worker WHERE tenant_id = ${context.tenantId} AND id = member.id`;
-  const ring = await context.db.queryRow<Omit<Ring, 'teamSize'>>(sql`
-    WITH member AS NOT MATERIALIZED (
-      SELECT id, full_name, manager_id ${fromOrgChart(context)}
-        AND ${query.centerId ? sql`manager_id = ${query.centerId}` : sql`manager_id IS NULL`}
-    )
-    ${selectRingPage(query, selectItem)}`);
+  const ring = await context.db.queryRow<Omit<Ring, 'teamSize'>>(
+    selectCurrentRingPage(context, query, selectItem),
+  );
   // A ring of one page has already counted the whole team.
   const teamSize =
     ring.items.length === ring.total

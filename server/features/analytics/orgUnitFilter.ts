@@ -1,0 +1,44 @@
+// Archived units are included throughout, because past figures still name them.
+import sql, { type Sql } from 'sql-template-tag';
+import type { PanelHeader } from '@/domain/api/analytics';
+import type { ListFilters } from '@/domain/api/analyticsFilters';
+import { selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
+import type { TenantContext } from '@/server/platform/context';
+import { RuleError } from '@/server/platform/errors';
+
+export function selectOrgUnitIds(tenantId: string, { orgUnit, direct }: ListFilters): Sql | undefined {
+  if (!orgUnit) return undefined;
+  return direct
+    ? sql`SELECT ${orgUnit}::uuid`
+    : sql`SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnit)}) subtree`;
+}
+
+/** Selects, once each, the units whose ids `startIds` selects and all their ancestors, nearest first. */
+export function selectUnitsWithAncestors(tenantId: string, startIds: Sql): Sql {
+  const selectUnit = sql`SELECT id, parent_id, name, archived FROM org_units WHERE tenant_id = ${tenantId}`;
+  return sql`
+    WITH RECURSIVE lineage AS (
+      SELECT unit.* FROM (${startIds}) start (id), LATERAL (${selectUnit} AND id = start.id OFFSET 0) unit
+      UNION
+      SELECT parent.* FROM lineage, LATERAL (${selectUnit} AND id = lineage.parent_id OFFSET 0) parent
+    )
+    SELECT * FROM lineage`;
+}
+
+export async function loadOrgUnitPath(
+  { db, tenantId }: TenantContext,
+  orgUnitId: string | undefined,
+): Promise<PanelHeader['orgUnitPath']> {
+  if (!orgUnitId) return [];
+  const units = await db.queryRows<{ id: string; name: string }>(
+    selectUnitsWithAncestors(tenantId, sql`SELECT ${orgUnitId}::uuid`),
+  );
+  if (units.length === 0) {
+    throw new RuleError(
+      'unknown_org_unit',
+      'This org unit does not exist, or was deleted. Choose another.',
+      'orgUnit',
+    );
+  }
+  return units.reverse();
+}

@@ -1,0 +1,57 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+import sql from 'sql-template-tag';
+import type { WorkforcePanel } from '@/domain/api/analytics';
+import { selectUnitsWithAncestors } from './orgUnitFilter';
+import { buildFromClause, queryPopulation, selectEmployed, type Population } from './population';
+
+type UnitBar = WorkforcePanel['units'][number];
+
+interface UnitRow {
+  id: string;
+  parentId: string | null;
+  name: string;
+  archived: boolean;
+}
+
+/** A bar for each child of `orgUnitId` and one for its own members, or else one for each top-level unit. */
+export async function loadUnitBars(
+  population: Population,
+  orgUnitId: string | undefined,
+): Promise<UnitBar[]> {
+  const { db, tenantId } = population.context;
+  const memberCounts = await queryPopulation<{ orgUnitId: string; count: number }>(
+    population,
+    sql`SELECT job.org_unit_id, count(*) ${buildFromClause(selectEmployed(population))} GROUP BY 1`,
+  );
+  const memberCountByUnit = new Map(memberCounts.map((row) => [row.orgUnitId, row.count]));
+  const [staffedUnits, barUnits] = await Promise.all([
+    db.queryRows<UnitRow>(
+      selectUnitsWithAncestors(tenantId, sql`SELECT unnest(${[...memberCountByUnit.keys()]}::uuid[])`),
+    ),
+    db.queryRows<UnitRow>(sql`
+      SELECT id, parent_id, name, archived FROM org_units
+      WHERE tenant_id = ${tenantId}
+        AND ${orgUnitId ? sql`(parent_id = ${orgUnitId} OR id = ${orgUnitId})` : sql`parent_id IS NULL`}
+      ORDER BY name, id`),
+  ]);
+
+  const staffedChildren = groupBy(staffedUnits, 'parentId');
+  const countMembers = (unit: UnitRow): number => memberCountByUnit.get(unit.id) ?? 0;
+  const countSubtree = (unit: UnitRow): number =>
+    countMembers(unit) + sumBy(staffedChildren[unit.id], countSubtree);
+  return barUnits
+    .map((unit) => {
+      const direct = unit.id === orgUnitId;
+      return {
+        orgUnitId: unit.id,
+        name: unit.name,
+        archived: unit.archived,
+        direct,
+        headcount: direct ? countMembers(unit) : countSubtree(unit),
+        hasSubUnits: !direct && unit.id in staffedChildren,
+      };
+    })
+    .filter((bar) => !bar.archived || bar.headcount > 0)
+    .sort((first, second) => second.headcount - first.headcount);
+}

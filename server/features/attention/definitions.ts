@@ -1,0 +1,95 @@
+import sql, { type Sql } from 'sql-template-tag';
+import {
+  MONTHS_WITHOUT_FEEDBACK,
+  MONTHS_WITHOUT_RAISE,
+  MONTHS_WITHOUT_TIME_OFF,
+  type AttentionRule,
+} from '@/domain/rules/attention';
+import { addMonths } from '@/domain/rules/dates';
+import { toHundredths } from '@/domain/rules/decimals';
+import { LOW_COMPA_RATIO } from '@/domain/rules/lenses';
+import { selectEmployed, type Population, type Selection } from '@/server/features/analytics/population';
+import { selectPay, selectRating } from '@/server/features/analytics/records';
+
+interface RuleDefinition {
+  selection: Selection;
+  /** The `lastEventDate` of an entry's reason. */
+  lastEventDate?: Sql;
+}
+
+/** `hire_date` is the latest hire, so a rehire starts every waiting time again. */
+function isEmployedSince(date: string): Sql {
+  return sql`worker.hire_date <= ${date}`;
+}
+
+function defineUnderpaidTopPerformer(population: Population): RuleDefinition {
+  const records = { pay: selectPay(population), rating: selectRating(population) };
+  const condition = sql`rating.performance = 3 AND pay.compa_ratio_hundredths < ${toHundredths(LOW_COMPA_RATIO)}`;
+  return { selection: selectEmployed(population, records, condition) };
+}
+
+function defineOutsideRange(population: Population): RuleDefinition {
+  const condition = sql`pay.base_salary_hundredths NOT BETWEEN pay.range_min_hundredths AND pay.range_max_hundredths`;
+  return { selection: selectEmployed(population, { pay: selectPay(population) }, condition) };
+}
+
+// A first record and a change of currency cannot be compared with earlier pay, so they count as a raise.
+function defineNoRaise(population: Population): RuleDefinition {
+  const { tenantId, today } = population.context;
+  const cutoff = addMonths(today, -MONTHS_WITHOUT_RAISE);
+  const raise = sql`
+    SELECT worker_id, max(effective_date) AS last_date FROM (
+      SELECT worker_id, effective_date,
+             currency IS DISTINCT FROM lag(currency) OVER by_date
+               OR base_salary_hundredths > lag(base_salary_hundredths) OVER by_date AS is_raise
+      FROM compensation_records WHERE tenant_id = ${tenantId} AND effective_date <= ${today}
+      WINDOW by_date AS (PARTITION BY worker_id ORDER BY effective_date)
+    ) pay_change WHERE is_raise GROUP BY worker_id`;
+  const condition = sql`${isEmployedSince(cutoff)} AND raise.last_date <= ${cutoff}`;
+  return { selection: selectEmployed(population, { raise }, condition), lastEventDate: sql`raise.last_date` };
+}
+
+function defineNoTimeOff(population: Population): RuleDefinition {
+  const { tenantId, today } = population.context;
+  const cutoff = addMonths(today, -MONTHS_WITHOUT_TIME_OFF);
+  const fromTakenTimeOff = sql`
+    FROM time_off_requests WHERE tenant_id = ${tenantId} AND status = 'approved' AND start_date <= ${today}`;
+  const recent = sql`SELECT worker_id ${fromTakenTimeOff} AND end_date > ${cutoff} GROUP BY worker_id`;
+  return {
+    selection: selectEmployed(
+      population,
+      { recent },
+      sql`${isEmployedSince(cutoff)} AND recent.worker_id IS NULL`,
+    ),
+    lastEventDate: sql`(SELECT max(end_date) ${fromTakenTimeOff} AND worker_id = worker.id GROUP BY worker_id)`,
+  };
+}
+
+// The viewer reads all feedback about those they oversee, except an admin's "manager only" feedback about themselves.
+function defineNoFeedback(population: Population): RuleDefinition {
+  const { tenantId, today, timeZone, viewer } = population.context;
+  const cutoff = addMonths(today, -MONTHS_WITHOUT_FEEDBACK);
+  const fromReadableFeedback = sql`
+    FROM feedback WHERE tenant_id = ${tenantId} AND (worker_id <> ${viewer.id} OR visibility = 'workerAndManager')`;
+  const recent = sql`
+    SELECT worker_id ${fromReadableFeedback}
+      AND created_at >= (SELECT (${cutoff}::date + 1)::timestamp AT TIME ZONE ${timeZone})
+    GROUP BY worker_id`;
+  return {
+    selection: selectEmployed(
+      population,
+      { recent },
+      sql`${isEmployedSince(cutoff)} AND recent.worker_id IS NULL`,
+    ),
+    lastEventDate: sql`(
+      SELECT (max(created_at) AT TIME ZONE ${timeZone})::date ${fromReadableFeedback} AND worker_id = worker.id)`,
+  };
+}
+
+export const RULE_DEFINITIONS: Record<AttentionRule, (population: Population) => RuleDefinition> = {
+  underpaidTopPerformer: defineUnderpaidTopPerformer,
+  outsideRange: defineOutsideRange,
+  noRaise: defineNoRaise,
+  noTimeOff: defineNoTimeOff,
+  noFeedback: defineNoFeedback,
+};

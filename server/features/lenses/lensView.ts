@@ -1,0 +1,83 @@
+import filter from 'lodash/filter';
+import sumBy from 'lodash/sumBy';
+import sql, { empty } from 'sql-template-tag';
+import type { BandCounts, LensView, LensWorker, LensWorkersQuery, RingPageQuery } from '@/domain/api/lenses';
+import { LENS_BANDS, type DataLens, type LensBand } from '@/domain/rules/lenses';
+import {
+  buildFromClause,
+  countSelection,
+  definePopulation,
+  queryPopulation,
+  selectEmployed,
+} from '@/server/features/analytics/population';
+import { selectMedian } from '@/server/features/analytics/records';
+import { listSelection, type CountedPage } from '@/server/features/analytics/workerList';
+import { loadCurrentRingNodes } from '@/server/features/swirl/currentRing';
+import type { Viewer, ViewerContext } from '@/server/platform/context';
+import { ForbiddenError } from '@/server/platform/errors';
+import { LENS_DEFINITIONS } from './definitions';
+import { assignGroupsToNodes, loadCenterPath, selectPathBucket, type PathGroup } from './ringNodes';
+
+interface BandGroup extends PathGroup {
+  band: LensBand;
+  /** Of the whole team, under the Pay lens. */
+  medianCompaRatio?: number | null;
+}
+
+/** Otherwise the viewer oversees no node of the ring, although one of them may be their own. */
+function overseesTeam(viewer: Viewer, centerPath = ''): boolean {
+  return viewer.role === 'admin' || centerPath.startsWith(viewer.path);
+}
+
+function countBands(lens: DataLens, groups: BandGroup[]): BandCounts {
+  return LENS_BANDS[lens].map((band) => ({ band, count: sumBy(filter(groups, { band }), 'count') }));
+}
+
+export async function loadLensView(
+  context: ViewerContext,
+  lens: DataLens,
+  ringPage: RingPageQuery,
+): Promise<LensView> {
+  const [teamPath, nodes] = await Promise.all([
+    loadCenterPath(context, ringPage.centerId),
+    loadCurrentRingNodes(context, ringPage),
+  ]);
+  if (!overseesTeam(context.viewer, teamPath)) return { legend: null, medianCompaRatio: null, nodes: [] };
+
+  const population = await definePopulation(context, { teamPath });
+  const { records, band } = LENS_DEFINITIONS[lens](population);
+  const statement = sql`
+    WITH member AS (
+      SELECT ${selectPathBucket(nodes)} AS path_bucket, ${band} AS band
+             ${lens === 'pay' ? sql`, pay.compa_ratio_hundredths AS ratio` : empty}
+      ${buildFromClause(selectEmployed(population, records))}
+    )
+    SELECT path_bucket, band, count(*)
+           ${lens === 'pay' ? sql`, (SELECT ${selectMedian(sql`ratio`)} FROM member) AS median_compa_ratio` : empty}
+    FROM member GROUP BY path_bucket, band`;
+  const groups = await queryPopulation<BandGroup>(population, statement);
+  return {
+    legend: countBands(lens, groups),
+    medianCompaRatio: groups[0]?.medianCompaRatio ?? null,
+    nodes: assignGroupsToNodes(nodes, groups).map(({ workerId, ownGroup, branchGroups }) => ({
+      workerId,
+      ownBand: ownGroup?.band ?? null,
+      bands: countBands(lens, branchGroups),
+    })),
+  };
+}
+
+export async function listLensWorkers(
+  context: ViewerContext,
+  lens: DataLens,
+  { centerId, cursor, limit, band: listedBand }: LensWorkersQuery,
+): Promise<CountedPage<LensWorker>> {
+  const teamPath = await loadCenterPath(context, centerId);
+  if (!overseesTeam(context.viewer, teamPath)) throw new ForbiddenError();
+  const population = await definePopulation(context, { teamPath });
+  const { records, band, listColumns } = LENS_DEFINITIONS[lens](population);
+  const selection = selectEmployed(population, records, sql`${band} = ${listedBand}`);
+  const { total } = await countSelection(selection);
+  const sort = lens === 'pay' && listedBand !== 'noRecord' ? 'compaRatio' : 'name';
+  return listSelection(selection, { cursor, limit, total, sort, columns: listColumns });
+}
