@@ -9,15 +9,21 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export async function queryCluster<Row extends QueryResultRow>(
+/** Runs one query on a connection of its own. */
+export async function queryDatabase<Row extends QueryResultRow>(
+  databaseUrl: string,
   text: string,
   values?: unknown[],
 ): Promise<Row[]> {
-  const client = new Client({ connectionString: CLUSTER_URL, connectionTimeoutMillis: 5000 });
-  await client.connect();
+  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
   try {
+    await client.connect();
     return (await client.query<Row>(text, values)).rows;
   } finally {
     await client.end();
   }
+}
+
+export function queryCluster<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]> {
+  return queryDatabase<Row>(CLUSTER_URL, text, values);
 }
