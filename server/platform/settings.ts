@@ -2,7 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 // The same relative path holds from platform/ and from the bundle in dist/.
-const DEFAULT_WEB_BUILD_DIRECTORY = path.join(__dirname, '..', '..', 'dist', 'web');
+export const DEFAULT_WEB_BUILD_DIRECTORY = path.join(__dirname, '..', '..', 'dist', 'web');
 
 const originSchema = z
   .url({ protocol: /^https?$/, hostname: /^[^*]+$/, error: 'must be an http(s) origin without a wildcard' })

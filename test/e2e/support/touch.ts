@@ -1,0 +1,90 @@
+// Touch gestures through the DevTools protocol. Events carry evenly spaced timestamps, so the velocity
+// that the app measures does not depend on how busy the machine is.
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Locator, Page } from '@playwright/test';
+
+const FRAME_MS = 16;
+const REST_MS = 150;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+type Target = Point | Locator;
+
+export async function getCenter(target: Target): Promise<Point> {
+  if ('x' in target) return target;
+  // This also waits until the element has stopped moving.
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Puts a finger down, for a gesture that the other helpers do not cover. */
+export async function startTouch(page: Page, target: Target) {
+  const startPoint = await getCenter(target);
+  const session = await page.context().newCDPSession(page);
+  let timestampMs = Date.now();
+
+  async function dispatchEvent(type, touchPoints: Point[], delayMs: number) {
+    timestampMs += delayMs;
+    await sleep(delayMs);
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: timestampMs / 1000 });
+  }
+
+  await dispatchEvent('touchStart', [startPoint], 0);
+  return {
+    moveTo: (point: Point, delayMs = FRAME_MS) => dispatchEvent('touchMove', [point], delayMs),
+    async release(delayMs = 0) {
+      await dispatchEvent('touchEnd', [], delayMs);
+      await session.detach();
+    },
+  };
+}
+
+function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+async function moveInLine(page: Page, from: Point, to: Point, stepCount: number) {
+  const touch = await startTouch(page, from);
+  for (let step = 1; step <= stepCount; step++)
+    await touch.moveTo(interpolatePoint(from, to, step / stepCount));
+  return touch;
+}
+
+/** Moves in a straight line and comes to rest before the release, so it leaves no momentum. */
+export async function drag(page: Page, from: Target, to: Target, { stepCount = 12 } = {}) {
+  const endPoint = await getCenter(to);
+  const startPoint = await getCenter(from);
+  // Chromium drops a move to the same point, so the last part of the distance follows the rest.
+  const touch = await moveInLine(page, startPoint, interpolatePoint(startPoint, endPoint, 0.99), stepCount);
+  await touch.moveTo(endPoint, REST_MS);
+  await touch.release(FRAME_MS);
+}
+
+/** Moves quickly in a straight line and releases at full speed. */
+export async function flick(page: Page, from: Target, to: Target, { stepCount = 6 } = {}) {
+  const touch = await moveInLine(page, await getCenter(from), await getCenter(to), stepCount);
+  await touch.release();
+}
+
+export async function longPress(page: Page, target: Target, { durationMs = 900 } = {}) {
+  const touch = await startTouch(page, target);
+  await touch.release(durationMs);
+}
+
+/** Flicks across the middle 70% of the element. */
+export async function swipe(page: Page, element: Locator, direction: 'left' | 'right' | 'up' | 'down') {
+  const { x, y } = await getCenter(element);
+  const { width, height } = await element.boundingBox();
+  const [signX, signY] = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] }[direction];
+  const offsetX = signX * width * 0.35;
+  const offsetY = signY * height * 0.35;
+  await flick(
+    page,
+    { x: x - offsetX, y: y - offsetY },
+    { x: x + offsetX, y: y + offsetY },
+    { stepCount: 10 },
+  );
+}
