@@ -1,0 +1,43 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { InlineMessage } from '@/components/InlineMessage';
+import { SetPasswordForm } from '@/components/signIn/SetPasswordForm';
+import { SignInLayout } from '@/components/signIn/SignInLayout';
+import { formatFullName } from '@/domain/rules/names';
+import { useSessionStore } from '@/store/session';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function SetPasswordScreen({ navigation, route }: StackScreenProps<'SetPassword'>): ReactElement {
+  const { tenant, code } = route.params ?? {};
+  const worker = useSessionStore((state) => state.worker);
+  const [isSaved, setIsSaved] = useState(false);
+
+  // The first route is Tenant entry, Sign-in or the tabs, depending on the session.
+  const openFirstScreen = useCallback(() => {
+    const routes = navigation
+      .getState()
+      .routeNames.slice(0, 1)
+      .map((name) => ({ name }));
+    navigation.reset({ routes });
+  }, [navigation]);
+
+  // The navigator has a Sign-in route only after it has rendered with the new session state.
+  useEffect(() => {
+    if (isSaved) openFirstScreen();
+  }, [isSaved, openFirstScreen]);
+
+  return (
+    <SignInLayout title="Set your password" description="Choose the password that you will sign in with.">
+      {worker && (
+        <InlineMessage tone="info" message={`Saving signs ${formatFullName(worker)} out on this device.`} />
+      )}
+      <SetPasswordForm key={code} linkTenantCode={tenant} linkCode={code} onSaved={() => setIsSaved(true)} />
+      <Button
+        variant="link"
+        label={worker ? 'Back to Home' : 'Back to sign-in'}
+        className="self-center"
+        onPress={openFirstScreen}
+      />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { BottomBar } from '@/components/navigation/BottomBar';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+import { renderScreenLayout } from '@/components/navigation/ScreenLayout';
+import { TABS } from '@/components/navigation/tabs';
+import { useLayout } from '@/hooks/useLayout';
+import type { TabName, TabParamList } from '@/types/navigation';
+import { HomeScreen } from './home';
+import { InboxScreen } from './inbox';
+import { SettingsScreen } from './settings';
+import { SwirlScreen } from './swirl';
+import { TimeOffScreen } from './timeOff';
+
+const AnalyticsScreen = createLazyScreen(async () => (await import('./analytics')).AnalyticsScreen);
+const AdminScreen = createLazyScreen(async () => (await import('./admin')).AdminScreen);
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const isPhone = useLayout() === 'phone';
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      // On tablets, AppFrame draws a rail that also stays beside pushed screens.
+      tabBar={({ state }) => isPhone && <BottomBar activeTab={state.routeNames[state.index] as TabName} />}
+      screenLayout={renderScreenLayout}
+      screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name].label })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Swirl" component={SwirlScreen} />
+      <Tab.Screen name="TimeOff" component={TimeOffScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+      <Tab.Screen name="Admin" component={AdminScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

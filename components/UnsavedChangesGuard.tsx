@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { ConfirmDialog } from './ConfirmDialog';
+import { DISCARD_QUESTION } from './ConfirmPanel';
+
+interface UnsavedChangesGuardProps {
+  hasUnsavedChanges: boolean;
+}
+
+/** Asks before the surrounding screen closes, and in a browser before the page unloads. */
+export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedChanges) return;
+    function askBeforeUnload(event: Event): void {
+      event.preventDefault();
+    }
+    window.addEventListener('beforeunload', askBeforeUnload);
+    return () => window.removeEventListener('beforeunload', askBeforeUnload);
+  }, [hasUnsavedChanges]);
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmDialog
+      {...DISCARD_QUESTION}
+      visible={blockedAction !== null}
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import type { TabName } from '@/types/navigation';
+import { MoreMenu } from './MoreMenu';
+import { TabButton } from './TabButton';
+import { TabList } from './TabList';
+import { listTabsForRole } from './tabs';
+
+const OVERFLOW_TABS: TabName[] = ['Analytics', 'Admin', 'Settings'];
+
+export function BottomBar({ activeTab }: { activeTab: TabName }): ReactElement {
+  const tabNames = listTabsForRole(useSignedInWorker().role);
+  const insets = useSafeAreaInsets();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOverflowActive = OVERFLOW_TABS.includes(activeTab);
+
+  return (
+    <View
+      role="navigation"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      className="border-t border-border bg-card"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <View className="flex-row p-1.5">
+        <TabList
+          tabNames={tabNames.filter((name) => !OVERFLOW_TABS.includes(name))}
+          activeTab={activeTab}
+          direction="row"
+        />
+        <TabButton
+          label="More"
+          icon="ellipsis-horizontal-circle-outline"
+          aria-expanded={isMenuOpen}
+          isActive={isOverflowActive}
+          className={`flex-1 ${isOverflowActive ? 'bg-primary-tint' : 'bg-card'}`}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      <MoreMenu
+        visible={isMenuOpen}
+        tabNames={tabNames.filter((name) => OVERFLOW_TABS.includes(name))}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </View>
+  );
+}

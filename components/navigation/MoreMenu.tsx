@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Dialog } from '@/components/Dialog';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { formatFullName } from '@/domain/rules/names';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import type { TabName } from '@/types/navigation';
+import { TABS } from './tabs';
+
+interface MoreMenuProps {
+  visible: boolean;
+  /** The tabs that do not fit in the bottom bar. */
+  tabNames: TabName[];
+  onClose: () => void;
+}
+
+export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactElement {
+  const worker = useSignedInWorker();
+  const { openTab, openWorkerProfile } = useAppNavigation();
+
+  return (
+    <Dialog visible={visible} title="More" subtitle={worker.tenant.name} onClose={onClose}>
+      <View>
+        <ListRow
+          title="My profile"
+          aria-label="My profile"
+          subtitle={formatFullName(worker)}
+          leading={<Avatar person={worker} />}
+          chevron
+          onPress={() => {
+            onClose();
+            openWorkerProfile(worker.id);
+          }}
+        />
+        {tabNames.map((name) => (
+          <ListRow
+            key={name}
+            title={TABS[name].label}
+            leading={<IconTile icon={TABS[name].icon} />}
+            chevron
+            onPress={() => {
+              onClose();
+              openTab(name);
+            }}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { SPRING } from '@/constants/tokens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { TabName } from '@/types/navigation';
+import { TabButton } from './TabButton';
+import { TABS } from './tabs';
+
+const COLUMN_GAP = 6;
+
+interface TabListProps {
+  tabNames: TabName[];
+  activeTab: TabName;
+  direction: 'row' | 'column';
+}
+
+function TabIndicator({ x, y, width, height }: LayoutRectangle): ReactElement {
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(x, SPRING) }, { translateY: withSpring(y, SPRING) }],
+  }));
+  return (
+    <Animated.View style={[{ position: 'absolute', left: 0, top: 0, width, height }, positionStyle]}>
+      <View className="flex-1 rounded-control bg-primary-tint" />
+    </Animated.View>
+  );
+}
+
+/** Tabs of equal size, with an indicator that springs to the active one. */
+export function TabList({ tabNames, activeTab, direction }: TabListProps): ReactElement {
+  const { openTab } = useAppNavigation();
+  const [tabSize, setTabSize] = useState<{ width: number; height: number }>();
+  const activeIndex = tabNames.indexOf(activeTab);
+  const isRow = direction === 'row';
+
+  return (
+    <View
+      role="tablist"
+      style={isRow ? { flexDirection: 'row', flex: tabNames.length } : { gap: COLUMN_GAP }}
+    >
+      {tabSize && activeIndex >= 0 && (
+        <TabIndicator
+          width={tabSize.width}
+          height={tabSize.height}
+          x={isRow ? activeIndex * tabSize.width : 0}
+          y={isRow ? 0 : activeIndex * (tabSize.height + COLUMN_GAP)}
+        />
+      )}
+      {tabNames.map((name, index) => (
+        <TabButton
+          key={name}
+          {...TABS[name]}
+          role="tab"
+          aria-selected={name === activeTab}
+          isActive={name === activeTab}
+          className={isRow ? 'flex-1' : ''}
+          onPress={() => openTab(name)}
+          onLayout={index === 0 ? (event) => setTabSize(event.nativeEvent.layout) : undefined}
+        />
+      ))}
+    </View>
+  );
+}

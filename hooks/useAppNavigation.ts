@@ -1,0 +1,25 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { TabName, TabParamList } from '@/types/navigation';
+
+interface AppNavigation {
+  /** Closes any pushed screens. Without `params`, the tab keeps those that it had. */
+  openTab: <Name extends TabName>(name: Name, params?: TabParamList[Name]) => void;
+  /** Pushes a profile, also on top of another one. */
+  openWorkerProfile: (workerId: string, tab?: string) => void;
+}
+
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      openTab: (screen, params) =>
+        navigation.dispatch(
+          CommonActions.navigate('Tabs', { screen, params, merge: !params }, { pop: true }),
+        ),
+      openWorkerProfile: (workerId, tab) =>
+        navigation.dispatch(StackActions.push('WorkerProfile', { workerId, tab })),
+    }),
+    [navigation],
+  );
+}

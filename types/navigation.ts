@@ -1,0 +1,48 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Params may come from a typed address, so they are strings that each screen validates.
+export type TabParamList = {
+  Home: undefined;
+  Swirl: { center?: string } | undefined;
+  TimeOff: { year?: string; requestId?: string } | undefined;
+  Inbox: { segment?: string; requestId?: string } | undefined;
+  Analytics: { panel?: string; orgUnit?: string; period?: string } | undefined;
+  Admin: { section?: string; workerId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  TenantEntry: undefined;
+  SignIn: undefined;
+  ForgotPassword: undefined;
+  SetPassword: { tenant?: string; code?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  WorkerProfile: { workerId: string; tab?: string };
+  TimeOffRequest: undefined;
+  TeamCalendar: undefined;
+  Notes: undefined;
+  Attention: undefined;
+  NotFound: undefined;
+};
+
+export type TabName = keyof TabParamList;
+export type ScreenName = TabName | keyof StackParamList;
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<StackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the type of useNavigation
+    interface RootParamList extends StackParamList {}
+  }
+}
