@@ -17,6 +17,7 @@ CREATE TABLE audit_entries (
   PRIMARY KEY (tenant_id, id)
 );
 CREATE INDEX audit_entries_by_time ON audit_entries (tenant_id, created_at, id);
+CREATE INDEX audit_entries_by_type ON audit_entries (tenant_id, entity_type, created_at, id);
 CREATE INDEX audit_entries_by_worker ON audit_entries (tenant_id, worker_id, created_at, id);
 CREATE INDEX audit_entries_by_actor ON audit_entries (tenant_id, actor_id, created_at, id);
 CALL isolate_by_tenant('audit_entries');

@@ -10,7 +10,7 @@ import { dateField, idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import { toHundredths } from '@/domain/rules/decimals';
 import { formatFullName } from '@/domain/rules/names';
-import { pageByWorker } from '@/server/features/workers/recordPaging';
+import { selectPageByWorker } from '@/server/features/workers/recordPaging';
 import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
@@ -58,9 +58,17 @@ export async function listCompensationRecords(
   context: TenantContext,
   { q, workerId, status, cursor, limit }: CompensationListQuery,
 ): Promise<Page<CompensationRecord>> {
-  const rows = await context.db.queryRows<CompensationRecord>(sql`
-    ${selectRecords(context)} ${status ? sql`AND ${hasStatus(status, context.today)}` : empty}
-    ${pageByWorker(sql`record.effective_date`, { q, workerId, limit, after: decodeCursor(cursor, cursorSchema) })}`);
+  const page = {
+    dateColumn: sql`record.effective_date`,
+    q,
+    workerId,
+    limit,
+    after: decodeCursor(cursor, cursorSchema),
+  };
+  const filter = status ? sql`AND ${hasStatus(status, context.today)}` : empty;
+  const rows = await context.db.queryRows<CompensationRecord>(
+    selectPageByWorker(context.tenantId, sql`${selectRecords(context)} ${filter}`, page),
+  );
   return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.effectiveDate]);
 }
 

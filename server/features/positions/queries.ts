@@ -1,10 +1,10 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import type { Position, PositionListQuery } from '@/domain/api/positions';
 import { selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
-import { matchesName, matchesSearchText } from '@/server/features/workers/search';
+import { matchesNameWord, matchesSearchText } from '@/server/features/workers/search';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
@@ -30,6 +30,12 @@ export async function loadPosition({ db, tenantId }: TenantContext, id: string):
   return position;
 }
 
+function matchesTitleOrWorker(tenantId: string, query: string): Sql {
+  return sql`(${matchesSearchText('position', query)} OR position.worker_id IN (
+    SELECT worker_id FROM worker_name_words name_word
+    WHERE tenant_id = ${tenantId} AND ${matchesNameWord('name_word', query)}))`;
+}
+
 export async function listPositions(
   { db, tenantId }: TenantContext,
   { q, state, orgUnitId, workerId, cursor, limit }: PositionListQuery,
@@ -38,7 +44,7 @@ export async function listPositions(
   const orgUnits = orgUnitId && selectOrgUnitSubtree(tenantId, orgUnitId);
   const rows = await db.queryRows<Position>(sql`
     ${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId}
-      ${q ? sql`AND (${matchesSearchText('position', q)} OR ${matchesName('worker', q)})` : empty}
+      ${q ? sql`AND ${matchesTitleOrWorker(tenantId, q)}` : empty}
       ${state ? sql`AND position.state = ${state}` : empty}
       ${orgUnits ? sql`AND position.org_unit_id IN (SELECT id FROM (${orgUnits}) unit)` : empty}
       ${workerId ? sql`AND position.worker_id = ${workerId}` : empty}

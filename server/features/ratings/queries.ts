@@ -9,7 +9,7 @@ import {
   type RatingListQuery,
 } from '@/domain/api/ratings';
 import { formatFullName } from '@/domain/rules/names';
-import { pageByWorker } from '@/server/features/workers/recordPaging';
+import { selectPageByWorker } from '@/server/features/workers/recordPaging';
 import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
@@ -40,9 +40,17 @@ export async function listRatings(
   context: TenantContext,
   { q, workerId, period, cursor, limit }: RatingListQuery,
 ): Promise<Page<Rating>> {
-  const rows = await context.db.queryRows<Rating>(sql`
-    ${selectRatings(context)} ${period ? sql`AND rating.year = ${period}` : empty}
-    ${pageByWorker(sql`rating.year`, { q, workerId, limit, after: decodeCursor(cursor, cursorSchema) })}`);
+  const page = {
+    dateColumn: sql`rating.year`,
+    q,
+    workerId,
+    limit,
+    after: decodeCursor(cursor, cursorSchema),
+  };
+  const filter = period ? sql`AND rating.year = ${period}` : empty;
+  const rows = await context.db.queryRows<Rating>(
+    selectPageByWorker(context.tenantId, sql`${selectRatings(context)} ${filter}`, page),
+  );
   return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.period]);
 }
 

@@ -16,7 +16,7 @@ function selectTeamSize(context: TenantContext, path: Sql): Sql {
   return sql`SELECT count(*) AS team_size ${fromOrgChart(context)} AND ${isBelowPath('report', path)}`;
 }
 
-async function countTeam(context: TenantContext, centerId?: string): Promise<number> {
+export async function countCurrentTeam(context: TenantContext, centerId?: string): Promise<number> {
   const path = centerId
     ? sql`(SELECT path FROM workers WHERE tenant_id = ${context.tenantId} AND id = ${centerId})`
     : sql`''`;
@@ -64,6 +64,6 @@ export async function loadCurrentRing(context: TenantContext, query: RingQuery):
   const teamSize =
     ring.items.length === ring.total
       ? ring.total + sumBy(ring.items, 'teamSize')
-      : await countTeam(context, query.centerId);
+      : await countCurrentTeam(context, query.centerId);
   return { ...ring, teamSize };
 }

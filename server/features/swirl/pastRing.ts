@@ -3,22 +3,50 @@
 // manager up who was, so that everyone employed is on exactly one ring.
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { TenantContext } from '@/server/platform/context';
+import { countCurrentTeam } from './currentRing';
 import { coversDate } from './managerChain';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
-/** `managerCondition` completes `manager_id`, such as `IS NULL`. */
-function selectReports(tenantId: string, date: string, managerCondition: Sql): Sql {
+// From this size on, one scan for all of the tenant's managers costs less than a lookup for each worker.
+const LARGE_TEAM_SIZE = 3000;
+
+/** Selects a row for each worker who was employed below the center on `date`. */
+function selectTeam(tenantId: string, date: string, centerId: string | undefined, isLargeTeam: boolean): Sql {
   const fromPeriods = sql`FROM job_periods period WHERE period.tenant_id = ${tenantId} AND ${coversDate('period', date)}`;
-  return sql`
-    SELECT worker_id AS id, true AS is_employed ${fromPeriods} AND manager_id ${managerCondition}
+  // IS TRUE keeps the subquery a hashed set, which is built once.
+  const mayHaveReports = isLargeTeam ? sql`(id IN (SELECT manager_id FROM manager)) IS TRUE` : sql`true`;
+  const selectReports = (managerCondition: Sql): Sql => sql`
+    SELECT worker_id AS id, true AS is_employed ${fromPeriods} AND ${managerCondition}
     UNION ALL
-    SELECT id, false FROM workers worker
-    WHERE tenant_id = ${tenantId} AND manager_id ${managerCondition} AND (hire_date > ${date} OR exit_date <= ${date})
-      AND NOT EXISTS (SELECT ${fromPeriods} AND period.worker_id = worker.id OFFSET 0)`;
+    SELECT id, false FROM (
+      SELECT id FROM workers
+      WHERE tenant_id = ${tenantId} AND ${managerCondition} AND ${mayHaveReports}
+        AND (hire_date > ${date} OR exit_date <= ${date})
+      OFFSET 0
+    ) worker
+    WHERE NOT EXISTS (SELECT ${fromPeriods} AND period.worker_id = worker.id OFFSET 0)`;
+  // `depth` counts employed workers only, and `member_id` is the first of them below the center. Each
+  // worker has one manager, so a cycle that is reachable from the center passes through the center.
+  // OFFSET 0 keeps the subqueries in the written order, because row estimates fail in a recursion.
+  return sql`
+    WITH RECURSIVE manager AS (
+      SELECT DISTINCT manager_id FROM job_periods WHERE tenant_id = ${tenantId} AND manager_id IS NOT NULL
+    ), team AS (
+      SELECT id, is_employed, is_employed::int AS depth, CASE WHEN is_employed THEN id END AS member_id
+      FROM (${selectReports(centerId ? sql`manager_id = ${centerId}` : sql`manager_id IS NULL`)}) report
+      UNION ALL
+      SELECT report.id, report.is_employed, depth + report.is_employed::int,
+             coalesce(member_id, CASE WHEN report.is_employed THEN report.id END)
+      FROM (SELECT * FROM team WHERE ${mayHaveReports}) parent,
+           LATERAL (${selectReports(sql`manager_id = parent.id`)}) report
+      ${centerId ? sql`WHERE report.id <> ${centerId}` : empty}
+    )
+    SELECT member_id, depth FROM team WHERE is_employed`;
 }
 
-export function loadPastRing({ db, tenantId }: TenantContext, query: RingQuery, date: string): Promise<Ring> {
-  const { centerId } = query;
+export async function loadPastRing(context: TenantContext, query: RingQuery, date: string): Promise<Ring> {
+  const { db, tenantId } = context;
+  const isLargeTeam = (await countCurrentTeam(context, query.centerId)) >= LARGE_TEAM_SIZE;
   const selectItem = sql`
     SELECT worker.id, first_name AS "firstName", last_name AS "lastName", period.job_title AS "jobTitle",
            period.org_unit_id AS "orgUnitId",
@@ -28,22 +56,12 @@ export function loadPastRing({ db, tenantId }: TenantContext, query: RingQuery, 
     FROM workers worker
     JOIN job_periods period ON period.tenant_id = worker.tenant_id AND period.worker_id = worker.id
     WHERE worker.tenant_id = ${tenantId} AND worker.id = member.id AND ${coversDate('period', date)}`;
-  // `depth` counts employed workers only, and `member_id` is the first of them below the center. Each
-  // worker has one manager, so a cycle that is reachable from the center passes through the center.
   return db.queryRow<Ring>(sql`
-    WITH RECURSIVE team AS (
-      SELECT id, is_employed, is_employed::int AS depth, CASE WHEN is_employed THEN id END AS member_id
-      FROM (${selectReports(tenantId, date, centerId ? sql`= ${centerId}` : sql`IS NULL`)}) report
-      UNION ALL
-      SELECT report.id, report.is_employed, depth + report.is_employed::int,
-             coalesce(member_id, CASE WHEN report.is_employed THEN report.id END)
-      FROM team, LATERAL (${selectReports(tenantId, date, sql`= team.id`)}) report
-      ${centerId ? sql`WHERE report.id <> ${centerId}` : empty}
-    ), member AS (
+    WITH member AS (
       SELECT member_id AS id, NULL AS manager_id, count(*) - 1 AS team_size,
              count(*) FILTER (WHERE depth = 2) AS report_count,
              (SELECT full_name FROM workers WHERE tenant_id = ${tenantId} AND id = member_id)
-      FROM team WHERE is_employed GROUP BY member_id
+      FROM (${selectTeam(tenantId, date, query.centerId, isLargeTeam)}) team GROUP BY member_id
     )
     SELECT *, (SELECT coalesce(sum(team_size + 1), 0) FROM member) AS team_size
     FROM (${selectRingPage(query, selectItem)}) ring_page`);
