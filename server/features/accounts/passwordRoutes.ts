@@ -7,7 +7,7 @@ import { ApiError, RuleError } from '@/server/platform/errors';
 import { queuePasswordReset } from './codeMail';
 import { findCodeOwnerId, revokePasswordCodes } from './codes';
 import { reauthenticateViewer } from './credentials';
-import { hashPassword } from './passwords';
+import { assertUncommonPassword, hashPassword } from './passwords';
 import { lockAccount, savePasswordHash, writeAccountAuditEntry, type Account } from './queries';
 import { reportSecurityEvent } from './securityNotices';
 import { clearAttempts, countAttempt, revertAttempt } from './throttle';
@@ -47,6 +47,7 @@ export const passwordEndpoints: Endpoint[] = [
     });
     if (!workerId) throw createInvalidCodeError();
 
+    assertUncommonPassword(body.password, 'password');
     const passwordHash = await hashPassword(body.password);
     await runInTenant(services, tenant.id, async (context) => {
       const account = await lockAccount(context, workerId);
@@ -78,6 +79,7 @@ export const passwordEndpoints: Endpoint[] = [
         'You sign in with your work account. Change its password where you usually do.',
       );
     }
+    assertUncommonPassword(body.newPassword, 'newPassword');
     await replacePassword(context, account, await hashPassword(body.newPassword));
     await deleteOtherSessions(context);
   }),

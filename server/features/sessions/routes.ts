@@ -4,6 +4,7 @@ import { loadTenant } from '@/server/features/tenants/queries';
 import { loadWorker, redactWorker } from '@/server/features/workers/queries';
 import { defineEndpoint, definePublicEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { ApiError, UnauthenticatedError } from '@/server/platform/errors';
+import { describeUserAgent } from './deviceName';
 import { deleteSession } from './queries';
 import { clearRefreshCookie, moveRefreshTokenToCookie, readRefreshCookie } from './refreshCookie';
 import { signIn } from './signIn';
@@ -11,8 +12,8 @@ import { refreshSession } from './tokens';
 
 export const sessionEndpoints: Endpoint[] = [
   definePublicEndpoint(sessionRoutes.signIn, async (http, { body }) => {
-    const { services } = http;
-    const deviceName = body.deviceName || undefined;
+    const { services, request } = http;
+    const deviceName = body.deviceName || describeUserAgent(request.headers['user-agent']);
     try {
       const { workerId, tokens, recoveryCodes } = await signIn(services, { ...body, deviceName });
       services.log.info({ tenantCode: body.tenantCode, workerId }, 'sign-in succeeded');
