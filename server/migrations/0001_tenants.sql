@@ -56,14 +56,6 @@ CREATE TABLE idempotency_keys (
 CALL isolate_by_tenant('idempotency_keys');
 
 -- The request role has no access to the job queue's schema.
-CREATE FUNCTION enqueue_job(job_name text, payload json) RETURNS void
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog AS $$
-BEGIN
-  PERFORM graphile_worker.add_job(job_name, payload);
-END $$;
-REVOKE ALL ON FUNCTION enqueue_job FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION enqueue_job TO orrery_request;
-
 -- One job per payload, in one statement. Jobs with a lower priority number run first.
 CREATE FUNCTION enqueue_jobs(job_name text, payloads json[], priority integer) RETURNS void
 LANGUAGE plpgsql STRICT SECURITY DEFINER SET search_path = pg_catalog AS $$

@@ -1,12 +1,23 @@
 import type { ErrorRequestHandler } from 'express';
+import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
 import type { ErrorBody } from '@/domain/api/route';
-import { ApiError, NotFoundError, RateLimitError } from './errors';
+import { ApiError, NotFoundError, RateLimitError, RuleError } from './errors';
+
+const UNIQUE_VIOLATION = '23505';
 
 function convertToApiError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   // Express throws URIError for a path with broken percent-encoding.
   if (error instanceof URIError) return new NotFoundError();
+  // A create repeats the id of a record whose idempotency key has expired.
+  if (
+    error instanceof DatabaseError &&
+    error.code === UNIQUE_VIOLATION &&
+    error.constraint?.endsWith('_pkey')
+  ) {
+    return new RuleError('id_reused', 'This was already saved. Check it before you save again.');
+  }
   // The body parser's errors carry an HTTP status.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
   if (status === 413) return new ApiError(413, 'too_large', 'The request is larger than 100 kB.');
