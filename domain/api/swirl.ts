@@ -25,7 +25,6 @@ const ringPageSchema = z.object({
   /** The workers on all pages of the ring. */
   total: z.number(),
 });
-export type RingPage = z.output<typeof ringPageSchema>;
 
 const centerWorkerSchema = ringWorkerSchema.omit({ reportCount: true, teamSize: true }).extend({
   email: z.string(),

@@ -1,7 +1,7 @@
 // Today's rings. A team size is an index-only count over a range of `workers.path`.
 import sumBy from 'lodash/sumBy';
 import sql, { type Sql } from 'sql-template-tag';
-import { isActive, isBelowPath } from '@/server/features/workers/conditions';
+import { isActiveInOrgUnit, isBelowPath } from '@/server/features/workers/conditions';
 import type { TenantContext } from '@/server/platform/context';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
@@ -9,7 +9,7 @@ import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 function fromOrgChart({ tenantId, today }: TenantContext): Sql {
   return sql`
     FROM workers report
-    WHERE report.tenant_id = ${tenantId} AND report.org_unit_id IS NOT NULL AND ${isActive('report', today)}`;
+    WHERE report.tenant_id = ${tenantId} AND ${isActiveInOrgUnit('report', today)}`;
 }
 
 function selectTeamSize(context: TenantContext, path: Sql): Sql {

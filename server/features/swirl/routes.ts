@@ -1,5 +1,6 @@
 import { swirlRoutes, type SwirlQuery, type SwirlView } from '@/domain/api/swirl';
 import { canReadProfile } from '@/domain/rules/permissions';
+import { defineCachedEndpoint, loadCached } from '@/server/features/analytics/cache';
 import { authorizeForWorker } from '@/server/features/workers/relation';
 import type { TenantContext } from '@/server/platform/context';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
@@ -30,12 +31,13 @@ async function loadSwirlView(
 }
 
 export const swirlEndpoints: Endpoint[] = [
-  defineEndpoint(swirlRoutes.getSwirlView, (context, { query }) => loadSwirlView(context, query)),
+  defineCachedEndpoint(swirlRoutes.getSwirlView, loadSwirlView),
 
   defineEndpoint(swirlRoutes.listReports, async (context, { params, query: { page } }) => {
+    const query = { centerId: params.id, page };
     const [, ring] = await Promise.all([
       authorizeForWorker(context, params.id, canReadProfile),
-      loadCurrentRing(context, { centerId: params.id, page }),
+      loadCached(context, [swirlRoutes.listReports.path, query], () => loadCurrentRing(context, query)),
     ]);
     return { items: ring.page === page ? ring.items : [], total: ring.total };
   }),
