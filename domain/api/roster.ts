@@ -31,8 +31,8 @@ const rosterDetailSchema = rosterEntrySchema.extend({
 export type RosterDetail = z.output<typeof rosterDetailSchema>;
 
 const rosterQuery = pageQuery.extend({
-  /** Matches names as the worker search does, and the start of an email address. */
-  q: lineField.optional(),
+  /** Matches names as the worker search does or, when no name matches, the start of an email address. */
+  q: lineField.default(''),
   status: z.enum(['active', 'inactive'], 'Choose active or inactive').optional(),
   role: z.enum(ROLES, 'Choose employee, manager or admin').optional(),
   /** Includes the units below it, unless `direct` is true. */

@@ -41,6 +41,10 @@ export const workerAdminEndpoints: Endpoint[] = [
   defineEndpoint(workerAdminRoutes.deactivateWorker, async (context, { params, body }) => {
     const { exitDate, newManagerId = null, reopenPosition, version } = body;
     const worker = await loadWorkerForWrite(context, params.id, version);
+    if (worker.status === 'inactive' && exitDate <= context.today) {
+      // The exit has been applied, so only its date can still change.
+      return editWorker(context, worker, { action: 'updated', changes: { exitDate } });
+    }
     const successor = newManagerId
       ? await loadEligibleSuccessor(context, worker, newManagerId, exitDate)
       : undefined;

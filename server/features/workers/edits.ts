@@ -5,6 +5,7 @@ import omitBy from 'lodash/omitBy';
 import type { ExitPlan } from '@/domain/api/roster';
 import { isActiveOn, JOB_FIELDS, type JobField } from '@/domain/rules/organization';
 import { handleEmailChange } from '@/server/features/accounts/emailChange';
+import { lockAccount } from '@/server/features/accounts/queries';
 import { reassignPendingApprovals } from '@/server/features/approvals/routing';
 import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
 import { deleteWorkerSessions } from '@/server/features/sessions/queries';
@@ -66,7 +67,12 @@ async function validateFields(context: TenantContext, transition: Transition): P
   const adminRemovingField = findAdminRemovingField(transition);
   if (adminRemovingField) await assertNotLastAdmin(context, before, adminRemovingField);
   if (hasChanged(transition, 'role') && after.role === 'employee') await assertDemotable(context, before);
-  if (hasChanged(transition, 'email')) await assertEmailUnused(context, after.email);
+  if (hasChanged(transition, 'email')) {
+    await assertEmailUnused(context, after.email);
+    // A new address clears the password of a worker who has never signed in.
+    const { lastSignInAt } = await lockAccount(context, before.id);
+    if (lastSignInAt === null) await assertNotLastAdmin(context, before, 'email');
+  }
 
   assertExitNotBeforeHire(after, hasChanged(transition, 'exitDate') ? 'exitDate' : 'hireDate');
   if (action === 'rehired') assertHireNotBeforeExit(after.hireDate, before.exitDate);

@@ -4,26 +4,34 @@ import { idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
-import { isActiveInOrgUnit } from './conditions';
-import { selectWorkerColumns, type WorkerRow } from './queries';
+import type { WorkerRow } from './queries';
 import { matchesNameWord } from './search';
 
 const nameCursorSchema = z.tuple([storableString, idField]);
 const wordCursorSchema = z.tuple([storableString, storableString, idField]);
 
-/** `columns` and `condition` refer to a row of `workers` aliased as `worker`. */
+/** Both refer to a row of `workers` aliased as `worker`. */
+interface WorkerSelection {
+  columns: Sql;
+  condition: Sql;
+}
+
+/** `filterFirst` is for a condition that few workers meet: the name index would be read to its end to fill a page. */
 export async function listWorkersByName<Row extends WorkerRow>(
   { db, tenantId }: TenantContext,
-  columns: Sql,
-  condition: Sql,
+  { columns, condition, filterFirst }: WorkerSelection & { filterFirst?: boolean },
   { limit, cursor }: PageQuery,
 ): Promise<Page<Row>> {
   const key = decodeCursor(cursor, nameCursorSchema);
   const workers = await db.queryRows<Row>(sql`
-    SELECT ${columns} FROM workers worker
-    WHERE worker.tenant_id = ${tenantId} AND ${condition}
-      ${key ? sql`AND (worker.full_name, worker.id) > (${key[0]}, ${key[1]})` : empty}
-    ORDER BY worker.full_name, worker.id LIMIT ${limit + 1}`);
+    SELECT ${columns} FROM (
+      SELECT * FROM (
+        SELECT * FROM workers worker
+        WHERE worker.tenant_id = ${tenantId} AND ${condition}
+          ${key ? sql`AND (worker.full_name, worker.id) > (${key[0]}, ${key[1]})` : empty}
+        ${filterFirst ? sql`OFFSET 0` : empty}
+      ) matched ORDER BY full_name, id LIMIT ${limit + 1}
+    ) worker ORDER BY worker.full_name, worker.id`);
   return buildPage(workers, limit, (worker) => [worker.fullName, worker.id]);
 }
 
@@ -31,20 +39,17 @@ export async function listWorkersByName<Row extends WorkerRow>(
  * Orders by the matching word, then by name. That is the index order, so a one-letter query reads
  * only one page of rows, and "Ann" comes before "Anna".
  */
-export async function searchActiveWorkers(
-  context: TenantContext,
+export async function searchWorkersByName<Row extends WorkerRow>(
+  { db, tenantId }: TenantContext,
+  { columns, condition }: WorkerSelection,
   { q, limit, cursor }: PageQuery & { q: string },
-): Promise<Page<WorkerRow>> {
-  const { db, tenantId, today } = context;
-  const isSearchable = isActiveInOrgUnit('worker', today);
-  if (!q) return listWorkersByName(context, selectWorkerColumns(today), isSearchable, { limit, cursor });
-
+): Promise<Page<Row>> {
   const key = decodeCursor(cursor, wordCursorSchema);
-  const workers = await db.queryRows<WorkerRow & { word: string }>(sql`
-    SELECT matched.word, ${selectWorkerColumns(today)}
+  const workers = await db.queryRows<Row & { word: string }>(sql`
+    SELECT matched.word, ${columns}
     FROM worker_name_words matched
     JOIN workers worker ON worker.tenant_id = matched.tenant_id AND worker.id = matched.worker_id
-    WHERE matched.tenant_id = ${tenantId} AND ${matchesNameWord('matched', q)} AND ${isSearchable}
+    WHERE matched.tenant_id = ${tenantId} AND ${matchesNameWord('matched', q)} AND ${condition}
       AND NOT EXISTS (
         SELECT FROM worker_name_words earlier
         WHERE earlier.tenant_id = matched.tenant_id AND earlier.worker_id = matched.worker_id
@@ -52,4 +57,11 @@ export async function searchActiveWorkers(
       ${key ? sql`AND (matched.word, matched.full_name, matched.worker_id) > (${key[0]}, ${key[1]}, ${key[2]})` : empty}
     ORDER BY matched.word, matched.full_name, matched.worker_id LIMIT ${limit + 1}`);
   return buildPage(workers, limit, (worker) => [worker.word, worker.fullName, worker.id]);
+}
+
+export async function matchesAnyName({ db, tenantId }: TenantContext, query: string): Promise<boolean> {
+  const match = await db.queryOptionalRow(sql`
+    SELECT FROM worker_name_words matched
+    WHERE tenant_id = ${tenantId} AND ${matchesNameWord('matched', query)} ORDER BY word LIMIT 1`);
+  return match !== undefined;
 }

@@ -1,6 +1,7 @@
 // The admin's reads of workers. Unlike the search, they include leavers and the unplaced first admin.
 import compact from 'lodash/compact';
 import sql, { join, type Sql } from 'sql-template-tag';
+import type { Page } from '@/domain/api/pagination';
 import { rosterRoutes, type RosterEntry, type RosterQuery } from '@/domain/api/roster';
 import { assertOrgUnitExists, selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
 import { listPositions } from '@/server/features/positions/queries';
@@ -10,11 +11,14 @@ import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { isActive } from './conditions';
 import { findExitPlan } from './exitPlans';
 import { listJobPeriods } from './jobHistory';
-import { listWorkersByName } from './lists';
+import { listWorkersByName, matchesAnyName, searchWorkersByName } from './lists';
 import { loadWorker, selectWorkerColumns, type WorkerRow } from './queries';
 import { createUnknownWorkerError } from './relation';
 import { listReportIds } from './reportingLines';
-import { matchesNameWord, startsWith } from './search';
+import { startsWith } from './search';
+
+// A larger unit fills a page sooner from the name index than by sorting its workers.
+const MAX_SORTED_WORKER_COUNT = 2000;
 
 type RosterRow = WorkerRow & RosterEntry;
 
@@ -22,24 +26,27 @@ function selectRosterColumns(context: TenantContext): Sql {
   return sql`${selectWorkerColumns(context.today)}, worker.anonymized, ${selectProblems(context)} AS problems`;
 }
 
-function matchesNameOrEmail(tenantId: string, query: string): Sql {
-  return sql`worker.id IN (
-    SELECT worker_id FROM worker_name_words name_word
-    WHERE tenant_id = ${tenantId} AND ${matchesNameWord('name_word', query)}
-    UNION ALL
-    SELECT id FROM workers WHERE tenant_id = ${tenantId} AND ${startsWith(sql`email`, sql`${query.toLowerCase()}`)})`;
-}
-
 function isInOrgUnit(tenantId: string, orgUnitId: string, isDirectOnly = false): Sql {
   if (isDirectOnly) return sql`worker.org_unit_id = ${orgUnitId}`;
-  return sql`worker.org_unit_id IN (SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree)`;
+  return sql`worker.org_unit_id = ANY(ARRAY(SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree))`;
+}
+
+async function hasSelectiveFilter(
+  { db, tenantId }: TenantContext,
+  { problem, orgUnitId, direct }: RosterQuery,
+): Promise<boolean> {
+  if (problem) return true;
+  if (!orgUnitId) return false;
+  const workerBeyondLimit = await db.queryOptionalRow(sql`
+    SELECT FROM workers worker WHERE tenant_id = ${tenantId} AND ${isInOrgUnit(tenantId, orgUnitId, direct)}
+    OFFSET ${MAX_SORTED_WORKER_COUNT} LIMIT 1`);
+  return workerBeyondLimit === undefined;
 }
 
 function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
   const { tenantId, today } = context;
-  const { q, status, role, orgUnitId, direct, managerId, problem } = query;
+  const { status, role, orgUnitId, direct, managerId, problem } = query;
   const conditions = compact([
-    q && matchesNameOrEmail(tenantId, q),
     status === 'active' && isActive('worker', today),
     status === 'inactive' && sql`NOT ${isActive('worker', today)}`,
     role && sql`worker.role = ${role}`,
@@ -50,15 +57,27 @@ function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
   return join([sql`true`, ...conditions], ' AND ');
 }
 
+async function listRosterRows(context: TenantContext, query: RosterQuery): Promise<Page<RosterRow>> {
+  const columns = selectRosterColumns(context);
+  const condition = buildRosterCondition(context, query);
+  if (!query.q) {
+    const filterFirst = await hasSelectiveFilter(context, query);
+    return listWorkersByName(context, { columns, condition, filterFirst }, query);
+  }
+  if (await matchesAnyName(context, query.q))
+    return searchWorkersByName(context, { columns, condition }, query);
+  const matchesEmail = startsWith(sql`worker.email`, sql`${query.q.toLowerCase()}`);
+  return listWorkersByName(
+    context,
+    { columns, condition: sql`${condition} AND ${matchesEmail}`, filterFirst: true },
+    query,
+  );
+}
+
 export const rosterEndpoints: Endpoint[] = [
   defineEndpoint(rosterRoutes.listRosterEntries, async (context, { query }) => {
     const [page] = await Promise.all([
-      listWorkersByName<RosterRow>(
-        context,
-        selectRosterColumns(context),
-        buildRosterCondition(context, query),
-        query,
-      ),
+      listRosterRows(context, query),
       query.orgUnitId && assertOrgUnitExists(context, query.orgUnitId, 'orgUnitId'),
       query.managerId && loadWorker(context, query.managerId, 'managerId'),
     ]);

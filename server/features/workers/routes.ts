@@ -2,13 +2,18 @@ import { workerRoutes } from '@/domain/api/workers';
 import { canReadProfile } from '@/domain/rules/permissions';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { ForbiddenError } from '@/server/platform/errors';
-import { searchActiveWorkers } from './lists';
-import { loadWorker, redactWorker } from './queries';
+import { isActiveInOrgUnit } from './conditions';
+import { listWorkersByName, searchWorkersByName } from './lists';
+import { loadWorker, redactWorker, selectWorkerColumns } from './queries';
 import { getRelation } from './relation';
 
 export const workerEndpoints: Endpoint[] = [
   defineEndpoint(workerRoutes.searchWorkers, async (context, { query }) => {
-    const page = await searchActiveWorkers(context, query);
+    const { today } = context;
+    const selection = { columns: selectWorkerColumns(today), condition: isActiveInOrgUnit('worker', today) };
+    const page = query.q
+      ? await searchWorkersByName(context, selection, query)
+      : await listWorkersByName(context, selection, query);
     return { ...page, items: page.items.map((worker) => redactWorker(context.viewer, worker)) };
   }),
 
