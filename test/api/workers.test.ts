@@ -209,6 +209,12 @@ describe('the last admin who can sign in', () => {
     await expectRefusal(sendEdit(admin, { [field]: value }), 'last_admin', field);
   });
 
+  test('cannot lose an unused password through a change of address', async () => {
+    await storePassword(secondAdmin);
+    await admin.post(`/workers/${admin.id}/deactivation`, { exitDate: '2027-06-01' });
+    await expectRefusal(sendEdit(secondAdmin, { email: tenant.buildEmail('Samuel') }), 'last_admin', 'email');
+  });
+
   test('cannot be deleted', async () => {
     await expectRefusal(admin.send('DELETE', `/workers/${admin.id}`), 'last_admin');
   });
