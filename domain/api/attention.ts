@@ -6,6 +6,9 @@ import { defineRoute } from './route';
 
 const ruleField = z.enum(ATTENTION_RULES);
 
+const attentionCountsSchema = z.object({ rules: z.array(z.object({ rule: ruleField, count: z.number() })) });
+export type AttentionCounts = z.output<typeof attentionCountsSchema>;
+
 /** Only the three pay rules send pay facts and `costToMidpoint`. */
 const attentionEntrySchema = listedWorkerSchema.extend({
   ...payFactsSchema.partial().shape,
@@ -24,7 +27,7 @@ export const attentionRoutes = {
     path: '/attention',
     summary: 'Count the workers who need attention, by rule',
     access: 'manager',
-    response: z.object({ rules: z.array(z.object({ rule: ruleField, count: z.number() })) }),
+    response: attentionCountsSchema,
   }),
   listAttentionEntries: defineRoute({
     method: 'GET',
