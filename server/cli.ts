@@ -1,8 +1,11 @@
 import { CommanderError } from 'commander';
+import { DatabaseError } from 'pg';
 import { operatorCommands } from './commands';
 import { runCommandLine } from './platform/command';
 import { createServices } from './platform/services';
 import { parseSettings } from './platform/settings';
+
+const UNDEFINED_TABLE = '42P01';
 
 function reportError(error: Error): void {
   if (error instanceof CommanderError) {
@@ -11,6 +14,7 @@ function reportError(error: Error): void {
   }
   console.error(`error: ${error.message}`);
   if (error.cause instanceof Error) console.error(`cause: ${error.cause.message}`);
+  if (error instanceof DatabaseError && error.code === UNDEFINED_TABLE) console.error('Run "migrate" first.');
   process.exitCode = 1;
 }
 

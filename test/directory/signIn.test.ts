@@ -113,6 +113,14 @@ describe('local passwords in a directory tenant', () => {
     expect((await admin.send('GET', '/me')).status).toBe(401);
   });
 
+  test('an admin who has only a local password does not count as able to sign in', async () => {
+    const { admin, connectDirectory, createUser, startSession } = await createTenantAndDirectory(server);
+    await createUser('Otto', { role: 'admin' });
+    await connectDirectory();
+    const session = await startSession(admin.email);
+    expect((await session.send('PATCH', `/workers/${admin.id}`, { role: 'employee' })).status).toBe(422);
+  });
+
   test('an invitation carries no code', async () => {
     const { admin, employee, startSession } = await createConnectedTenant(server);
     await (await startSession(admin.email)).post(`/workers/${employee.id}/invitation`);

@@ -70,10 +70,13 @@ async function buildPasswordResetInstructions(
 
 function defineCodeMailJob(name: string, buildInstructions: BuildInstructions): Job {
   return defineMailJob(name, async (context, { workerId, recipient, content }) => {
+    const tenant = await loadTenant(context);
+    // The link would not work yet. Throwing leaves the message in the queue for a later attempt.
+    if (tenant.suspended) throw new Error(`Mail postponed: tenantId ${tenant.id} is suspended`);
     const account = await lockAccount(context, workerId);
     // The worker's access or address can change while the message waits in the queue.
     if (!account.isAuthorizedUser || account.securityEmail !== recipient) return undefined;
-    const instructions = await buildInstructions(context, await loadTenant(context), account);
+    const instructions = await buildInstructions(context, tenant, account);
     if (!instructions) return undefined;
     return {
       ...instructions,

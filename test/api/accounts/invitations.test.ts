@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { sendInvitationJob } from '@/server/features/accounts/codeMail';
 import { createTenantWithAuth } from '@/test/support/accounts';
 import { setUpServer } from '@/test/support/apiFixture';
+import { runCommand } from '@/test/support/operator';
 import { waitUntil } from '@/test/support/wait';
 
 const server = setUpServer();
@@ -115,6 +116,14 @@ describe('undelivered mail', () => {
       { kind: 'passwordReset' },
       { kind: 'invitation' },
     ]);
+  });
+
+  test('it stays queued while the tenant is suspended', async () => {
+    const { admin, code, id } = await createRejectedInvitation();
+    const [message] = (await admin.get('/mail/undelivered')).items;
+    await runCommand(server, 'tenant suspend', { code });
+    const attempt = sendInvitationJob.run(server.services, { tenantId: id, messageId: message.id }, 2);
+    await expect(attempt).rejects.toThrow('is suspended');
   });
 
   test('a resend replaces the undelivered invitation', async () => {

@@ -9,7 +9,6 @@ import { setUpServer } from '@/test/support/apiFixture';
 import { runCommand } from '@/test/support/operator';
 import { TEST_PASSWORD } from '@/test/support/tenant';
 import { readTenantTables } from '@/test/support/tenantTables';
-import { generateTotpCode } from '@/test/support/totp';
 
 const server = setUpServer();
 
