@@ -7,6 +7,11 @@
     background-color: var(--page);
   }
 
+  input::placeholder,
+  textarea::placeholder {
+    color: var(--placeholder);
+  }
+
   :focus-visible {
     outline: 2px solid var(--primary);
     outline-offset: 1px;

@@ -40,7 +40,8 @@ export function AppText({
     <Text
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
-      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      // Without `text-left`, a name in a right-to-left script aligns with the opposite edge.
+      className={`min-w-0 text-left ${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}
       {...textProps}
     />

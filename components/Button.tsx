@@ -7,11 +7,11 @@ import { Touchable, type TouchableProps } from '@/components/Touchable';
 import type { ColorName } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
-const OUTLINE_CLASSES = 'border border-border bg-card px-4 py-[13px]';
+const OUTLINE_CLASSES = 'max-w-full border border-border bg-card px-4 py-[13px]';
 
 const VARIANTS = {
-  primary: { classes: 'overflow-hidden px-5 py-3.5', color: 'onFill' },
-  danger: { classes: 'bg-danger-fill px-5 py-3.5', color: 'onFill' },
+  primary: { classes: 'max-w-full overflow-hidden px-5 py-3.5', color: 'onFill' },
+  danger: { classes: 'max-w-full bg-danger-fill px-5 py-3.5', color: 'onFill' },
   outline: { classes: OUTLINE_CLASSES, color: 'foreground' },
   outlinePrimary: { classes: OUTLINE_CLASSES, color: 'primary' },
   outlineDanger: { classes: OUTLINE_CLASSES, color: 'danger' },

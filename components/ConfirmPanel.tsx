@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -63,23 +64,17 @@ export function ConfirmPanel({
       </View>
       <InlineMessage message={error} />
       <InlineMessage tone="warning" message={disabledReason} />
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          ref={cancelRef}
-          variant="outline"
-          label={cancelLabel}
-          onPress={onCancel}
-          className="grow basis-32"
-        />
+      <Columns minWidth={BUTTON_COLUMN_WIDTH}>
+        <Button ref={cancelRef} variant="outline" label={cancelLabel} onPress={onCancel} className="grow" />
         <Button
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
           loading={loading}
           disabled={Boolean(disabledReason)}
           onPress={onConfirm}
-          className="grow basis-32"
+          className="grow"
         />
-      </View>
+      </Columns>
     </ScrollView>
   );
 }

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 
+// With less room for the text, `trailing` wraps below it.
+const MIN_TEXT_WIDTH = 100;
 const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-3 rounded-control px-2.5 py-3';
 
 export interface ListRowProps {
@@ -37,18 +40,17 @@ export function ListRow({
   onPress,
   'aria-label': label,
 }: ListRowProps): ReactElement {
+  const flexBasis = useTextScaledLength(MIN_TEXT_WIDTH);
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <AppText variant="rowTitle">{title}</AppText>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-      </View>
-      {trailing ? (
-        <View className="max-w-[40%] items-end">
-          {typeof trailing === 'string' ? <AppText variant="caption">{trailing}</AppText> : trailing}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow" style={{ flexBasis }}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         </View>
-      ) : null}
+        {typeof trailing === 'string' ? <AppText variant="caption">{trailing}</AppText> : trailing}
+      </View>
       {chevron && <Icon name="chevron-forward" color="muted" size={18} />}
     </>
   );

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalCoverContext } from '@/context/ModalCoverContext';
 import { useFocusReturn } from '@/hooks/useBrowserFocus';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -62,6 +63,7 @@ export function ModalFrame({
   const { width, height } = useWindowDimensions();
   const isSheet = useLayout() === 'phone';
   const duration = useReducedMotion() ? REDUCED_ANIMATION_MS : ANIMATION_MS;
+  const [isCovered, setIsCovered] = useState(false);
 
   function handleBackdropRelease(event: GestureResponderEvent): void {
     // Stops a browser from following the touch with a click on the page below.
@@ -73,6 +75,8 @@ export function ModalFrame({
     <Modal
       isVisible={visible}
       aria-label={label}
+      // react-native-web removes the role of a covered modal but leaves it exposed to screen readers.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onBackButtonPress={onRequestClose}
       onAccessibilityEscape={onRequestClose}
       // The default backdrop is an unlabelled tab stop in browsers.
@@ -97,7 +101,9 @@ export function ModalFrame({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       style={{ margin: 0 }}
     >
-      <ModalSurface size={size}>{children}</ModalSurface>
+      <ModalCoverContext value={setIsCovered}>
+        <ModalSurface size={size}>{children}</ModalSurface>
+      </ModalCoverContext>
     </Modal>
   );
 }

@@ -44,7 +44,9 @@ export function Screen({
 
   const isBrowser = Platform.OS === 'web';
   const hasBottomTabBar = isPhone && tabBarHeight !== undefined;
-  const contentClasses = `gap-4 ${isPhone ? 'px-4 pb-4' : 'px-6 pb-6'} ${title ? 'pt-1' : 'pt-4'}`;
+  // A phone has no room for a pinned header, unless the header holds the way back.
+  const isHeaderPinned = Boolean(title) && (!isPhone || !scroll || Boolean(headerProps.onBack));
+  const contentClasses = `gap-4 ${isPhone ? 'p-4' : 'p-6'} ${isHeaderPinned ? 'pt-1' : ''}`;
   const refreshButton = onRefresh && isBrowser && (
     <IconButton
       icon="refresh-outline"
@@ -54,6 +56,7 @@ export function Screen({
       onPress={startRefresh}
     />
   );
+  const header = title ? <ScreenHeader title={title} refreshButton={refreshButton} {...headerProps} /> : null;
   const refreshControl =
     onRefresh && !isBrowser ? (
       <RefreshControl
@@ -78,11 +81,7 @@ export function Screen({
         paddingBottom: hasBottomTabBar ? 0 : insets.bottom,
       }}
     >
-      {title ? (
-        <View className={`z-10 pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>
-          <ScreenHeader title={title} refreshButton={refreshButton} {...headerProps} />
-        </View>
-      ) : null}
+      {isHeaderPinned && <View className={`z-10 pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>{header}</View>}
       {scroll ? (
         <>
           <KeyboardAwareScrollView
@@ -91,7 +90,10 @@ export function Screen({
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={refreshControl}
           >
-            <View className={`grow ${contentClasses}`}>{children}</View>
+            <View className={`grow ${contentClasses}`}>
+              {!isHeaderPinned && header}
+              {children}
+            </View>
           </KeyboardAwareScrollView>
           {footerBar && (
             <KeyboardStickyView offset={{ opened: hasBottomTabBar ? tabBarHeight : insets.bottom }}>

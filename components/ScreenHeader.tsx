@@ -27,7 +27,7 @@ export function ScreenHeader({
         {onBack && (
           <IconButton icon="arrow-back" label="Back" variant="outline" className="mr-1" onPress={onBack} />
         )}
-        <View className="shrink">
+        <View className="shrink grow">
           <AppText variant="title">{title}</AppText>
           {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
         </View>

@@ -1,9 +1,19 @@
-import { useId, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import { Keyboard, Platform, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { SelectOption, type SelectItem } from '@/components/SelectOption';
 import type { TouchableProps } from '@/components/Touchable';
 import { LISTBOX_PROPS } from '@/constants/accessibility';
+import { ModalCoverContext } from '@/context/ModalCoverContext';
 import { usePalette } from '@/hooks/usePalette';
 import type { Choice, ChoiceValue } from '@/types/choice';
 import { formatChoiceLabel } from '@/utils/choices';
@@ -38,6 +48,7 @@ export function SelectPopup<Value extends ChoiceValue>({
   const palette = usePalette();
   const windowSize = useWindowDimensions();
   const listId = useId();
+  const setIsModalCovered = useContext(ModalCoverContext);
   const anchorRef = useRef<View>(null);
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -51,6 +62,12 @@ export function SelectPopup<Value extends ChoiceValue>({
       dropdownRef.current?.open();
     });
   }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    setIsModalCovered?.(true);
+    return () => setIsModalCovered?.(false);
+  }, [isOpen, setIsModalCovered]);
 
   function openOnArrowKey(event: KeyboardEvent): void {
     if (event.key !== 'ArrowDown' && event.key !== 'ArrowUp') return;

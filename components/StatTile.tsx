@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/tokens';
+import { useTextScaledLength } from '@/hooks/useTextScaledLength';
+
+const MIN_WIDTH = 120;
 
 interface StatTileProps {
   value: string;
@@ -14,9 +17,11 @@ interface StatTileProps {
 
 /** Tiles share the width of a `flex-row flex-wrap gap-3` parent. */
 export function StatTile({ value, label, valueColor, selected, onPress }: StatTileProps): ReactElement {
+  const flexBasis = useTextScaledLength(MIN_WIDTH);
   const tileProps = {
+    style: { flexBasis },
     'aria-label': `${value} ${label}`,
-    className: `grow basis-32 items-center justify-center rounded-control px-3 py-2.5 ${selected ? 'bg-primary-tint' : 'bg-inset'}`,
+    className: `shrink grow items-center justify-center rounded-control px-3 py-2.5 ${selected ? 'bg-primary-tint' : 'bg-inset'}`,
     children: (
       <>
         <AppText variant="figure" color={valueColor} className="max-w-full text-center">

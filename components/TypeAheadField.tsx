@@ -9,6 +9,12 @@ import { usePalette } from '@/hooks/usePalette';
 
 const NO_ACTIVE_INDEX = -1;
 
+// react-native-web applies `selectTextOnFocus` after a timeout, which overwrites text typed before it.
+const SELECT_ON_FOCUS_PROPS: Pick<TextFieldProps, 'onFocus' | 'selectTextOnFocus'> =
+  Platform.OS === 'web'
+    ? { onFocus: ({ target }) => target instanceof HTMLInputElement && target.select() }
+    : { selectTextOnFocus: true };
+
 export interface TypeAheadFieldProps<Item>
   extends FieldProps, Pick<TextFieldProps, 'placeholder' | 'autoFocus' | 'ref'> {
   value: Item | null;
@@ -110,7 +116,7 @@ export function TypeAheadField<Item>({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS_PROPS}
         blurOnSubmit={false}
         onChangeText={handleChangeText}
         onKeyPress={handleKeyPress}

@@ -6,7 +6,16 @@ import { Platform, type View } from 'react-native';
 export function useInitialFocus(isEnabled = true): RefObject<View | null> {
   const ref = useRef<View>(null);
   useEffect(() => {
-    if (Platform.OS === 'web' && isEnabled) ref.current?.focus();
+    const element = ref.current;
+    if (Platform.OS !== 'web' || !isEnabled || !(element instanceof HTMLElement)) return undefined;
+    // A nested modal's focus trap activates after this effect, and focuses the modal's outermost wrapper.
+    const reclaimFocus = ({ target }: FocusEvent): void => {
+      if (target instanceof Node && target.contains(element.parentNode))
+        queueMicrotask(() => element.focus());
+    };
+    element.focus();
+    document.addEventListener('focusin', reclaimFocus);
+    return () => document.removeEventListener('focusin', reclaimFocus);
   }, [isEnabled]);
   return ref;
 }

@@ -1,10 +1,9 @@
-import { Children, useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
 import { InlineMessage } from '@/components/InlineMessage';
 import { DialogCloseContext } from '@/context/DialogCloseContext';
-
-const COLUMN_CLASSES = 'shrink grow basis-32';
 
 interface FormFooterProps {
   /** Leave it out inside a Dialog, where Cancel closes the dialog and asks about unsaved changes. */
@@ -28,14 +27,10 @@ export function FormFooter({
   return (
     <View className="gap-3">
       <InlineMessage message={error} />
-      <View className="flex-row flex-wrap gap-3">
-        {cancelForm && (
-          <View className={COLUMN_CLASSES}>
-            <Button variant="outline" label={cancelLabel} onPress={cancelForm} />
-          </View>
-        )}
-        {Children.map(children, (child) => (child ? <View className={COLUMN_CLASSES}>{child}</View> : null))}
-      </View>
+      <Columns minWidth={BUTTON_COLUMN_WIDTH}>
+        {cancelForm && <Button variant="outline" label={cancelLabel} onPress={cancelForm} />}
+        {children}
+      </Columns>
     </View>
   );
 }
