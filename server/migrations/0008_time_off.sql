@@ -70,7 +70,8 @@ CREATE TABLE time_off_requests (
   FOREIGN KEY (tenant_id, type_id) REFERENCES time_off_types,
   FOREIGN KEY (tenant_id, approver_id) REFERENCES workers ON DELETE SET NULL (approver_id)
 );
-CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date);
+CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date)
+  INCLUDE (end_date, total_hours_hundredths, type_id, status);
 CREATE INDEX time_off_requests_by_approver ON time_off_requests (tenant_id, approver_id);
 CREATE INDEX time_off_requests_by_date ON time_off_requests (tenant_id, end_date, start_date)
   INCLUDE (worker_id) WHERE status IN ('pending', 'approved');

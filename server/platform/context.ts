@@ -73,3 +73,16 @@ export async function runInTenantIfExists<Result>(
     throw error;
   }
 }
+
+/** Runs a scheduled job's `work` in each tenant. A failure is logged, and blocks none of the other tenants. */
+export async function runInEachTenant(
+  services: Services,
+  tenants: { id: string }[],
+  work: (context: TenantContext) => Promise<void>,
+): Promise<void> {
+  for (const { id } of tenants) {
+    await runInTenant(services, id, work).catch(({ stack }: Error) =>
+      services.log.error({ tenantId: id, stack }, 'scheduled job failed in a tenant'),
+    );
+  }
+}

@@ -2,7 +2,7 @@ import camelCase from 'lodash/camelCase';
 import memoize from 'lodash/memoize';
 import { escapeLiteral, Pool, TypeOverrides, types, type PoolClient, type QueryArrayResult } from 'pg';
 import type { Logger } from 'pino';
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { UnavailableError } from './errors';
 
 const POOL_SIZE = 16;
@@ -82,6 +82,14 @@ export class Transaction {
   private send({ text, values }: Sql): Promise<QueryArrayResult<unknown[]>> {
     return this.client.query({ name: getStatementName(text), text, values, rowMode: 'array' });
   }
+}
+
+/**
+ * The right side of `id = ...` for a short list. The subquery hides the list's length from the planner,
+ * which would otherwise plan the statement again on every call.
+ */
+export function matchAnyId(ids: string[] | Sql): Sql {
+  return sql`ANY((SELECT ${ids}::uuid[])::uuid[])`;
 }
 
 export interface TransactionOptions {

@@ -2,6 +2,7 @@
 // protected rows in a later statement than the lock, so that the snapshot includes what was waited for.
 import sql, { type Sql } from 'sql-template-tag';
 import type { TenantContext } from './context';
+import { matchAnyId } from './database';
 
 /**
  * Serializes writes to units, workers, reporting lines, positions, pay and ratings within a tenant,
@@ -22,7 +23,7 @@ export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: st
   await Promise.all([
     db.execute(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${tenantId}, 0))`),
     db.execute(sql`
-      SELECT FROM workers WHERE tenant_id = ${tenantId} AND id = ANY(${workerIds}::uuid[])
+      SELECT FROM workers WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(workerIds)}
       ORDER BY id FOR NO KEY UPDATE`),
   ]);
 }

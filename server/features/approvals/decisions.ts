@@ -13,6 +13,7 @@ import {
   type LockedRequest,
 } from '@/server/features/timeOff/queries';
 import type { ViewerContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 import { ForbiddenError, RuleError, type ApiError } from '@/server/platform/errors';
 import { buildDecisionNotice, buildLowBalanceAlert, settleApprovalItems } from './notifications';
 
@@ -52,7 +53,7 @@ async function saveDecisions(
     db.execute(sql`
       UPDATE time_off_requests
       SET status = ${decision}, approver_id = ${viewer.id}, decision_reason = ${reason || null}, decided_at = ${now}
-      WHERE tenant_id = ${tenantId} AND id = ANY(${ids}::uuid[])`),
+      WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(ids)}`),
     settleApprovalItems(context, ids),
     sendNotifications(context, [
       ...requests.map((request) => buildDecisionNotice(request, decision, today)),

@@ -9,6 +9,7 @@ import {
 } from '@/domain/rules/timeOff';
 import type { NewNotification } from '@/server/features/inbox/notifications';
 import type { TenantContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 
 /** The facts of a request that its notifications name. */
 export interface RequestSubject extends DateRange {
@@ -95,6 +96,6 @@ export async function settleApprovalItems(
 ): Promise<void> {
   await db.execute(sql`
     DELETE FROM notifications
-    WHERE tenant_id = ${tenantId} AND target_id = ANY(${requestIds}::uuid[])
+    WHERE tenant_id = ${tenantId} AND target_id = ${matchAnyId(requestIds)}
       AND kind IN ('approvalRequested', 'approvalOverdue')`);
 }

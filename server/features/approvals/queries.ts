@@ -3,7 +3,7 @@ import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Approval, ApprovalDetail, PendingApproval } from '@/domain/api/approvals';
 import type { InboxSummary } from '@/domain/api/inbox';
 import type { Page, PageQuery } from '@/domain/api/pagination';
-import { listAbsentWorkers, NAME_ORDER, selectAbsences } from '@/server/features/timeOff/calendar';
+import { isAbsent, listAbsentWorkers, NAME_ORDER } from '@/server/features/timeOff/calendar';
 import { joinWorkerAndType } from '@/server/features/timeOff/conditions';
 import {
   getRequestSortKey,
@@ -108,7 +108,7 @@ export async function loadTeamAbsences(
     AND worker.id <> ${workerId} AND worker.hire_date <= ${endDate} AND ${isActive('worker', startDate)}`;
   const [counts, absentWorkers] = await Promise.all([
     db.queryRow<{ size: number; absentCount: number }>(sql`
-      SELECT count(*) AS size, count(*) FILTER (WHERE EXISTS ${selectAbsences(approval)}) AS absent_count
+      SELECT count(*) AS size, count(*) FILTER (WHERE ${isAbsent(approval)}) AS absent_count
       FROM workers worker
       WHERE worker.tenant_id = ${tenantId} AND ${isOverseenBy('worker', viewer)} AND ${isTeammate}`),
     listAbsentWorkers(context, approval, {

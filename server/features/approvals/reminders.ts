@@ -4,7 +4,7 @@ import { calculateReminderAgeDays } from '@/domain/rules/timeOff';
 import { listHolidaysOfWorkers } from '@/server/features/holidays/queries';
 import { sendNotifications } from '@/server/features/inbox/notifications';
 import { joinWorkerAndType } from '@/server/features/timeOff/conditions';
-import { runInTenant, type TenantContext } from '@/server/platform/context';
+import { runInEachTenant, type TenantContext } from '@/server/platform/context';
 import { runInTransaction } from '@/server/platform/database';
 import type { Job } from '@/server/platform/jobs';
 import { lockWorkers } from '@/server/platform/locks';
@@ -46,6 +46,6 @@ export const remindApproversJob: Job = {
         SELECT id FROM tenants WHERE NOT suspended AND EXISTS (
           SELECT FROM time_off_requests WHERE tenant_id = tenants.id AND status = 'pending' AND NOT reminded)`),
     );
-    for (const { id } of tenants) await runInTenant(services, id, remindApprovers);
+    await runInEachTenant(services, tenants, remindApprovers);
   },
 };

@@ -5,6 +5,7 @@ import type { Holiday } from '@/domain/api/holidays';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { DateRange } from '@/domain/rules/timeOff';
 import type { TenantContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
@@ -17,7 +18,7 @@ function selectHolidays(tenantId: string): Sql {
 function appliesToWorkers(tenantId: string, workerIds: string[]): Sql {
   return sql`(holiday.location IS NULL OR fold_label(holiday.location) = ANY(ARRAY(
     SELECT fold_label(location) FROM workers
-    WHERE tenant_id = ${tenantId} AND id = ANY(${workerIds}::uuid[]) GROUP BY location)))`;
+    WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(workerIds)} GROUP BY location)))`;
 }
 
 export async function loadHoliday({ db, tenantId }: TenantContext, id: string): Promise<Holiday> {

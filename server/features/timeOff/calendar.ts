@@ -21,17 +21,24 @@ interface AbsentWorkerRow extends AbsentWorker {
   path: string;
 }
 
-/** The live requests of `worker` that overlap the range, as a subquery. They end before the exit date. */
-export function selectAbsences({ startDate, endDate }: DateRange): Sql {
+/** `request` is live, and keeps `worker` away on a day of the range before their exit date. */
+function isAbsenceInRange({ startDate, endDate }: DateRange): Sql {
+  return sql`
+    tenant_id = worker.tenant_id AND worker_id = worker.id AND ${isLiveRequest('request')}
+    AND year BETWEEN ${getYear(startDate)} AND ${getYear(endDate)}
+    AND greatest(start_date, ${startDate}) <= least(end_date, ${endDate}, worker.exit_date - 1)`;
+}
+
+/** `worker` is away on a day of the range. OFFSET 0 keeps this one index probe per worker. */
+export function isAbsent(range: DateRange): Sql {
+  return sql`EXISTS (SELECT FROM time_off_requests request WHERE ${isAbsenceInRange(range)} OFFSET 0)`;
+}
+
+function selectAbsences(range: DateRange): Sql {
   return sql`(
     SELECT id, start_date AS "startDate", least(end_date, worker.exit_date - 1) AS "endDate", status,
            hours_per_day_hundredths * 0.01 AS "hoursPerDay"
-    FROM time_off_requests request
-    WHERE tenant_id = worker.tenant_id AND worker_id = worker.id
-      AND year BETWEEN ${getYear(startDate)} AND ${getYear(endDate)}
-      AND ${isLiveRequest('request')}
-      AND greatest(start_date, ${startDate}) <= least(end_date, ${endDate}, worker.exit_date - 1)
-    ORDER BY start_date)`;
+    FROM time_off_requests request WHERE ${isAbsenceInRange(range)} ORDER BY start_date)`;
 }
 
 /** `condition` and `order` refer to `worker`. Only workers whom the viewer oversees are listed. */
@@ -42,11 +49,10 @@ export function listAbsentWorkers(
 ): Promise<AbsentWorkerRow[]> {
   return db.queryRows<AbsentWorkerRow>(sql`
     SELECT worker.id, worker.first_name, worker.last_name, worker.job_title, worker.location, worker.path,
-           overlapping.absences
+           (SELECT json_agg(absence) FROM ${selectAbsences(range)} absence) AS absences
     FROM workers worker
-    CROSS JOIN LATERAL (SELECT json_agg(absence) AS absences FROM ${selectAbsences(range)} absence) overlapping
     WHERE worker.tenant_id = ${tenantId} AND ${isOverseenBy('worker', viewer)} AND ${condition}
-      AND overlapping.absences IS NOT NULL
+      AND ${isAbsent(range)}
     ORDER BY ${order} LIMIT ${limit}`);
 }
 

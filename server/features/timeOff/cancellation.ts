@@ -6,6 +6,7 @@ import { buildCancellationNotice, settleApprovalItems } from '@/server/features/
 import { sendNotification } from '@/server/features/inbox/notifications';
 import { isBelowPath } from '@/server/features/workers/conditions';
 import type { TenantContext, ViewerContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 import { ForbiddenError, RuleError } from '@/server/platform/errors';
 import { auditStatusChanges } from './audit';
 import { joinWorkerAndType } from './conditions';
@@ -22,7 +23,7 @@ async function saveCancellations(context: TenantContext, requests: RequestRow[])
   await Promise.all([
     context.db.execute(sql`
       UPDATE time_off_requests SET status = 'cancelled'
-      WHERE tenant_id = ${context.tenantId} AND id = ANY(${ids}::uuid[])`),
+      WHERE tenant_id = ${context.tenantId} AND id = ${matchAnyId(ids)}`),
     settleApprovalItems(context, ids),
     auditStatusChanges(context, requests, 'cancelled'),
   ]);

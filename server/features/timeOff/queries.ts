@@ -7,6 +7,7 @@ import { toHundredths } from '@/domain/rules/decimals';
 import { selectDeciderIds } from '@/server/features/approvals/conditions';
 import { SUBJECT_COLUMNS, type RequestSubject } from '@/server/features/approvals/notifications';
 import type { TenantContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 import { NotFoundError } from '@/server/platform/errors';
 import { lockWorkers } from '@/server/platform/locks';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
@@ -54,7 +55,7 @@ export async function listRequestsById(
 ): Promise<RequestRow[]> {
   return db.queryRows<RequestRow>(sql`
     SELECT ${REQUEST_COLUMNS} FROM time_off_requests request ${joinWorkerAndType('request')}
-    WHERE request.tenant_id = ${tenantId} AND request.id = ANY(${ids}::uuid[])
+    WHERE request.tenant_id = ${tenantId} AND request.id = ${matchAnyId(ids)}
     ORDER BY request.start_date`);
 }
 
@@ -67,7 +68,7 @@ export function requireRequest<Row>([request]: Row[]): Row {
 /** Locks the requesters and then reads their requests, in one round trip. Unknown ids give no row. */
 export async function lockRequests(context: TenantContext, ids: string[]): Promise<LockedRequest[]> {
   const { db, tenantId, today } = context;
-  const isSelected = sql`request.tenant_id = ${tenantId} AND request.id = ANY(${ids}::uuid[])`;
+  const isSelected = sql`request.tenant_id = ${tenantId} AND request.id = ${matchAnyId(ids)}`;
   const [, requests] = await Promise.all([
     lockWorkers(context, sql`ARRAY(SELECT worker_id FROM time_off_requests request WHERE ${isSelected})`),
     db.queryRows<LockedRequest>(sql`

@@ -4,7 +4,7 @@ import { getDateInTimeZone } from '@/domain/rules/dates';
 import { isActiveOn } from '@/domain/rules/organization';
 import { reassignPendingApprovals } from '@/server/features/approvals/routing';
 import { deleteWorkerSessions } from '@/server/features/sessions/queries';
-import { runInTenant, type TenantContext } from '@/server/platform/context';
+import { runInEachTenant, type TenantContext } from '@/server/platform/context';
 import { runInTransaction } from '@/server/platform/database';
 import type { Job } from '@/server/platform/jobs';
 import { lockOrganization } from '@/server/platform/locks';
@@ -105,13 +105,10 @@ async function applyScheduledExits(services: Services): Promise<void> {
       WHERE NOT tenant.suspended
       GROUP BY tenant.id`),
   );
-  for (const { id, timeZone, firstExitDate } of tenants) {
-    if (firstExitDate > getDateInTimeZone(services.clock(), timeZone)) continue;
-    // A failure in one tenant must not block the others. The next run tries it again.
-    await runInTenant(services, id, beginWorkerWrite).catch(({ stack }: Error) =>
-      services.log.error({ tenantId: id, stack }, 'applying scheduled exits failed'),
-    );
-  }
+  const dueTenants = tenants.filter(
+    ({ timeZone, firstExitDate }) => firstExitDate <= getDateInTimeZone(services.clock(), timeZone),
+  );
+  await runInEachTenant(services, dueTenants, beginWorkerWrite);
 }
 
 export const applyScheduledExitsJob: Job = {
