@@ -23,6 +23,8 @@ CREATE TABLE time_off_grants (
   hours_hundredths integer NOT NULL CHECK (hours_hundredths >= 0),
   -- The part of the hours that came from the previous year. Copying to the next year leaves it out.
   carry_over_hundredths integer NOT NULL DEFAULT 0 CHECK (carry_over_hundredths BETWEEN 0 AND hours_hundredths),
+  -- Up to this cap, the carry-over follows later requests of the previous year.
+  carry_over_cap_hundredths integer NOT NULL DEFAULT 0,
   version integer NOT NULL DEFAULT 1,
   PRIMARY KEY (tenant_id, id),
   UNIQUE (tenant_id, worker_id, year, type_id),

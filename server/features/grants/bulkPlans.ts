@@ -12,7 +12,7 @@ import type { TenantContext } from '@/server/platform/context';
 export interface BulkPlan {
   /**
    * One row per grant: its key columns, the worker's `full_name`, `is_changed`, `is_limited` and,
-   * in hundredths, `hours`, `carry_over` and `previous_hours` (null for a new grant).
+   * in hundredths, `hours`, `carry_over`, `carry_over_cap` and `previous_hours` (null for a new grant).
    */
   query: Sql;
   auditAction: string;
@@ -22,7 +22,7 @@ export interface BulkPlan {
 type BulkTarget = Pick<BulkGrant, 'year' | 'orgUnitId' | 'overwrite'>;
 
 /**
- * `proposals` gives `type_id`, `hours` and `carry_over` for one `worker`. OFFSET 0 keeps each lookup an index
+ * `proposals` gives the type, hours and carry-over for one `worker`. OFFSET 0 keeps each lookup an index
  * probe per worker: after a bulk write, the table statistics know nothing of the new year.
  */
 function buildPlanQuery(
@@ -34,7 +34,8 @@ function buildPlanQuery(
   return sql`
     SELECT worker.tenant_id, coalesce(existing.id, gen_random_uuid()) AS id, worker.id AS worker_id,
            worker.full_name, proposal.type_id, ${year}::smallint AS year,
-           greatest(proposal.hours, existing.drawn) AS hours, proposal.carry_over, existing.hours AS previous_hours,
+           greatest(proposal.hours, existing.drawn) AS hours, proposal.carry_over, proposal.carry_over_cap,
+           existing.hours AS previous_hours,
            ${isWritable} AND greatest(proposal.hours, existing.drawn) IS DISTINCT FROM existing.hours AS is_changed,
            ${isWritable} AND existing.drawn > proposal.hours AS is_limited
     FROM workers worker
@@ -63,7 +64,8 @@ async function loadTargetNames(
 
 export async function planBulkGrant(context: TenantContext, input: BulkGrant): Promise<BulkPlan> {
   const { typeId, year, hours } = input;
-  const proposals = sql`SELECT ${typeId}::uuid AS type_id, ${toHundredths(hours)}::integer AS hours, 0 AS carry_over`;
+  const proposals = sql`
+    SELECT ${typeId}::uuid AS type_id, ${toHundredths(hours)}::integer AS hours, 0 AS carry_over, 0 AS carry_over_cap`;
   return {
     query: buildPlanQuery(context, input, proposals),
     auditAction: 'bulkGranted',
@@ -77,11 +79,10 @@ export async function planGrantCopy(context: TenantContext, input: GrantCopy): P
   const activeTypeIds = sql`ARRAY(SELECT id FROM time_off_types WHERE tenant_id = ${context.tenantId} AND active)`;
   // The source's own carry-over is no part of the yearly allowance, so it does not compound.
   const allowance = sql`(source.hours_hundredths - source.carry_over_hundredths)`;
-  const carryOver = sql`least(
-    source.hours_hundredths - drawn.total, ${toHundredths(maxCarryOverHours)},
-    ${toHundredths(MAX_GRANT_HOURS)} - ${allowance})`;
+  const cap = sql`least(${toHundredths(maxCarryOverHours)}, ${toHundredths(MAX_GRANT_HOURS)} - ${allowance})`;
+  const carryOver = sql`least(source.hours_hundredths - drawn.total, ${cap})`;
   const proposals = sql`
-    SELECT type_id, ${allowance} + ${carryOver} AS hours, ${carryOver} AS carry_over
+    SELECT type_id, ${allowance} + ${carryOver} AS hours, ${carryOver} AS carry_over, ${cap} AS carry_over_cap
     FROM time_off_grants source ${joinDrawnHours('source')}
     WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND year = ${fromYear}
       AND ${typeId ? sql`type_id = ${typeId}` : sql`type_id = ANY(${activeTypeIds})`}`;

@@ -50,12 +50,12 @@ async function writeGrants(
     WITH plan AS MATERIALIZED (${plan.query}),
     written AS (
       INSERT INTO time_off_grants AS existing
-        (tenant_id, id, worker_id, type_id, year, hours_hundredths, carry_over_hundredths)
-      SELECT tenant_id, id, worker_id, type_id, year, hours, carry_over FROM plan WHERE is_changed
+        (tenant_id, id, worker_id, type_id, year, hours_hundredths, carry_over_hundredths, carry_over_cap_hundredths)
+      SELECT tenant_id, id, worker_id, type_id, year, hours, carry_over, carry_over_cap FROM plan WHERE is_changed
       ORDER BY worker_id
       ON CONFLICT (tenant_id, worker_id, year, type_id) DO UPDATE
         SET hours_hundredths = excluded.hours_hundredths, carry_over_hundredths = excluded.carry_over_hundredths,
-            version = existing.version + 1
+            carry_over_cap_hundredths = excluded.carry_over_cap_hundredths, version = existing.version + 1
     ), audited AS (
       INSERT INTO audit_entries
         (tenant_id, actor_id, worker_id, entity_type, entity_id, action, before, after, created_at)

@@ -103,17 +103,20 @@ export async function updateGrant(
     const message = 'A grant cannot move to another worker. Delete it and create a new one.';
     throw new RuleError('immutable_worker', message, 'workerId');
   }
-  if (typeId !== before.typeId || year !== before.year) {
+  const isMoved = typeId !== before.typeId || year !== before.year;
+  if (isMoved) {
     // The previous type and year are left with 0 hours.
     assertCoversDrawnHours(before, 0, year === before.year ? 'typeId' : 'year');
     await assertGrantKeyAvailable(context, { workerId, typeId, year });
   }
   assertCoversDrawnHours(before, hours, 'hours');
+  const maxCarryOver = isMoved ? 0 : toHundredths(hours);
   const [, after] = await Promise.all([
     context.db.execute(sql`
       UPDATE time_off_grants
       SET type_id = ${typeId}, year = ${year}, hours_hundredths = ${toHundredths(hours)},
-          carry_over_hundredths = least(carry_over_hundredths, ${toHundredths(hours)}), version = version + 1
+          carry_over_hundredths = least(carry_over_hundredths, ${maxCarryOver}),
+          carry_over_cap_hundredths = least(carry_over_cap_hundredths, ${maxCarryOver}), version = version + 1
       WHERE tenant_id = ${context.tenantId} AND id = ${id}`),
     loadGrant(context, id),
   ]);

@@ -10,6 +10,7 @@ import {
 } from '@/domain/rules/timeOff';
 import { selectAssigneeId, selectDeciderIds } from '@/server/features/approvals/conditions';
 import { buildApprovalItem } from '@/server/features/approvals/notifications';
+import { reconcileCarryOver } from '@/server/features/grants/carryOver';
 import { sendNotifications } from '@/server/features/inbox/notifications';
 import type { ViewerContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
@@ -80,7 +81,7 @@ export async function submitRequests(
   const violation = findRequestViolation(drafts, { ...requester, today, isTypeActive: type.active });
   if (violation) throw new RuleError(violation.code, violation.message, violation.field);
 
-  const [, requests] = await Promise.all([
+  const [, requests, isCarryOverCovered] = await Promise.all([
     db.execute(sql`
       INSERT INTO time_off_requests (tenant_id, id, worker_id, type_id, start_date, end_date,
         hours_per_day_hundredths, total_hours_hundredths, comment, status, assignee_id, created_at)
@@ -89,11 +90,17 @@ export async function submitRequests(
       FROM jsonb_to_recordset(${JSON.stringify(drafts)})
         AS draft (id uuid, "startDate" date, "endDate" date, "hoursPerDay" numeric, "totalHours" numeric)`),
     listRequestsById(context, ids),
+    reconcileCarryOver(context, ids),
     sendNotifications(
       context,
       drafts.map((draft) => buildApprovalItem(draft, requester.deciderIds, today)),
     ),
     auditStatusChanges(context, drafts, 'pending'),
   ]);
+  if (!isCarryOverCovered) {
+    const message =
+      'Insufficient balance: some of these hours were carried over and are already booked in the next year';
+    throw new RuleError('insufficient_balance', message, 'typeId');
+  }
   return requests;
 }
