@@ -1,24 +1,6 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 
--- Owners and superusers skip row security, so requests run as this plain role. Roles belong to the
--- cluster: another database may have created it, possibly at the same moment.
-DO $$
-BEGIN
-  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'orrery_request') THEN
-    CREATE ROLE orrery_request NOLOGIN;
-  END IF;
-EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
-END $$;
-
-DO $$
-BEGIN
-  GRANT orrery_request TO CURRENT_USER;
-EXCEPTION WHEN unique_violation THEN NULL;
-END $$;
-
-GRANT USAGE ON SCHEMA public TO orrery_request;
-
 CREATE FUNCTION get_current_tenant_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SAFE
 RETURN nullif(current_setting('orrery.tenant_id', true), '')::uuid;
 
@@ -27,7 +9,6 @@ CREATE PROCEDURE isolate_by_tenant(target_table regclass) LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', target_table);
   EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (tenant_id = get_current_tenant_id())', target_table);
-  EXECUTE format('GRANT SELECT, INSERT, UPDATE, DELETE ON %s TO orrery_request', target_table);
 END $$;
 
 CREATE TABLE tenants (
@@ -43,7 +24,6 @@ CREATE TABLE tenants (
 );
 ALTER TABLE tenants ENABLE ROW LEVEL SECURITY;
 CREATE POLICY tenant_isolation ON tenants USING (id = get_current_tenant_id());
-GRANT SELECT, UPDATE (name, time_zone, version, data_version) ON tenants TO orrery_request;
 
 -- One row per create that carried a client id, so that a repeat is recognized.
 CREATE TABLE idempotency_keys (
@@ -59,11 +39,18 @@ CALL isolate_by_tenant('idempotency_keys');
 -- One job per payload, in one statement. Jobs with a lower priority number run first.
 CREATE FUNCTION enqueue_jobs(job_name text, payloads json[], priority integer) RETURNS void
 LANGUAGE plpgsql STRICT SECURITY DEFINER SET search_path = pg_catalog AS $$
+DECLARE
+  -- More than a mail job uses, so that the job itself records its final failure.
+  max_attempts CONSTANT smallint := 50;
 BEGIN
   PERFORM graphile_worker.add_jobs(ARRAY(
-    SELECT (job_name, payload, NULL, NULL, NULL, NULL, priority, NULL)::graphile_worker.job_spec
+    SELECT (job_name, payload, NULL, NULL, max_attempts, NULL, priority, NULL)::graphile_worker.job_spec
     FROM unnest(payloads) AS payload
   ));
 END $$;
-REVOKE ALL ON FUNCTION enqueue_jobs FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION enqueue_jobs TO orrery_request;
+
+-- The live job runners. Jobs that any other runner has locked are released.
+CREATE TABLE job_runners (
+  id text PRIMARY KEY,
+  heartbeat_at timestamptz NOT NULL
+);

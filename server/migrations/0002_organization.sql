@@ -52,7 +52,6 @@ ALTER TABLE org_units
   ADD FOREIGN KEY (tenant_id, head_worker_id) REFERENCES workers ON DELETE SET NULL (head_worker_id);
 
 CREATE SEQUENCE worker_path_segments;
-GRANT USAGE ON SEQUENCE worker_path_segments TO orrery_request;
 CREATE FUNCTION generate_path_segment() RETURNS text LANGUAGE sql
 RETURN to_hex(nextval('worker_path_segments')) || '.';
 

@@ -1,6 +1,5 @@
 ALTER TABLE tenants ADD COLUMN second_factor_requirement text NOT NULL DEFAULT 'optional'
   CHECK (second_factor_requirement IN ('optional', 'admins', 'managers', 'everyone'));
-GRANT UPDATE (second_factor_requirement) ON tenants TO orrery_request;
 
 -- One row per sign-in. Deleting it ends the access and refresh tokens at once.
 CREATE TABLE sessions (

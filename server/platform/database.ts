@@ -8,6 +8,16 @@ import { UnavailableError } from './errors';
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const SESSION_SETTINGS = [
+  'DateStyle=ISO',
+  // JIT compilation takes longer than the analytics queries that would trigger it.
+  'jit=off',
+  // PostgreSQL releases the locks of a host that vanished after 40 s instead of two hours.
+  'tcp_keepalives_idle=20',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=4',
+];
+
 export const DATABASE_UNAVAILABLE_MESSAGE = 'Orrery cannot reach its database. Try again in a moment.';
 
 function createTypeParsers(): TypeOverrides {
@@ -27,13 +37,13 @@ export function createPool(connectionString: string, log: Logger): Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Queries that are started together share one round trip.
     pipeline: true,
-    // JIT compilation takes longer than the analytics queries that would trigger it.
-    options: '-c jit=off -c DateStyle=ISO',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
   });
   // A lost connection emits 'error' on the pool when idle and on the client when checked out.
-  const logConnectionError = (error: Error): void =>
-    log.warn({ reason: error.message }, 'database connection lost');
+  const logConnectionError = (error: Error): void => log.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
@@ -96,13 +106,20 @@ export interface TransactionOptions {
   /** Null runs as the database owner, across tenants and without row security. */
   tenantId: string | null;
   readOnly?: boolean;
+  statementTimeoutMs?: number;
 }
 
-function buildBeginStatement({ tenantId, readOnly }: TransactionOptions): string {
+function buildBeginStatement({ tenantId, readOnly, statementTimeoutMs }: TransactionOptions): string {
   // Reads see one snapshot. Writes need READ COMMITTED to see what committed while they waited for a lock.
-  const begin = `BEGIN ISOLATION LEVEL ${readOnly ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED'}`;
-  if (tenantId === null) return begin;
-  return `${begin}; SET LOCAL ROLE orrery_request; SET LOCAL orrery.tenant_id = ${escapeLiteral(tenantId)}`;
+  const statements = [`BEGIN ISOLATION LEVEL ${readOnly ? 'REPEATABLE READ READ ONLY' : 'READ COMMITTED'}`];
+  if (tenantId !== null) {
+    statements.push(
+      'SET LOCAL ROLE orrery_request',
+      `SET LOCAL orrery.tenant_id = ${escapeLiteral(tenantId)}`,
+    );
+  }
+  if (statementTimeoutMs) statements.push(`SET LOCAL statement_timeout = ${statementTimeoutMs}`);
+  return statements.join('; ');
 }
 
 export async function runInTransaction<Result>(
@@ -114,7 +131,9 @@ export async function runInTransaction<Result>(
     throw Object.assign(new UnavailableError(DATABASE_UNAVAILABLE_MESSAGE), { cause });
   });
   try {
-    await client.query(buildBeginStatement(options));
+    // BEGIN waits for no lock, so a timeout means that the pooled connection died without a reset.
+    const begin = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
+    await client.query(begin);
     const result = await work(new Transaction(client));
     await client.query('COMMIT');
     client.release();

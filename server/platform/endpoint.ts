@@ -10,6 +10,9 @@ import { parseRouteInput } from './input';
 import type { Services } from './services';
 import { loadViewerContext } from './viewer';
 
+// Just under the app's 15 s timeout, so that the user learns that nothing was saved.
+const STATEMENT_TIMEOUT_MS = 14_000;
+
 export interface HttpContext {
   services: Services;
   request: Request;
@@ -52,10 +55,15 @@ export function defineEndpoint<R extends Route & { access: Exclude<Access, 'publ
   ) => Promise<RouteOutput<R> | ApiError>,
 ): Endpoint {
   async function handleRequest(http: HttpContext): Promise<unknown> {
-    const { services, request } = http;
+    const { services, request, response } = http;
     const claims = await authenticateRequest(http);
+    response.locals.tenantId = claims.tenantId;
     await limitRequestRate(services, `worker:${claims.tenantId}:${claims.workerId}`);
-    const options = { tenantId: claims.tenantId, readOnly: route.method === 'GET' };
+    const options = {
+      tenantId: claims.tenantId,
+      readOnly: route.method === 'GET',
+      statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+    };
     const outcome = await runInTransaction(services.pool, options, async (db) => {
       const context = await loadViewerContext(services, db, claims);
       if (!hasRoleAtLeast(context.viewer.role, route.access)) throw new ForbiddenError();
@@ -72,9 +80,10 @@ export function defineEndpoint<R extends Route & { access: Exclude<Access, 'publ
 export function definePublicEndpoint<R extends Route & { access: 'public' }>(
   route: R,
   handler: (http: HttpContext, input: ParsedRouteInput<R>) => Promise<RouteOutput<R>>,
+  { isRateLimited }: { isRateLimited: boolean } = { isRateLimited: true },
 ): Endpoint {
   async function handleRequest(http: HttpContext): Promise<unknown> {
-    await limitRequestRate(http.services, `address:${http.request.ip}`);
+    if (isRateLimited) await limitRequestRate(http.services, `address:${http.request.ip}`);
     const result = await handler(http, parseRouteInput(route, http.request));
     return route.response?.parse(result);
   }

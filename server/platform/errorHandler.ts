@@ -3,8 +3,10 @@ import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
 import type { ErrorBody } from '@/domain/api/route';
 import { ApiError, NotFoundError, RateLimitError, RuleError } from './errors';
+import { REQUEST_ID_HEADER } from './requestLog';
 
 const UNIQUE_VIOLATION = '23505';
+const QUERY_CANCELED = '57014';
 
 function convertToApiError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
@@ -18,6 +20,13 @@ function convertToApiError(error: unknown): ApiError | undefined {
   ) {
     return new RuleError('id_reused', 'This was already saved. Check it before you save again.');
   }
+  if (error instanceof DatabaseError && error.code === QUERY_CANCELED) {
+    return new ApiError(
+      503,
+      'timeout',
+      'This took too long, and nothing was changed. Try again in a moment.',
+    );
+  }
   // The body parser's errors carry an HTTP status.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
   if (status === 413) return new ApiError(413, 'too_large', 'The request is larger than 100 kB.');
@@ -28,12 +37,12 @@ function convertToApiError(error: unknown): ApiError | undefined {
 
 export function createErrorHandler(log: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    let apiError = convertToApiError(error);
-    if (!apiError) {
-      // Only the stack is logged: the other properties of a database error quote row values.
-      log.error({ stack: error instanceof Error ? error.stack : undefined }, 'request failed');
-      apiError = new ApiError(500, 'internal', 'Something went wrong on the server. Try again.');
-    }
+    const apiError =
+      convertToApiError(error) ??
+      new ApiError(500, 'internal', 'Something went wrong on the server. Try again.');
+    if (apiError.status >= 500)
+      log.error({ requestId: response.get(REQUEST_ID_HEADER), error }, 'request failed');
+    response.locals.errorCode = apiError.code;
     if (apiError instanceof RateLimitError) response.set('Retry-After', String(apiError.retryAfterSeconds));
     const body: ErrorBody = { code: apiError.code, message: apiError.message, fields: apiError.fields };
     response.status(apiError.status).json(body);

@@ -1,4 +1,4 @@
-import type { Request } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import capitalize from 'lodash/capitalize';
 import lowerCase from 'lodash/lowerCase';
 import type { z } from 'zod';
@@ -6,6 +6,14 @@ import type { ParsedRouteInput, Route } from '@/domain/api/route';
 import { ApiError, NotFoundError } from './errors';
 
 const MAX_REPORTED_FIELDS = 20;
+
+/** The JSON parser skips a body of another type, which would turn an edit into a successful no-op. */
+export function requireJsonContentType(request: Request, _response: Response, next: NextFunction): void {
+  if (request.is('json') === false && request.headers['content-length'] !== '0') {
+    throw new ApiError(400, 'unreadable_body', 'Send the request body with Content-Type: application/json.');
+  }
+  next();
+}
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
   const fieldName = path.findLast((key) => typeof key === 'string');

@@ -5,8 +5,8 @@ import type { Job } from './jobs';
 import { renderMail, type MailContent } from './mailTemplate';
 import type { Services } from './services';
 
-// With the queue's exponential backoff, the last attempt comes after about a day.
-const MAX_DELIVERY_ATTEMPTS = 14;
+// With the delays of capRetryDelays, the last attempt comes after about a day.
+const MAX_DELIVERY_ATTEMPTS = 40;
 
 const DEFAULT_PRIORITY = 0;
 const BULK_PRIORITY = 10;
@@ -81,8 +81,7 @@ export function defineMailJob(name: string, prepareContent: PrepareContent): Job
     } catch (error) {
       const willRetry = attemptNumber < MAX_DELIVERY_ATTEMPTS;
       await setDeliveryStatus(services, payload, willRetry ? 'retrying' : 'failed', String(error));
-      // The SMTP error can quote the recipient, so it stays out of the log.
-      if (willRetry) throw new Error(`SMTP delivery failed for messageId ${payload.messageId}`);
+      if (willRetry) throw error;
       return;
     }
     await setDeliveryStatus(services, payload, 'sent', null);

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import { REQUEST_ID_HEADER } from './requestLog';
 import type { Settings } from './settings';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
@@ -36,7 +37,7 @@ export function createCorsHeaders({ ALLOWED_ORIGINS }: Settings): RequestHandler
   return cors({
     origin: ALLOWED_ORIGINS,
     credentials: true,
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', REQUEST_ID_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
 }

@@ -1,8 +1,9 @@
 import { createTransport, type Transporter } from 'nodemailer';
 import type { Pool } from 'pg';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createPool } from './database';
+import { createLog } from './log';
 import type { Settings } from './settings';
 
 const SMTP_TIMEOUT_MS = 15_000;
@@ -20,7 +21,7 @@ export interface Services {
 }
 
 export function createServices(settings: Settings, clock: Clock = () => new Date()): Services {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLog(settings);
   return {
     settings,
     clock,

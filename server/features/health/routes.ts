@@ -4,8 +4,13 @@ import { runInTransaction } from '@/server/platform/database';
 import { definePublicEndpoint, type Endpoint } from '@/server/platform/endpoint';
 
 export const healthEndpoints: Endpoint[] = [
-  definePublicEndpoint(healthRoutes.checkHealth, async ({ services }) => {
-    await runInTransaction(services.pool, { tenantId: null }, (db) => db.execute(sql`SELECT 1`));
-    return { status: 'ok' as const };
-  }),
+  definePublicEndpoint(
+    healthRoutes.checkHealth,
+    async ({ services }) => {
+      await runInTransaction(services.pool, { tenantId: null }, (db) => db.execute(sql`SELECT 1`));
+      return { status: 'ok' as const };
+    },
+    // A load balancer would take a 429 for an outage.
+    { isRateLimited: false },
+  ),
 ];
