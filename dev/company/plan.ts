@@ -1,5 +1,5 @@
 import deburr from 'lodash/deburr';
-import type { PersonName } from '@/domain/rules/names';
+import { formatFullName, type PersonName } from '@/domain/rules/names';
 import type { Role } from '@/domain/rules/permissions';
 import { YEAR_DAYS, type Calendar } from './calendar';
 import { generateName } from './names';
@@ -64,6 +64,7 @@ export class CompanyPlan {
   readonly workers: PlannedWorker[] = [];
   readonly random: SeededRandom;
   readonly calendar: Calendar;
+  private readonly usedNames = new Set<string>();
   private readonly emailCounts = new Map<string, number>();
   private readonly contributors: PlannedWorker[] = [];
 
@@ -82,7 +83,7 @@ export class CompanyPlan {
   addWorker(fields: PlannedJob & Partial<PlannedWorker>): PlannedWorker {
     const { random } = this;
     const { manager, unit } = fields;
-    const { firstName, lastName } = { ...generateName(random), ...fields };
+    const { firstName, lastName } = { ...this.pickName(), ...fields };
     const earliestHireDay = manager?.hireDay ?? FOUNDING_DAY;
     const latestHireDay = Math.ceil((earliestHireDay + LATEST_MANAGER_HIRE_DAY) / 2);
     const worker: PlannedWorker = {
@@ -107,7 +108,7 @@ export class CompanyPlan {
     const exitDay = hasLeft ? -random.getInteger(1, 2 * YEAR_DAYS) : undefined;
     const latestHireDay = exitDay === undefined ? 0 : exitDay - 120;
     const maximumTenure = latestHireDay - (manager?.hireDay ?? FOUNDING_DAY);
-    const hireDay = latestHireDay - Math.floor(maximumTenure * random.getFraction() ** 1.15);
+    const hireDay = latestHireDay - random.getInteger(0, maximumTenure);
     const jobLevel = random.pickItem([2, 2, 3, 3, 3, 3, 4, 4, 4, 5]);
     const jobTitle = buildContributorTitle(unit, jobLevel);
     const worker = this.addWorker({ unit, manager, jobTitle, jobLevel, hireDay, exitDay });
@@ -128,6 +129,14 @@ export class CompanyPlan {
     if ((!isPromotion && !isTransfer) || (manager && manager.hireDay > worker.hireDay)) return undefined;
     const jobLevel = isPromotion ? worker.jobLevel - 1 : worker.jobLevel;
     return { unit, manager, jobLevel, jobTitle: buildContributorTitle(unit, jobLevel), endDay };
+  }
+
+  /** Prefers an unused name. Names repeat in a large company, as in a real one. */
+  private pickName(attemptCount = 4): PersonName {
+    const name = generateName(this.random);
+    if (attemptCount > 1 && this.usedNames.has(formatFullName(name))) return this.pickName(attemptCount - 1);
+    this.usedNames.add(formatFullName(name));
+    return name;
   }
 
   private reserveEmail({ firstName, lastName }: PersonName): string {

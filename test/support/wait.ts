@@ -1,14 +1,1 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-const POLL_INTERVAL_MS = 25;
-
-/** Polls until `readValue` returns a truthy value, and returns that value. */
-export async function waitUntil(description: string, readValue, timeoutMs = 20_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
-    const value = await readValue();
-    if (value) return value;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}`);
-}
+export { waitUntil } from '@/dev/wait';
