@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { accountRoutes } from '@/domain/api/accounts';
 import { deleteOtherSessions, deleteWorkerSessions } from '@/server/features/sessions/queries';
 import { findActiveTenant } from '@/server/features/tenants/queries';
@@ -11,6 +12,9 @@ import { assertUncommonPassword, hashPassword } from './passwords';
 import { lockAccount, savePasswordHash, writeAccountAuditEntry, type Account } from './queries';
 import { reportSecurityEvent } from './securityNotices';
 import { clearAttempts, countAttempt, revertAttempt } from './throttle';
+
+/** Hides the few milliseconds that queueing a mail adds for a known address. */
+const MIN_RESET_REQUEST_DURATION_MS = 100;
 
 function createInvalidCodeError(): RuleError {
   return new RuleError(
@@ -64,10 +68,12 @@ export const passwordEndpoints: Endpoint[] = [
   definePublicEndpoint(accountRoutes.requestPasswordReset, async ({ services }, { body }) => {
     const tenant = await findActiveTenant(services, body.tenantCode);
     if (!tenant) return;
+    const minimumDuration = sleep(MIN_RESET_REQUEST_DURATION_MS);
     await runInTenant(services, tenant.id, async (context) => {
       await countAttempt(context, 'resetRequest', body.email);
       await queuePasswordReset(context, tenant, body.email);
     });
+    await minimumDuration;
   }),
 
   defineEndpoint(accountRoutes.changePassword, async (context, { body }, { services }) => {
