@@ -18,6 +18,7 @@ async function inviteMatchingWorkers(
   const messages = sql`
     INSERT INTO accounts AS account (tenant_id, worker_id, invited_at)
     SELECT tenant_id, id, ${now} FROM workers worker WHERE worker.tenant_id = ${tenantId} AND ${condition}
+    ORDER BY id
     ON CONFLICT (tenant_id, worker_id) DO UPDATE SET invited_at = excluded.invited_at
     RETURNING worker_id, 'invitation',
       (SELECT ${SECURITY_EMAIL} FROM workers worker
