@@ -39,6 +39,7 @@ function buildApiEnvironment(addresses: Addresses, smtpUrl: string): Record<stri
     PUBLIC_URL: appOrigin,
     ALLOWED_ORIGINS: appOrigin,
     TOKEN_SECRET: 'a token secret that is used only in development',
+    ENCRYPTION_KEYS: 'an encryption key that is used only in development',
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'Orrery <people@orrery.example>',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
