@@ -3,7 +3,7 @@ import { clientIdField, idField, idParams, lineField, nameField, versionField } 
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 
-export const orgUnitSchema = z.object({
+const orgUnitSchema = z.object({
   id: z.string(),
   tenantId: z.string(),
   name: z.string(),

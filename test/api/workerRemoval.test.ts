@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpServer, TODAY } from '@/test/support/apiFixture';
 import { expectRefusal } from '@/test/support/refusals';
 import { createTestTeam } from '@/test/support/tenant';
+import { readTenantTables } from '@/test/support/tenantTables';
 
 const server = setUpServer();
 let team, admin, worker, path, typeId;
@@ -64,17 +65,9 @@ describe('deleting a worker', () => {
 describe('anonymizing a worker', () => {
   const deactivate = () => admin.post(`${path}/deactivation`, { exitDate: TODAY });
 
-  async function listTablesContaining(text: string) {
-    const { pool } = server.services;
-    const { rows: tables } = await pool.query(
-      `SELECT table_name AS name FROM information_schema.columns WHERE table_schema = 'public' AND column_name = 'tenant_id'`,
-    );
-    const queries = tables.map(
-      ({ name }) =>
-        `SELECT '${name}' AS name FROM ${name} record WHERE tenant_id = $1 AND record::text ~* $2`,
-    );
-    const { rows } = await pool.query(queries.join(' UNION '), [team.id, text]);
-    return rows.map(({ name }) => name);
+  async function listTablesContaining(pattern: RegExp) {
+    const tables = await readTenantTables(server, team.id);
+    return Object.keys(tables).filter((name) => pattern.test(JSON.stringify(tables[name])));
   }
 
   test('leaves their name in no table', async () => {
@@ -106,12 +99,12 @@ describe('anonymizing a worker', () => {
     await manager.post(`/approvals/${request.id}/decision`, { decision: 'denied', reason: text });
     await admin.patch(path, { firstName: 'Renamed' });
     await deactivate();
-    expect(await listTablesContaining('zenobia')).toEqual(
+    expect(await listTablesContaining(/zenobia/i)).toEqual(
       expect.arrayContaining(['audit_entries', 'mail_messages', 'notifications']),
     );
 
     await admin.post(`${path}/anonymization`);
-    expect(await listTablesContaining('zenobia|renamed')).toEqual([]);
+    expect(await listTablesContaining(/zenobia|renamed/i)).toEqual([]);
   });
 
   test('leaves past figures as they were', async () => {

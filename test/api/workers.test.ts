@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import map from 'lodash/map';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { savePasswordHash } from '@/server/features/accounts/queries';
+import { runInTenant } from '@/server/platform/context';
 import { setUpServer } from '@/test/support/apiFixture';
 import { expectRefusal } from '@/test/support/refusals';
 import { createTestTenant } from '@/test/support/tenant';
@@ -189,14 +191,9 @@ describe('editing a worker', () => {
 
 describe('the last admin who can sign in', () => {
   const storePassword = ({ id }) =>
-    server.services.pool.query(
-      `INSERT INTO accounts (tenant_id, worker_id, password_hash) VALUES ($1, $2, 'unused')
-       ON CONFLICT (tenant_id, worker_id) DO UPDATE SET password_hash = excluded.password_hash`,
-      [tenant.id, id],
-    );
+    runInTenant(server.services, tenant.id, (context) => savePasswordHash(context, id, 'unused'));
   let secondAdmin;
   beforeEach(async () => {
-    await storePassword(admin);
     secondAdmin = await createWorker('Sam', { role: 'admin' });
   });
 

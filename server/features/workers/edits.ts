@@ -31,7 +31,7 @@ import {
   loadEligibleManager,
 } from './validation';
 
-export interface WorkerEdit {
+interface WorkerEdit {
   /** Names the edit in the audit log. 'corrected' and 'rehired' also change how job history is written. */
   action: 'updated' | 'corrected' | 'deactivated' | 'exitScheduled' | 'exitWithdrawn' | 'rehired';
   /** An undefined field keeps its value. */
