@@ -110,6 +110,7 @@ export const ratingFactsSchema = z.object({
 
 const talentWorkerSchema = listedWorkerSchema.extend({
   ...ratingFactsSchema.shape,
+  /** Null unless a rating for the period's year has replaced an earlier one. */
   previousPerformance: z.number().nullable(),
   previousPotential: z.number().nullable(),
   movement: z.enum(TALENT_MOVEMENTS).nullable(),

@@ -1,4 +1,5 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import compact from 'lodash/compact';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { OpenPosition } from '@/domain/api/analytics';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
@@ -7,7 +8,7 @@ import type { PageQuery } from '@/domain/api/pagination';
 import { isActive, isOverseenBy } from '@/server/features/workers/conditions';
 import type { ViewerContext } from '@/server/platform/context';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
-import { definePopulation, isAmong, joinConditions, type Population } from './population';
+import { definePopulation, joinConditions, type Population } from './population';
 import type { CountedPage } from './workerList';
 
 /** The units whose positions a manager sees: those they head, or where they or someone in their scope works. */
@@ -20,10 +21,14 @@ export function selectPositionUnitIds({ tenantId, viewer, today }: ViewerContext
 }
 
 function isCountedPosition({ context, orgUnitIds }: Population): Sql {
+  const unitIdQueries = compact([
+    orgUnitIds,
+    context.viewer.role !== 'admin' && selectPositionUnitIds(context),
+  ]);
   return joinConditions([
     sql`position.tenant_id = ${context.tenantId} AND position.state = 'open'`,
-    context.viewer.role !== 'admin' && isAmong(sql`position.org_unit_id`, selectPositionUnitIds(context)),
-    orgUnitIds && isAmong(sql`position.org_unit_id`, orgUnitIds),
+    unitIdQueries.length > 0 &&
+      sql`position.org_unit_id = ANY(ARRAY(${join(unitIdQueries, ') INTERSECT (', '(', ')')}))`,
   ]);
 }
 

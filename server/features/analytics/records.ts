@@ -10,8 +10,9 @@ export function selectPay({ context, periodEnd }: Population): Sql {
     WHERE tenant_id = ${context.tenantId} AND effective_date <= ${periodEnd} AND valid_to > ${periodEnd}`;
 }
 
-/** Each worker's latest rating up to `year`, by default the year in which the period ends. */
-export function selectRating({ context, periodEnd }: Population, year = getYear(periodEnd)): Sql {
+/** Each worker's latest rating up to the year in which the period ends. */
+export function selectRating({ context, periodEnd }: Population): Sql {
+  const year = getYear(periodEnd);
   return sql`
     SELECT * FROM talent_ratings
     WHERE tenant_id = ${context.tenantId} AND year <= ${year} AND valid_to_year > ${year}`;

@@ -25,28 +25,33 @@ import { listSelection, type CountedPage } from './workerList';
 
 const SCORES = [1, 2, 3];
 
-const MOVEMENT = sql`
-  CASE WHEN rating.worker_id IS NULL THEN NULL
-       WHEN previous.worker_id IS NULL THEN 'newlyRated'
-       WHEN rating.performance + rating.potential > previous.performance + previous.potential THEN 'up'
-       WHEN rating.performance + rating.potential < previous.performance + previous.potential THEN 'down'
-       WHEN rating.performance <> previous.performance THEN 'sideways'
-       ELSE 'unchanged' END`;
+function selectMovement({ periodEnd }: Population): Sql {
+  return sql`
+    CASE WHEN rating.worker_id IS NULL THEN NULL
+         WHEN rating.year < ${getYear(periodEnd)} THEN 'unchanged'
+         WHEN previous.worker_id IS NULL THEN 'newlyRated'
+         WHEN rating.performance + rating.potential > previous.performance + previous.potential THEN 'up'
+         WHEN rating.performance + rating.potential < previous.performance + previous.potential THEN 'down'
+         WHEN rating.performance <> previous.performance THEN 'sideways'
+         ELSE 'unchanged' END`;
+}
 
 interface RatingGroup extends Pick<TalentWorker, 'performance' | 'potential' | 'movement'> {
   latestYear: number | null;
   count: number;
 }
 
-function selectPreviousRating(population: Population): Sql {
-  return selectRating(population, getYear(population.periodEnd) - 1);
+/** The ratings that a rating for the period's year has replaced. */
+function selectPreviousRating({ context, periodEnd }: Population): Sql {
+  return sql`SELECT * FROM talent_ratings WHERE tenant_id = ${context.tenantId} AND valid_to_year = ${getYear(periodEnd)}`;
 }
 
 export async function loadTalentPanel(context: ViewerContext, filters: PanelFilters): Promise<TalentPanel> {
   const population = await definePopulation(context, filters);
   const records = { rating: selectRating(population), previous: selectPreviousRating(population) };
   const statement = sql`
-    SELECT rating.performance, rating.potential, ${MOVEMENT} AS movement, max(rating.year) AS latest_year, count(*)
+    SELECT rating.performance, rating.potential, ${selectMovement(population)} AS movement,
+           max(rating.year) AS latest_year, count(*)
     ${buildFromClause(selectEmployed(population, records))} GROUP BY 1, 2, 3`;
   const groups = await queryPopulation<RatingGroup>(population, statement);
   const countMatches = (values: Partial<RatingGroup>): number => sumBy(filter(groups, values), 'count');
@@ -81,7 +86,7 @@ export async function defineTalentSelection(
   const condition = joinConditions([
     performance !== undefined && sql`rating.performance = ${performance}`,
     potential !== undefined && sql`rating.potential = ${potential}`,
-    movement && sql`${MOVEMENT} = ${movement}`,
+    movement && sql`${selectMovement(population)} = ${movement}`,
     unrated !== undefined && sql`(rating.worker_id IS NULL) = ${unrated}`,
   ]);
   return selectEmployed(population, records, condition);
@@ -99,7 +104,7 @@ export async function listTalentWorkers(
     total,
     records: { previous: selectPreviousRating(selection.population) },
     columns: sql`
-      ${RATING_COLUMNS}, ${MOVEMENT} AS movement,
+      ${RATING_COLUMNS}, ${selectMovement(selection.population)} AS movement,
       previous.performance AS previous_performance, previous.potential AS previous_potential`,
   });
 }

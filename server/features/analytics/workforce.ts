@@ -35,26 +35,37 @@ interface JobPeriodGroup {
   count: number;
 }
 
-async function loadMonths(population: Population): Promise<WorkforcePanel['months']> {
+/** Only the job periods that start or end within the twelve months. */
+function loadJobChanges(population: Population): Promise<JobPeriodGroup[]> {
   const { periodEnd } = population;
-  const monthStarts = listTrendMonthStarts(periodEnd);
-  const bounds = [...monthStarts, addDays(periodEnd, 1)];
-  const condition = sql`job.valid_from <= ${periodEnd} AND job.valid_to >= ${getTrendStart(periodEnd)}`;
+  const bounds = [...listTrendMonthStarts(periodEnd), addDays(periodEnd, 1)];
+  const trendDays = sql`${getTrendStart(periodEnd)} AND ${periodEnd}`;
+  const condition = sql`job.valid_from BETWEEN ${trendDays} OR job.valid_to BETWEEN ${trendDays}`;
   const statement = sql`
     SELECT width_bucket(job.valid_from, ${bounds}::date[]) AS start_month,
            width_bucket(job.valid_to, ${bounds}::date[]) AS end_month,
            job.starts_with_hire, job.ends_with_exit, count(*)
     ${buildFromClause({ population, condition })} GROUP BY 1, 2, 3, 4`;
-  const groups = await queryPopulation<JobPeriodGroup>(population, statement);
+  return queryPopulation(population, statement);
+}
+
+/** A month's headcount is `finalHeadcount` with every later change undone. */
+function buildMonths(
+  periodEnd: string,
+  finalHeadcount: number,
+  changes: JobPeriodGroup[],
+): WorkforcePanel['months'] {
   const countWhere = (isCounted: (group: JobPeriodGroup) => boolean): number =>
-    sumBy(groups.filter(isCounted), 'count');
-  return monthStarts.map((monthStart, index) => {
+    sumBy(changes.filter(isCounted), 'count');
+  return listTrendMonthStarts(periodEnd).map((monthStart, index, { length: lastMonth }) => {
     const month = index + 1;
+    const laterStartCount = countWhere((group) => group.startMonth > month);
+    const laterEndCount = countWhere((group) => group.endMonth > month && group.endMonth <= lastMonth);
     return {
       month: monthStart.slice(0, 7),
       hires: countWhere((group) => group.startsWithHire && group.startMonth === month),
       exits: countWhere((group) => group.endsWithExit && group.endMonth === month),
-      headcount: countWhere((group) => group.startMonth <= month && month < group.endMonth),
+      headcount: finalHeadcount - laterStartCount + laterEndCount,
     };
   });
 }
@@ -79,18 +90,20 @@ export async function loadWorkforcePanel(
   filters: PanelFilters,
 ): Promise<WorkforcePanel> {
   const population = await definePopulation(context, filters);
-  const [units, months, span, openPositions] = await Promise.all([
+  const [units, jobChanges, span, openPositions] = await Promise.all([
     loadUnitBars(population, filters.orgUnit),
-    loadMonths(population),
+    loadJobChanges(population),
     loadSpan(population),
     countVisibleOpenPositions(population),
   ]);
+  const headcount = sumBy(units, 'headcount');
+  const months = buildMonths(population.periodEnd, headcount, jobChanges);
   const hires = sumBy(months, 'hires');
   const exits = sumBy(months, 'exits');
   return {
     ...buildPanelHeader(population),
     ...span,
-    headcount: sumBy(units, 'headcount'),
+    headcount,
     openPositions,
     hires,
     exits,

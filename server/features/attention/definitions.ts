@@ -10,6 +10,7 @@ import { toHundredths } from '@/domain/rules/decimals';
 import { LOW_COMPA_RATIO } from '@/domain/rules/lenses';
 import { selectEmployed, type Population, type Selection } from '@/server/features/analytics/population';
 import { selectPay, selectRating } from '@/server/features/analytics/records';
+import type { TenantContext } from '@/server/platform/context';
 
 interface RuleDefinition {
   selection: Selection;
@@ -33,20 +34,31 @@ function defineOutsideRange(population: Population): RuleDefinition {
   return { selection: selectEmployed(population, { pay: selectPay(population) }, condition) };
 }
 
-// A first record and a change of currency cannot be compared with earlier pay, so they count as a raise.
-function defineNoRaise(population: Population): RuleDefinition {
-  const { tenantId, today } = population.context;
-  const cutoff = addMonths(today, -MONTHS_WITHOUT_RAISE);
-  const raise = sql`
+/** A first record and a change of currency cannot be compared with earlier pay, so they count as a raise. */
+function selectLastRaises({ tenantId, today }: TenantContext, recordCondition: Sql): Sql {
+  return sql`
     SELECT worker_id, max(effective_date) AS last_date FROM (
       SELECT worker_id, effective_date,
              currency IS DISTINCT FROM lag(currency) OVER by_date
                OR base_salary_hundredths > lag(base_salary_hundredths) OVER by_date AS is_raise
-      FROM compensation_records WHERE tenant_id = ${tenantId} AND effective_date <= ${today}
+      FROM compensation_records WHERE tenant_id = ${tenantId} AND effective_date <= ${today} AND ${recordCondition}
       WINDOW by_date AS (PARTITION BY worker_id ORDER BY effective_date)
     ) pay_change WHERE is_raise GROUP BY worker_id`;
-  const condition = sql`${isEmployedSince(cutoff)} AND raise.last_date <= ${cutoff}`;
-  return { selection: selectEmployed(population, { raise }, condition), lastEventDate: sql`raise.last_date` };
+}
+
+function defineNoRaise(population: Population): RuleDefinition {
+  const { context } = population;
+  const cutoff = addMonths(context.today, -MONTHS_WITHOUT_RAISE);
+  // The rule needs only the records in force since the cutoff. An entry's reason needs all of them.
+  const raise = selectLastRaises(context, sql`valid_to > ${cutoff}`);
+  return {
+    selection: selectEmployed(
+      population,
+      { raise },
+      sql`${isEmployedSince(cutoff)} AND raise.last_date <= ${cutoff}`,
+    ),
+    lastEventDate: sql`(SELECT last_date FROM (${selectLastRaises(context, sql`worker_id = worker.id`)}) last_raise)`,
+  };
 }
 
 function defineNoTimeOff(population: Population): RuleDefinition {
@@ -54,12 +66,12 @@ function defineNoTimeOff(population: Population): RuleDefinition {
   const cutoff = addMonths(today, -MONTHS_WITHOUT_TIME_OFF);
   const fromTakenTimeOff = sql`
     FROM time_off_requests WHERE tenant_id = ${tenantId} AND status = 'approved' AND start_date <= ${today}`;
-  const recent = sql`SELECT worker_id ${fromTakenTimeOff} AND end_date > ${cutoff} GROUP BY worker_id`;
+  const absence = sql`SELECT worker_id ${fromTakenTimeOff} AND end_date > ${cutoff} GROUP BY worker_id`;
   return {
     selection: selectEmployed(
       population,
-      { recent },
-      sql`${isEmployedSince(cutoff)} AND recent.worker_id IS NULL`,
+      { absence },
+      sql`${isEmployedSince(cutoff)} AND absence.worker_id IS NULL`,
     ),
     lastEventDate: sql`(SELECT max(end_date) ${fromTakenTimeOff} AND worker_id = worker.id GROUP BY worker_id)`,
   };
@@ -71,15 +83,15 @@ function defineNoFeedback(population: Population): RuleDefinition {
   const cutoff = addMonths(today, -MONTHS_WITHOUT_FEEDBACK);
   const fromReadableFeedback = sql`
     FROM feedback WHERE tenant_id = ${tenantId} AND (worker_id <> ${viewer.id} OR visibility = 'workerAndManager')`;
-  const recent = sql`
+  const recentFeedback = sql`
     SELECT worker_id ${fromReadableFeedback}
       AND created_at >= (SELECT (${cutoff}::date + 1)::timestamp AT TIME ZONE ${timeZone})
     GROUP BY worker_id`;
   return {
     selection: selectEmployed(
       population,
-      { recent },
-      sql`${isEmployedSince(cutoff)} AND recent.worker_id IS NULL`,
+      { recent_feedback: recentFeedback },
+      sql`${isEmployedSince(cutoff)} AND recent_feedback.worker_id IS NULL`,
     ),
     lastEventDate: sql`(
       SELECT (max(created_at) AT TIME ZONE ${timeZone})::date ${fromReadableFeedback} AND worker_id = worker.id)`,

@@ -1,4 +1,5 @@
-import sql, { empty } from 'sql-template-tag';
+import partition from 'lodash/partition';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { AttentionCounts, AttentionEntry, MidpointCost } from '@/domain/api/attention';
 import type { PageQuery } from '@/domain/api/pagination';
 import {
@@ -13,7 +14,9 @@ import {
   buildFromClause,
   countSelection,
   definePopulation,
+  queryAggregates,
   queryPopulation,
+  selectEmployed,
   type Population,
   type Selection,
 } from '@/server/features/analytics/population';
@@ -24,13 +27,21 @@ import { RULE_DEFINITIONS } from './definitions';
 
 const MIDPOINT_GAP = sql`greatest(pay.range_mid_hundredths - pay.base_salary_hundredths, 0)`;
 
-/** Time off and feedback do not increment the data version, so only the pay rules are cached. */
-async function countEntries(population: Population, rule: AttentionRule): Promise<number> {
-  const { selection } = RULE_DEFINITIONS[rule](population);
-  const { total } = isPayRule(rule)
-    ? await loadCached(population.context, ['attentionTotal', rule], () => countSelection(selection))
-    : await countSelection(selection);
-  return total;
+type RuleCounts = AttentionCounts['rules'];
+
+/** One statement counts all of `rules`, so that they share their joins. */
+async function countEntries(population: Population, rules: AttentionRule[]): Promise<RuleCounts> {
+  const records: Selection['records'] = {};
+  const counts: Sql[] = [];
+  for (const rule of rules) {
+    const { selection } = RULE_DEFINITIONS[rule](population);
+    Object.assign(records, selection.records);
+    counts.push(
+      sql`json_build_object('rule', ${rule}::text, 'count', count(*) FILTER (WHERE ${selection.condition}))`,
+    );
+  }
+  const statement = sql`SELECT ARRAY[${join(counts)}] AS rules ${buildFromClause(selectEmployed(population, records))}`;
+  return (await queryAggregates<AttentionCounts>(population, statement)).rules;
 }
 
 function loadMidpointCosts({ population, records, condition }: Selection): Promise<MidpointCost[]> {
@@ -44,11 +55,13 @@ function loadMidpointCosts({ population, records, condition }: Selection): Promi
 
 export async function loadAttentionCounts(context: ViewerContext): Promise<AttentionCounts> {
   const population = await definePopulation(context);
-  const counts = ATTENTION_RULES.map(async (rule) => ({
-    rule,
-    count: await countEntries(population, rule),
-  }));
-  return { rules: await Promise.all(counts) };
+  const [payRules, otherRules] = partition(ATTENTION_RULES, isPayRule);
+  // Time off and feedback do not increment the data version, so only the pay rules are cached.
+  const counts = await Promise.all([
+    loadCached(context, ['payRuleCounts'], () => countEntries(population, payRules)),
+    countEntries(population, otherRules),
+  ]);
+  return { rules: counts.flat() };
 }
 
 export async function listAttentionEntries(
@@ -59,10 +72,11 @@ export async function listAttentionEntries(
   const population = await definePopulation(context);
   const { selection, lastEventDate = sql`NULL` } = RULE_DEFINITIONS[rule](population);
   const showsPay = isPayRule(rule);
-  const [total, costsToMidpoint] = await Promise.all([
-    countEntries(population, rule),
-    showsPay ? loadCached(context, ['midpointCosts', rule], () => loadMidpointCosts(selection)) : [],
-  ]);
+  const [{ total }, costsToMidpoint] = showsPay
+    ? await loadCached(context, ['payRuleTotals', rule], () =>
+        Promise.all([countSelection(selection), loadMidpointCosts(selection)]),
+      )
+    : [await countSelection(selection), []];
   const page = await listSelection<Omit<AttentionEntry, 'reason'> & AttentionFacts>(selection, {
     ...query,
     total,

@@ -1,23 +1,11 @@
 import { lensRoutes } from '@/domain/api/lenses';
-import type { DataLens } from '@/domain/rules/lenses';
-import { defineCachedEndpoint, loadCached } from '@/server/features/analytics/cache';
+import { defineCachedEndpoint } from '@/server/features/analytics/cache';
 import { defineCompensationSelection } from '@/server/features/analytics/compensation';
 import { defineTalentSelection } from '@/server/features/analytics/talent';
 import { defineWorkforceSelection } from '@/server/features/analytics/workforce';
-import type { ViewerContext } from '@/server/platform/context';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { loadBranchMatches } from './branchMatches';
-import { listLensWorkers, loadLensView } from './lensView';
-
-/** Time off does not increment the data version, so the Away lens is always read afresh. */
-function loadCachedUnlessAway<Result extends object>(
-  context: ViewerContext,
-  lens: DataLens,
-  keyParts: unknown[],
-  loadResult: () => Promise<Result>,
-): Promise<Result> {
-  return lens === 'away' ? loadResult() : loadCached(context, [...keyParts, lens], loadResult);
-}
+import { listLensWorkers, loadCachedUnlessAway, loadLensView } from './lensView';
 
 export const lensEndpoints: Endpoint[] = [
   defineEndpoint(lensRoutes.getLens, (context, { params: { lens }, query }) =>
