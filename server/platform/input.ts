@@ -1,6 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import capitalize from 'lodash/capitalize';
 import lowerCase from 'lodash/lowerCase';
+import omitBy from 'lodash/omitBy';
 import type { z } from 'zod';
 import type { ParsedRouteInput, Route } from '@/domain/api/route';
 import { ApiError, NotFoundError } from './errors';
@@ -37,10 +38,15 @@ function parsePathParams(schema: z.ZodType, input: unknown): unknown {
   return result.data;
 }
 
+/** A cleared filter, as in `?orgUnit=&period=`, is an absent one. */
+function omitEmptyValues(query: Request['query']): unknown {
+  return omitBy(query, (value) => value === '');
+}
+
 export function parseRouteInput<R extends Route>(route: R, request: Request): ParsedRouteInput<R> {
   return {
     params: route.params && parsePathParams(route.params, request.params),
-    query: route.query && parseFields(route.query, request.query),
+    query: route.query && parseFields(route.query, omitEmptyValues(request.query)),
     body: route.body && parseFields(route.body, request.body ?? {}),
   } as ParsedRouteInput<R>;
 }

@@ -6,7 +6,8 @@ import { createTestTeam, createTestTenant } from '@/test/support/tenant';
 
 const server = setUpServer();
 
-const loadMedian = async (viewer) => (await viewer.get('/analytics/compensation')).medianSalary;
+const loadMedian = async (viewer) =>
+  (await viewer.get('/analytics/compensation?orgUnit=&period=')).medianSalary;
 const loadHeadcount = async (viewer) => (await viewer.get('/analytics/workforce')).headcount;
 
 test('an employee is refused analytics, lenses and what needs attention', async () => {
@@ -22,7 +23,7 @@ test('an employee is refused analytics, lenses and what needs attention', async 
   }
 });
 
-test("without a unit filter, a manager's median still holds only their scope", async () => {
+test("with the unit filter cleared, a manager's median still holds only their scope", async () => {
   const { admin, director, manager, employee } = await createTestTeam(server);
   await addPay(admin, director, 200_000);
   await addPay(admin, manager, 100_000);
