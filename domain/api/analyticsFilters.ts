@@ -3,7 +3,6 @@ import { TALENT_MOVEMENTS } from '@/domain/rules/analytics';
 import { getPeriodEnd } from '@/domain/rules/periods';
 import {
   createDecimalField,
-  createIntegerField,
   createQueryNumberField,
   currencyField,
   dateField,
@@ -11,6 +10,7 @@ import {
   jobLevelField,
   queryBooleanField,
 } from './fields';
+import { ratingFields } from './ratings';
 
 // The last histogram bin ends above the highest salary that can be stored.
 const MAX_SALARY_BOUND = 10_000_000_000_000;
@@ -31,7 +31,7 @@ const monthField = z
   .refine(isValidPeriod, MONTH_MESSAGE);
 const eventMonthField = z.union([z.literal(ALL_MONTHS), monthField], MONTH_MESSAGE);
 const salaryBoundField = createQueryNumberField(createDecimalField(0, MAX_SALARY_BOUND));
-const scoreField = createQueryNumberField(createIntegerField(1, 3));
+const scoreField = createQueryNumberField(ratingFields.shape.performance);
 
 export const panelFilters = z.object({ orgUnit: idField.optional(), period: periodField.optional() });
 export type PanelFilters = z.output<typeof panelFilters>;

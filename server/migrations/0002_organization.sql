@@ -88,7 +88,8 @@ CREATE TABLE job_periods (
   FOREIGN KEY (tenant_id, org_unit_id) REFERENCES org_units,
   FOREIGN KEY (tenant_id, manager_id) REFERENCES workers ON DELETE SET NULL (manager_id)
 );
-CREATE INDEX job_periods_by_worker ON job_periods (tenant_id, worker_id, valid_from);
+CREATE INDEX job_periods_by_worker ON job_periods (tenant_id, worker_id, valid_from, valid_to)
+  INCLUDE (id, org_unit_id, manager_id, job_level, starts_with_hire, ends_with_exit);
 CREATE INDEX job_periods_by_org_unit ON job_periods (tenant_id, org_unit_id);
 CREATE INDEX job_periods_by_manager ON job_periods (tenant_id, manager_id) INCLUDE (worker_id, valid_from, valid_to);
 CALL isolate_by_tenant('job_periods');

@@ -12,7 +12,7 @@ CREATE TABLE feedback (
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
   FOREIGN KEY (tenant_id, author_id) REFERENCES workers ON DELETE CASCADE
 );
-CREATE INDEX feedback_by_worker ON feedback (tenant_id, worker_id, created_at, id);
+CREATE INDEX feedback_by_worker ON feedback (tenant_id, worker_id, created_at, id) INCLUDE (visibility);
 CREATE INDEX feedback_by_author ON feedback (tenant_id, author_id, created_at, id);
 CALL isolate_by_tenant('feedback');
 

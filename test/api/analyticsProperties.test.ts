@@ -85,10 +85,13 @@ describe.each(fc.sample(companyArbitrary, COMPANY_COUNT))('random company %#', (
     ({ viewers, unitIds, listTeam } = await enterRandomCompany(server, company));
     for (const { viewer, scope } of viewers) {
       for (const orgUnitId of [undefined, unitIds[0]]) {
-        for (const [count, panel, query] of await listFigures(viewer, company.period, orgUnitId)) {
-          const path = `/analytics/${panel}/workers?${query}`;
-          figures.push({ count, path, scope, list: await viewer.get(path) });
-        }
+        const counts = await listFigures(viewer, company.period, orgUnitId);
+        await Promise.all(
+          counts.map(async ([count, panel, query]) => {
+            const path = `/analytics/${panel}/workers?${query}`;
+            figures.push({ count, path, scope, list: await viewer.get(path) });
+          }),
+        );
       }
     }
   });

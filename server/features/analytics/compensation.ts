@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import sql from 'sql-template-tag';
-import type { CompensationPanel, CompensationWorker } from '@/domain/api/analytics';
+import { analyticsRoutes, type CompensationPanel, type CompensationWorker } from '@/domain/api/analytics';
 import type {
   CompensationListFilters,
   CompensationPanelFilters,
@@ -92,13 +92,13 @@ export async function loadCompensationPanel(
   };
 }
 
-/** The currency that the panel shows when it is given none. */
+/** The currency that the panel shows when it is given none. It shares the cache entry of the panel's route. */
 async function loadDefaultCurrency(
   context: ViewerContext,
   { orgUnit, period }: CompensationListFilters,
 ): Promise<string | null> {
   const filters = { orgUnit, period };
-  const panel = await loadCached(context, ['defaultCurrency', filters], () =>
+  const panel = await loadCached(context, [analyticsRoutes.getCompensationPanel.path, filters], () =>
     loadCompensationPanel(context, filters),
   );
   return panel.currency;
