@@ -5,8 +5,10 @@ import { RuleError } from './errors';
 
 type SortKey = readonly (string | number)[];
 
+export const cursorTimestampSchema = z.iso.datetime({ precision: 3 }).regex(/^[12]/);
+
 /** The sort key of a list in order of creation. PostgreSQL has no year 0, which ISO 8601 allows. */
-export const createdAtCursorSchema = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[12]/), idField]);
+export const createdAtCursorSchema = z.tuple([cursorTimestampSchema, idField]);
 
 /** Returns the sort key of the previous page's last row. `keySchema` must reject what SQL cannot cast. */
 export function decodeCursor<Key extends SortKey>(

@@ -78,8 +78,7 @@ export async function summarizePendingApprovals(
     countPendingApprovals(context),
     context.db.queryRows<Pick<Approval, 'createdAt' | 'requester'>>(sql`
       SELECT request.created_at, ${buildWorkerSummary('worker')} AS requester
-      FROM ${selectQueue(context, MAX_SUMMARY_REQUESTERS)} request
-      JOIN workers worker ON worker.tenant_id = request.tenant_id AND worker.id = request.worker_id
+      FROM ${selectQueue(context, MAX_SUMMARY_REQUESTERS)} request ${joinWorkerAndType('request')}
       ORDER BY ${QUEUE_ORDER}`),
   ]);
   const requesters = oldest.map(({ requester }) => requester);

@@ -1,20 +1,18 @@
 import sql, { empty, join } from 'sql-template-tag';
-import { z } from 'zod';
 import type { InboxItem, InboxSummary, NotificationCategory } from '@/domain/api/inbox';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { ViewerContext } from '@/server/platform/context';
 import { ForbiddenError, NotFoundError } from '@/server/platform/errors';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, createdAtCursorSchema, decodeCursor } from '@/server/platform/pagination';
 
 const ITEM_COLUMNS = sql`id, recipient_id, kind, category, title, body, target_type, target_id, read, dismissed, created_at`;
-const sortKeySchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), z.guid()]);
 
 export async function listInboxItems(
   { db, tenantId, viewer }: ViewerContext,
   categories: readonly NotificationCategory[],
   { unreadOnly, cursor, limit }: PageQuery & { unreadOnly?: boolean },
 ): Promise<Page<InboxItem>> {
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, createdAtCursorSchema);
   const newestFirst = sql`ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`;
   // Each category is one ordered index range, and PostgreSQL merges them.
   const ranges = categories.map(

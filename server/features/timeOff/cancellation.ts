@@ -70,7 +70,7 @@ export async function cancelRequestsAfterExit(context: TenantContext, workerIds:
   const { db, tenantId, today } = context;
   const requests = await db.queryRows<RequestRow>(sql`
     SELECT ${REQUEST_COLUMNS} FROM time_off_requests request ${joinWorkerAndType('request')}
-    WHERE worker.tenant_id = ${tenantId} AND worker.id = ANY(${workerIds}::uuid[]) AND worker.exit_date <= ${today}
-      AND request.start_date >= worker.exit_date AND request.status = 'pending'`);
+    WHERE request.tenant_id = ${tenantId} AND request.worker_id = ANY(${workerIds}::uuid[])
+      AND request.status = 'pending' AND worker.exit_date <= ${today} AND request.start_date >= worker.exit_date`);
   if (requests.length > 0) await saveCancellations(context, requests);
 }

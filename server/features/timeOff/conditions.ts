@@ -25,10 +25,15 @@ export const BALANCE_COLUMNS = sql`
   time_off_grant.hours_hundredths * 0.01 AS granted, drawn.used * 0.01 AS used, drawn.pending * 0.01 AS pending,
   (time_off_grant.hours_hundredths - drawn.total) * 0.01 AS available`;
 
-/** Joins `worker` and `type` to a row of `time_off_grants` or `time_off_requests`. */
+/**
+ * Joins `worker` and `type` to a grant or request. OFFSET 0 keeps both as lookups by key, also for a tenant
+ * or year that is newer than the table statistics, where a plain join can take quadratic time.
+ */
 export function joinWorkerAndType(alias: string): Sql {
   const record = raw(alias);
   return sql`
-    JOIN workers worker ON worker.tenant_id = ${record}.tenant_id AND worker.id = ${record}.worker_id
-    JOIN time_off_types type ON type.tenant_id = ${record}.tenant_id AND type.id = ${record}.type_id`;
+    CROSS JOIN LATERAL (
+      SELECT * FROM workers WHERE tenant_id = ${record}.tenant_id AND id = ${record}.worker_id OFFSET 0) worker
+    CROSS JOIN LATERAL (
+      SELECT name FROM time_off_types WHERE tenant_id = ${record}.tenant_id AND id = ${record}.type_id OFFSET 0) type`;
 }

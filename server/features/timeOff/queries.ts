@@ -10,7 +10,7 @@ import type { TenantContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
 import { NotFoundError } from '@/server/platform/errors';
 import { lockWorkers } from '@/server/platform/locks';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, cursorTimestampSchema, decodeCursor } from '@/server/platform/pagination';
 import { BALANCE_COLUMNS, joinDrawnHours, joinWorkerAndType } from './conditions';
 
 export type RequestRow = TimeOffRequest & RequestSubject;
@@ -37,7 +37,7 @@ export const REQUEST_BALANCE = sql`(
     AND time_off_grant.year = request.year AND time_off_grant.type_id = request.type_id)`;
 
 // The parts of a split request share `createdAt`, so `startDate` orders them.
-export const requestSortKeySchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), dateField, z.guid()]);
+export const requestSortKeySchema = z.tuple([cursorTimestampSchema, dateField, z.guid()]);
 
 const balanceSortKeySchema = z.tuple([z.int32(), storableString]);
 
