@@ -14,10 +14,16 @@ import { SetPasswordScreen } from './setPassword';
 import { SignInScreen } from './signIn';
 import { TabNavigator } from './tabNavigator';
 import { TenantEntryScreen } from './tenantEntry';
-import { TimeOffRequestScreen } from './timeOffRequest';
 import { usePendingLink } from './usePendingLink';
-import { WorkerProfileScreen } from './workerProfile';
 
+const WorkerProfileScreen = createLazyScreen(
+  async () => (await import('./workerProfile')).WorkerProfileScreen,
+  { preload: true },
+);
+const TimeOffRequestScreen = createLazyScreen(
+  async () => (await import('./timeOffRequest')).TimeOffRequestScreen,
+  { preload: true },
+);
 const TeamCalendarScreen = createLazyScreen(async () => (await import('./teamCalendar')).TeamCalendarScreen);
 const NotesScreen = createLazyScreen(async () => (await import('./notes')).NotesScreen);
 const AttentionScreen = createLazyScreen(async () => (await import('./attention')).AttentionScreen);

@@ -1,17 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { BottomBar } from '@/components/navigation/BottomBar';
-import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+import { createLazyScreen, useScreenPreloading } from '@/components/navigation/createLazyScreen';
 import { renderScreenLayout } from '@/components/navigation/ScreenLayout';
 import { TABS } from '@/components/navigation/tabs';
 import { useLayout } from '@/hooks/useLayout';
 import type { TabName, TabParamList } from '@/types/navigation';
 import { HomeScreen } from './home';
-import { InboxScreen } from './inbox';
-import { SettingsScreen } from './settings';
-import { SwirlScreen } from './swirl';
-import { TimeOffScreen } from './timeOff';
 
+const SwirlScreen = createLazyScreen(async () => (await import('./swirl')).SwirlScreen, { preload: true });
+const TimeOffScreen = createLazyScreen(async () => (await import('./timeOff')).TimeOffScreen, {
+  preload: true,
+});
+const InboxScreen = createLazyScreen(async () => (await import('./inbox')).InboxScreen, { preload: true });
+const SettingsScreen = createLazyScreen(async () => (await import('./settings')).SettingsScreen, {
+  preload: true,
+});
 const AnalyticsScreen = createLazyScreen(async () => (await import('./analytics')).AnalyticsScreen);
 const AdminScreen = createLazyScreen(async () => (await import('./admin')).AdminScreen);
 
@@ -19,6 +23,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const isPhone = useLayout() === 'phone';
+  useScreenPreloading();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"

@@ -1,26 +1,48 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import uniqueId from 'lodash/uniqueId';
-import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { QueryPlaceholder } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+const preloadFunctions: ((queryClient: QueryClient) => Promise<void>)[] = [];
 
 /**
- * Loads a screen's code when it first opens. React.lazy caches a failed download until the page reloads,
- * whereas a query offers Retry and resumes when the connection returns.
- * A screen that shows cached data offline must be imported directly instead.
+ * Loads a screen's code when it first opens, or with `preload` in the background after sign-in, for a screen
+ * that must open offline. React.lazy caches a failed download until the page reloads, whereas a query offers
+ * Retry and resumes when the connection returns.
  */
 export function createLazyScreen<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
+  { preload = false }: { preload?: boolean } = {},
 ): ComponentType<Props> {
-  const queryKey = ['screen', uniqueId()];
+  const options = {
+    queryKey: ['screen', uniqueId()],
+    queryFn: loadComponent,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    // A device has the code in its bundle, and needs no connection.
+    networkMode: 'offlineFirst',
+  } as const;
+  if (preload) preloadFunctions.push((queryClient) => queryClient.prefetchQuery(options));
+
   return function LazyScreen(props: Props): ReactElement {
-    const query = useQuery({ queryKey, queryFn: loadComponent, staleTime: Infinity, gcTime: Infinity });
+    const query = useQuery(options);
     const Component = query.data;
     if (Component) return <Component {...props} />;
     return (
-      <View className="flex-1 px-6 py-16">
+      <Screen>
         <QueryPlaceholder query={query} />
-      </View>
+      </Screen>
     );
   };
+}
+
+export function useScreenPreloading(): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return;
+    for (const preloadScreen of preloadFunctions) void preloadScreen(queryClient);
+  }, [queryClient, isOnline]);
 }
