@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SetPasswordForm } from '@/components/signIn/SetPasswordForm';
@@ -11,20 +12,13 @@ export function SetPasswordScreen({ navigation, route }: StackScreenProps<'SetPa
   const { tenant, code } = route.params ?? {};
   const worker = useSessionStore((state) => state.worker);
   const [isSaved, setIsSaved] = useState(false);
-
-  // The first route is Tenant entry, Sign-in or the tabs, depending on the session.
-  const openFirstScreen = useCallback(() => {
-    const routes = navigation
-      .getState()
-      .routeNames.slice(0, 1)
-      .map((name) => ({ name }));
-    navigation.reset({ routes });
-  }, [navigation]);
+  // Tenant entry, Sign-in or the tabs, depending on the session.
+  const firstRouteName = useNavigationState((state) => state.routeNames[0] as keyof StackParamList);
 
   // The navigator has a Sign-in route only after it has rendered with the new session state.
   useEffect(() => {
-    if (isSaved) openFirstScreen();
-  }, [isSaved, openFirstScreen]);
+    if (isSaved && firstRouteName === 'SignIn') navigation.reset({ routes: [{ name: 'SignIn' }] });
+  }, [isSaved, firstRouteName, navigation]);
 
   return (
     <SignInLayout title="Set your password" description="Choose the password that you will sign in with.">
@@ -36,7 +30,7 @@ export function SetPasswordScreen({ navigation, route }: StackScreenProps<'SetPa
         variant="link"
         label={worker ? 'Back to Home' : 'Back to sign-in'}
         className="self-center"
-        onPress={openFirstScreen}
+        onPress={() => navigation.reset({ routes: [{ name: firstRouteName }] })}
       />
     </SignInLayout>
   );

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { create } from 'zustand';
 import type { RouteInput } from '@/domain/api/route';
 import { sessionRoutes, type SignedInWorker, type Tokens } from '@/domain/api/sessions';
@@ -30,7 +31,7 @@ interface SessionState {
   queryClient: QueryClient;
 }
 
-type Credentials = Omit<RouteInput<typeof sessionRoutes.signIn>['body'], 'useCookie'>;
+type Credentials = Omit<RouteInput<typeof sessionRoutes.signIn>['body'], 'deviceName' | 'useCookie'>;
 
 export const useSessionStore = create<SessionState>(() => ({
   tenant: null,
@@ -95,7 +96,8 @@ async function startSession(tokens: Tokens): Promise<void> {
     await writeStoredValue(STORAGE_KEYS.worker, worker);
     await activateSession(worker, true);
   } catch (error) {
-    await signOut();
+    void revokeSession(tokens);
+    await wipeSession(null);
     throw error;
   }
 }
@@ -103,7 +105,9 @@ async function startSession(tokens: Tokens): Promise<void> {
 export async function signIn(credentials: Credentials): Promise<void> {
   useSessionStore.setState({ signOutReason: null });
   await revokePendingSession();
-  const body = { ...credentials, useCookie: isCookieSession() };
+  // The server names a browser by its User-Agent header.
+  const deviceName = isCookieSession() ? undefined : Constants.deviceName;
+  const body = { ...credentials, deviceName, useCookie: isCookieSession() };
   await startSession(await callRoute(sessionRoutes.signIn, { body }));
 }
 
@@ -114,11 +118,11 @@ export async function signOut(reason: SignOutReason = 'requested'): Promise<void
   await wipeSession(reason);
 }
 
-/** Stores the server's current record of the signed-in worker. */
+/** Stores the server's current record of the signed-in worker and their tenant. */
 export async function updateSignedInWorker(worker: SignedInWorker): Promise<void> {
   if (useSessionStore.getState().worker?.id !== worker.id) return;
   useSessionStore.setState({ worker, isVerified: true });
-  await writeStoredValue(STORAGE_KEYS.worker, worker);
+  await Promise.all([writeStoredValue(STORAGE_KEYS.worker, worker), selectTenant(worker.tenant)]);
 }
 
 export async function selectTenant(tenant: PublicTenant): Promise<void> {

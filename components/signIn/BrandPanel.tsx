@@ -7,7 +7,7 @@ import type { Layout } from '@/hooks/useLayout';
 import { OrbitIllustration } from './OrbitIllustration';
 
 const LAYOUT_CLASSES: Record<Layout, { panel: string; illustration: string }> = {
-  phone: { panel: 'min-h-32 justify-center p-5', illustration: 'absolute -right-24 -top-24 h-80 w-80' },
+  phone: { panel: 'min-h-32 justify-center p-5', illustration: 'absolute -right-16 -top-16 h-64 w-64' },
   tabletPortrait: {
     panel: 'min-h-[26rem] justify-between p-10',
     illustration: 'absolute -right-20 -top-12 h-[32rem] w-[32rem]',
