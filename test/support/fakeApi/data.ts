@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import type { Worker } from '@/domain/api/workers';
+
+export const FAKE_PASSWORD = 'correct horse battery staple';
+
+export function buildWorker(tenant, firstName: string, fields = {}): Worker {
+  return {
+    id: randomUUID(),
+    tenantId: tenant.id,
+    firstName,
+    lastName: 'Example',
+    email: `${firstName.toLowerCase()}@${tenant.code}.example`,
+    jobTitle: 'Analyst',
+    jobLevel: 3,
+    orgUnitId: null,
+    orgUnitName: null,
+    managerId: null,
+    managerName: null,
+    location: 'Lisbon',
+    hireDate: '2020-01-06',
+    exitDate: null,
+    status: 'active',
+    userEnabled: true,
+    role: 'employee',
+    version: 1,
+    ...fields,
+  };
+}
+
+/** The records of the fake's one tenant: the same team as `createTestTeam` creates on the real server. */
+export function createFakeData() {
+  const tenant = {
+    id: randomUUID(),
+    code: 'example',
+    name: 'Example Ltd',
+    timeZone: 'UTC',
+    usesDirectory: false,
+  };
+  const inCompany = { orgUnitId: randomUUID(), orgUnitName: 'Company' };
+  const reportingTo = (manager: Worker) => ({
+    ...inCompany,
+    managerId: manager.id,
+    managerName: `${manager.firstName} ${manager.lastName}`,
+  });
+  const admin = buildWorker(tenant, 'Ada', { lastName: 'Admin', role: 'admin' });
+  const director = buildWorker(tenant, 'Dora', { ...inCompany, role: 'manager' });
+  const manager = buildWorker(tenant, 'Mona', { ...reportingTo(director), role: 'manager' });
+  const employee = buildWorker(tenant, 'Emil', reportingTo(manager));
+  const workers = [admin, director, manager, employee];
+
+  return {
+    tenant,
+    team: { admin, director, manager, employee },
+    workers,
+    passwordsByWorkerId: new Map(workers.map((worker) => [worker.id, FAKE_PASSWORD])),
+    workerIdsByPasswordCode: new Map<string, string>(),
+    sessions: [] as { workerId: string; accessToken: string | null; refreshToken: string }[],
+  };
+}
+
+export type FakeData = ReturnType<typeof createFakeData>;
+export type TeamMember = keyof FakeData['team'];

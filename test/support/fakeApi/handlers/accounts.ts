@@ -1,0 +1,16 @@
+import { accountRoutes } from '@/domain/api/accounts';
+import { RuleError } from '@/server/platform/errors';
+import { defineHandler } from '../handler';
+
+export const accountHandlers = [
+  defineHandler(accountRoutes.setPassword, ({ data }, { body }) => {
+    const workerId = data.workerIdsByPasswordCode.get(body.code);
+    if (!workerId || body.tenantCode !== data.tenant.code) {
+      throw new RuleError('invalid_code', 'This code is wrong, used or expired.', 'code');
+    }
+    data.workerIdsByPasswordCode.delete(body.code);
+    data.passwordsByWorkerId.set(workerId, body.password);
+    data.sessions = data.sessions.filter((session) => session.workerId !== workerId);
+  }),
+  defineHandler(accountRoutes.requestPasswordReset, () => {}),
+];

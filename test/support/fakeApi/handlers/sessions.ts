@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { sessionRoutes, UNAUTHORIZED_USER_MESSAGE } from '@/domain/api/sessions';
+import type { Worker } from '@/domain/api/workers';
+import { ForbiddenError, UnauthenticatedError } from '@/server/platform/errors';
+import type { FakeData } from '../data';
+import { defineHandler } from '../handler';
+import { getWorker } from './workers';
+
+const ACCESS_TOKEN_LIFETIME_SECONDS = 600;
+
+function isAuthorizedUser(worker: Worker) {
+  return worker.userEnabled && worker.status === 'active';
+}
+
+function issueTokens({ role }: Worker) {
+  const claims = { role, exp: Math.floor(Date.now() / 1000) + ACCESS_TOKEN_LIFETIME_SECONDS };
+  const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
+  return { accessToken: `header.${payload}.${randomUUID()}`, refreshToken: randomUUID() };
+}
+
+export function createSession(data: FakeData, worker: Worker) {
+  const tokens = issueTokens(worker);
+  data.sessions.push({ workerId: worker.id, ...tokens });
+  return tokens;
+}
+
+export function authenticateToken(
+  data: FakeData,
+  tokenKind: 'accessToken' | 'refreshToken',
+  token?: string | null,
+) {
+  const session = token && data.sessions.find((candidate) => candidate[tokenKind] === token);
+  const viewer = session && getWorker(data, session.workerId);
+  if (!viewer || !isAuthorizedUser(viewer)) throw new UnauthenticatedError();
+  return { session, viewer };
+}
+
+export const sessionHandlers = [
+  defineHandler(sessionRoutes.signIn, ({ data }, { body }) => {
+    const worker = data.workers.find(({ email }) => email === body.email);
+    if (body.tenantCode !== data.tenant.code || data.passwordsByWorkerId.get(worker?.id) !== body.password) {
+      throw new UnauthenticatedError('The email address or password is wrong.', 'invalid_credentials');
+    }
+    if (!isAuthorizedUser(worker)) throw new ForbiddenError(UNAUTHORIZED_USER_MESSAGE);
+    return createSession(data, worker);
+  }),
+  defineHandler(sessionRoutes.refreshTokens, ({ data }, { body }) => {
+    const { session, viewer } = authenticateToken(data, 'refreshToken', body.refreshToken);
+    return Object.assign(session, issueTokens(viewer));
+  }),
+  defineHandler(sessionRoutes.signOut, ({ data, session }) => {
+    data.sessions = data.sessions.filter((candidate) => candidate !== session);
+  }),
+  defineHandler(sessionRoutes.getSignedInWorker, ({ data, viewer }) => ({
+    ...viewer,
+    tenant: data.tenant,
+    canChangePassword: true,
+    hasSecondFactor: false,
+  })),
+];

@@ -1,0 +1,12 @@
+import { accountHandlers } from './handlers/accounts';
+import { sessionHandlers } from './handlers/sessions';
+import { tenantHandlers } from './handlers/tenants';
+import { workerHandlers } from './handlers/workers';
+
+// prettier-ignore
+export const featureHandlers = [
+  ...accountHandlers,
+  ...sessionHandlers,
+  ...tenantHandlers,
+  ...workerHandlers,
+];
