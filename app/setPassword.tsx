@@ -6,7 +6,7 @@ import { SetPasswordForm } from '@/components/signIn/SetPasswordForm';
 import { SignInLayout } from '@/components/signIn/SignInLayout';
 import { formatFullName } from '@/domain/rules/names';
 import { useSessionStore } from '@/store/session';
-import type { StackScreenProps } from '@/types/navigation';
+import type { StackParamList, StackScreenProps } from '@/types/navigation';
 
 export function SetPasswordScreen({ navigation, route }: StackScreenProps<'SetPassword'>): ReactElement {
   const { tenant, code } = route.params ?? {};
