@@ -40,7 +40,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // These library components set state from their own timers, which a test cannot wrap in act().
 const TIMER_DRIVEN_COMPONENT =
-  /^(BottomTabView|ViewHolderCollection|ReactNativeModal|Animated\(|ForwardRef\(FlashList)/;
+  /^(BottomTabView|ViewHolderCollection|ReactNativeModal|withAnimatable|Animated\(|ForwardRef\(FlashList)/;
 const logError = console.error;
 console.error = (message, ...values) => {
   const isTimerUpdate = /not wrapped in act/.test(message) && TIMER_DRIVEN_COMPONENT.test(values[0]);
