@@ -22,7 +22,7 @@ export const holidaySchema = z.object({
 });
 export type Holiday = z.output<typeof holidaySchema>;
 
-const holidayFields = z.object({ date: dateField, name: nameField, location: lineField.nullish() });
+export const holidayFields = z.object({ date: dateField, name: nameField, location: lineField.nullish() });
 
 export const holidayRoutes = {
   listHolidays: defineRoute({
@@ -31,6 +31,8 @@ export const holidayRoutes = {
     summary: 'List by date the public holidays that apply to a worker, or those of every location',
     access: 'employee',
     query: pageQuery.extend({
+      /** Matches part of the name or location. */
+      q: lineField.optional(),
       from: dateField.optional(),
       to: dateField.optional(),
       /** Defaults to the viewer. */
@@ -39,6 +41,14 @@ export const holidayRoutes = {
       allLocations: queryBooleanField.optional(),
     }),
     response: createPageSchema(holidaySchema),
+  }),
+  getHoliday: defineRoute({
+    method: 'GET',
+    path: '/holidays/:id',
+    summary: 'Read a public holiday',
+    access: 'admin',
+    params: idParams,
+    response: holidaySchema,
   }),
   createHoliday: defineRoute({
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientIdField, idParams, nameField, versionField } from './fields';
+import { clientIdField, idParams, lineField, nameField, versionField } from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 
@@ -20,8 +20,19 @@ export const timeOffTypeRoutes = {
     path: '/time-off/types',
     summary: 'List the time off types by name',
     access: 'employee',
-    query: pageQuery,
+    query: pageQuery.extend({
+      /** Matches part of the name. */
+      q: lineField.optional(),
+    }),
     response: createPageSchema(timeOffTypeSchema),
+  }),
+  getTimeOffType: defineRoute({
+    method: 'GET',
+    path: '/time-off/types/:id',
+    summary: 'Read a time off type',
+    access: 'admin',
+    params: idParams,
+    response: timeOffTypeSchema,
   }),
   createTimeOffType: defineRoute({
     method: 'POST',

@@ -39,11 +39,19 @@ export function findDuplicateHoliday(
 /** Without `workerId`, lists the holidays of every location. */
 export async function listHolidays(
   { db, tenantId }: TenantContext,
-  { workerId, from, to, cursor, limit }: PageQuery & { workerId?: string; from?: string; to?: string },
+  {
+    q,
+    workerId,
+    from,
+    to,
+    cursor,
+    limit,
+  }: PageQuery & { q?: string; workerId?: string; from?: string; to?: string },
 ): Promise<Page<Holiday>> {
   const after = decodeCursor(cursor, sortKeySchema);
   const holidays = await db.queryRows<Holiday>(sql`
     ${selectHolidays(tenantId)} AND date BETWEEN ${from ?? '-infinity'} AND ${to ?? 'infinity'}
+      ${q ? sql`AND strpos(fold_label(concat_ws(' ', name, location)), fold_label(${q})) > 0` : empty}
       ${workerId ? sql`AND ${appliesToWorkers(tenantId, [workerId])}` : empty}
       ${after ? sql`AND (date, id) > (${join(after)})` : empty}
     ORDER BY date, id LIMIT ${limit + 1}`);

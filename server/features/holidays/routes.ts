@@ -50,6 +50,8 @@ export const holidayEndpoints: Endpoint[] = [
     return listHolidays(context, { ...filters, workerId });
   }),
 
+  defineEndpoint(holidayRoutes.getHoliday, (context, { params }) => loadHoliday(context, params.id)),
+
   defineEndpoint(holidayRoutes.createHoliday, async (context, { body }) => {
     await lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'holiday', body);

@@ -74,9 +74,14 @@ export const timeOffTypeEndpoints: Endpoint[] = [
     const types = await db.queryRows<TimeOffType>(sql`
       SELECT ${TYPE_COLUMNS} FROM time_off_types
       WHERE tenant_id = ${tenantId} ${after ? sql`AND (name, id) > (${after[0]}, ${after[1]})` : empty}
+        ${query.q ? sql`AND strpos(fold_label(name), fold_label(${query.q})) > 0` : empty}
       ORDER BY name, id LIMIT ${query.limit + 1}`);
     return buildPage(types, query.limit, ({ name, id }) => [name, id]);
   }),
+
+  defineEndpoint(timeOffTypeRoutes.getTimeOffType, (context, { params }) =>
+    loadTimeOffType(context, params.id),
+  ),
 
   defineEndpoint(timeOffTypeRoutes.createTimeOffType, async (context, { body }) => {
     await lockOrganization(context);
