@@ -28,7 +28,8 @@ export function useFocusReturn(): void {
   const [previousElement] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
   useEffect(
     () => () => {
-      if (previousElement && previousElement instanceof HTMLElement) previousElement.focus();
+      if (previousElement && previousElement instanceof HTMLElement)
+        previousElement.focus({ preventScroll: true });
     },
     [previousElement],
   );

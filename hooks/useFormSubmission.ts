@@ -35,7 +35,9 @@ export function useFormSubmission<Values extends FieldValues, ParsedValues>(
       string,
     ][];
     const formFieldErrors = fieldErrors.filter(([name]) => name && form.getValues(name) !== undefined);
-    for (const [name, message] of formFieldErrors) form.setError(name, { type: 'server', message });
+    for (const [name, message] of formFieldErrors) {
+      form.setError(name, { type: 'server', message }, { shouldFocus: true });
+    }
     const isShownByFields = fieldErrors.length > 0 && formFieldErrors.length === fieldErrors.length;
     setFailure({ error, message: isShownByFields ? undefined : getErrorMessage(error) });
   }
