@@ -1,6 +1,14 @@
 import camelCase from 'lodash/camelCase';
 import memoize from 'lodash/memoize';
-import { escapeLiteral, Pool, TypeOverrides, types, type PoolClient, type QueryArrayResult } from 'pg';
+import {
+  escapeLiteral,
+  Pool,
+  TypeOverrides,
+  types,
+  type PoolClient,
+  type PoolConfig,
+  type QueryArrayResult,
+} from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
 import { UnavailableError } from './errors';
@@ -30,7 +38,7 @@ function createTypeParsers(): TypeOverrides {
   return parsers;
 }
 
-export function createPool(connectionString: string, log: Logger): Pool {
+export function createPool(connectionString: string, log: Logger, overrides: PoolConfig = {}): Pool {
   const pool = new Pool({
     connectionString,
     max: POOL_SIZE,
@@ -41,6 +49,7 @@ export function createPool(connectionString: string, log: Logger): Pool {
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
+    ...overrides,
   });
   // A lost connection emits 'error' on the pool when idle and on the client when checked out.
   const logConnectionError = (error: Error): void => log.warn({ error }, 'database connection lost');

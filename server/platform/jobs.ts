@@ -9,7 +9,9 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import noop from 'lodash/noop';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createPool } from './database';
 import { SECOND_MS } from './durations';
 import { capRetryDelays, recordHeartbeat, releaseAbandonedJobs } from './jobMaintenance';
 import type { Services } from './services';
@@ -18,12 +20,20 @@ const JOB_CONCURRENCY = 4;
 const MAINTENANCE_INTERVAL_MS = 5 * SECOND_MS;
 const RESTART_DELAY_MS = SECOND_MS;
 
+// The queue has its own pool, so that busy requests cannot delay a heartbeat. The timeout detects a
+// connection that died without a reset.
+const QUEUE_POOL_CONFIG = { max: 4, query_timeout: 15 * SECOND_MS };
+
 export interface Job {
   name: string;
   /** A crontab expression. Each occurrence runs on one server only. */
   schedule?: string;
   /** Runs again when it throws or its server dies, so it must be idempotent. */
   run(services: Services, payload: unknown, attemptNumber: number): Promise<void>;
+}
+
+interface JobServices extends Services {
+  queuePool: Pool;
 }
 
 interface JobRunner {
@@ -50,9 +60,9 @@ function createTask(services: Services, job: Job): Task {
   };
 }
 
-function buildRunnerOptions(services: Services, jobs: Job[]): RunnerOptions {
+function buildRunnerOptions(services: JobServices, jobs: Job[]): RunnerOptions {
   return {
-    pgPool: services.pool,
+    pgPool: services.queuePool,
     logger: createJobLogger(services.log),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -65,11 +75,11 @@ function buildRunnerOptions(services: Services, jobs: Job[]): RunnerOptions {
   };
 }
 
-async function maintainQueue({ pool, log }: Services, runnerId: string): Promise<void> {
+async function maintainQueue({ queuePool, log }: JobServices, runnerId: string): Promise<void> {
   try {
-    await recordHeartbeat(pool, runnerId);
-    await releaseAbandonedJobs(pool);
-    await capRetryDelays(pool);
+    await recordHeartbeat(queuePool, runnerId);
+    await releaseAbandonedJobs(queuePool);
+    await capRetryDelays(queuePool);
   } catch (error) {
     log.warn({ error }, 'job queue maintenance failed');
   }
@@ -79,7 +89,7 @@ async function maintainQueue({ pool, log }: Services, runnerId: string): Promise
  * Runs jobs until `stopSignal` or a database error. After an error the runner may hold locks that it does
  * not know of, so it is replaced: its heartbeat ends, and its jobs are released like those of a dead server.
  */
-async function runJobs(services: Services, jobs: Job[], stopSignal: AbortSignal): Promise<void> {
+async function runJobs(services: JobServices, jobs: Job[], stopSignal: AbortSignal): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   let maintenanceTimer: NodeJS.Timeout | undefined;
   events.once('pool:create', ({ workerPool }) => {
@@ -100,7 +110,7 @@ async function runJobs(services: Services, jobs: Job[], stopSignal: AbortSignal)
   }
 }
 
-async function superviseJobs(services: Services, jobs: Job[], stopSignal: AbortSignal): Promise<void> {
+async function superviseJobs(services: JobServices, jobs: Job[], stopSignal: AbortSignal): Promise<void> {
   while (!stopSignal.aborted) {
     await runJobs(services, jobs, stopSignal).catch((error: unknown) =>
       services.log.warn({ error }, 'job runner failed'),
@@ -111,11 +121,13 @@ async function superviseJobs(services: Services, jobs: Job[], stopSignal: AbortS
 
 export function startJobRunner(services: Services, jobs: Job[]): JobRunner {
   const stopController = new AbortController();
-  const supervision = superviseJobs(services, jobs, stopController.signal);
+  const queuePool = createPool(services.settings.DATABASE_URL, services.log, QUEUE_POOL_CONFIG);
+  const supervision = superviseJobs({ ...services, queuePool }, jobs, stopController.signal);
   return {
-    stop() {
+    async stop() {
       stopController.abort();
-      return supervision;
+      await supervision;
+      await queuePool.end();
     },
   };
 }
