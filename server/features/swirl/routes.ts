@@ -2,7 +2,7 @@ import { swirlRoutes, type SwirlQuery, type SwirlView } from '@/domain/api/swirl
 import { canReadProfile } from '@/domain/rules/permissions';
 import { defineCachedEndpoint, loadCached } from '@/server/features/analytics/cache';
 import { authorizeForWorker } from '@/server/features/workers/relation';
-import type { TenantContext } from '@/server/platform/context';
+import type { ViewerContext } from '@/server/platform/context';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { RuleError } from '@/server/platform/errors';
 import { loadCurrentRing } from './currentRing';
@@ -10,7 +10,7 @@ import { loadManagerChain } from './managerChain';
 import { loadPastRing } from './pastRing';
 
 async function loadSwirlView(
-  context: TenantContext,
+  context: ViewerContext,
   { date = context.today, ...query }: SwirlQuery,
 ): Promise<SwirlView> {
   // A future view would reveal scheduled exits.
@@ -19,6 +19,7 @@ async function loadSwirlView(
   const [chain, ring] = await Promise.all([
     query.centerId ? loadManagerChain(context, query.centerId, date) : [],
     isPast ? loadPastRing(context, query, date) : loadCurrentRing(context, query),
+    query.reportId && authorizeForWorker(context, query.reportId, canReadProfile, 'reportId'),
   ]);
   const center = chain.find(({ id }) => id === query.centerId) ?? null;
   if (query.centerId && (!center || (!isPast && center.employment === 'exited'))) {
