@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import type { Route, RouteInput, RouteOutput } from '@/domain/api/route';
+import { buildPath, type Route, type RouteInput, type RouteOutput } from '@/domain/api/route';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { convertAxiosError, createSignedOutError, hasErrorStatus, isTransientError } from './apiError';
 import { API_URL } from './apiUrl';
@@ -59,11 +59,6 @@ export function closeHttpSession(): void {
 function requireSession(): HttpSession {
   if (!currentSession) throw createSignedOutError();
   return currentSession;
-}
-
-function buildPath(route: Route, params: unknown): string {
-  const values = params as Record<string, string | number>;
-  return route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(values[name])));
 }
 
 async function sendRequest<R extends Route>(

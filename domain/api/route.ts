@@ -35,6 +35,11 @@ export function getSuccessStatus(route: Route): number {
   return route.status ?? (route.response ? 200 : 204);
 }
 
+export function buildPath(route: Route, params: unknown): string {
+  const values = params as Record<string, string | number>;
+  return route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(values[name])));
+}
+
 export interface ErrorBody {
   code: string;
   /** Fit to show to the user. */

@@ -1,18 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import once from 'lodash/once';
-import { hashPassword } from '@/server/features/accounts/passwords';
-import { savePasswordHash } from '@/server/features/accounts/queries';
-import { createSession } from '@/server/features/sessions/queries';
+import { signInWorker } from '@/dev/signIn';
 import { createTenant } from '@/server/features/tenants/provisioning';
-import { signAccessToken } from '@/server/platform/accessTokens';
-import { runInTenant } from '@/server/platform/context';
 import { createApiClient } from './apiClient';
 import type { TestServer } from './server';
 
-/** The password of every worker that `signInAs` has signed in. */
-export const TEST_PASSWORD = 'a password that is used only in tests';
-
-const getTestPasswordHash = once(() => hashPassword(TEST_PASSWORD));
+export { TEST_PASSWORD } from '@/dev/signIn';
 
 /** Creates an empty tenant with a signed-in admin. */
 export async function createTestTenant(server: TestServer, { name = 'Example Ltd', timeZone = 'UTC' } = {}) {
@@ -28,21 +20,9 @@ export async function createTestTenant(server: TestServer, { name = 'Example Ltd
     adminLastName: 'Admin',
   });
 
-  /** Skips password verification, and signs a new access token per request so that the clock may jump. */
   async function signInAs(worker) {
-    const passwordHash = await getTestPasswordHash();
-    const sessionId = await runInTenant(services, tenantId, async (context) => {
-      await savePasswordHash(context, worker.id, passwordHash);
-      return createSession(context, worker.id);
-    });
-    const claims = { tenantId, workerId: worker.id, sessionId, role: worker.role };
-    const getAccessToken = () => signAccessToken(claims, services.settings.TOKEN_SECRET, services.clock());
-    return {
-      id: worker.id,
-      email: worker.email,
-      getAccessToken,
-      ...createApiClient(server.apiUrl, getAccessToken),
-    };
+    const user = await signInWorker(services, tenantId, worker);
+    return { ...user, ...createApiClient(server.apiUrl, user.getAccessToken) };
   }
 
   const admin = await signInAs({ id: adminId, email: buildEmail('Ada'), role: 'admin' });

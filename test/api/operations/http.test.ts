@@ -83,3 +83,7 @@ test("a request's statements time out before the app does", async () => {
     { timeout: '14s' },
   ]);
 });
+
+test.each(['/health', '/me', '/unknown'])('the reply to %s is not to be cached', async (path) => {
+  expect((await server.anonymous.send('GET', path)).headers.get('cache-control')).toBe('no-store');
+});
