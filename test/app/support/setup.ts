@@ -38,9 +38,9 @@ configure({ asyncUtilTimeout: 15_000 });
 // Query results arrive outside the test's own calls, and React expects every update inside act().
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
-// These library components set state from their own timers, which a test cannot wrap in act().
+// These library components set state from their own timers and promises, which a test cannot wrap in act().
 const TIMER_DRIVEN_COMPONENT =
-  /^(BottomTabView|ViewHolderCollection|ReactNativeModal|withAnimatable|Animated\(|ForwardRef\(FlashList)/;
+  /^(BottomTabView|Icon$|ViewHolderCollection|ReactNativeModal|withAnimatable|Animated\(|ForwardRef\(FlashList)/;
 const logError = console.error;
 console.error = (message, ...values) => {
   const isTimerUpdate = /not wrapped in act/.test(message) && TIMER_DRIVEN_COMPONENT.test(values[0]);
