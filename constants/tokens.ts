@@ -20,6 +20,7 @@ const LIGHT_PALETTE = {
   danger: '#D42929',
   dangerFill: '#D93C3C',
   accent: '#FF8A4C',
+  pendingFill: '#FFB07F',
   warning: '#B35215',
   warningTint: '#FFEFE5',
   success: '#148148',

@@ -26,6 +26,7 @@ export const balanceFiguresSchema = z.object({
   pending: z.number(),
   available: z.number(),
 });
+export type BalanceFigures = z.output<typeof balanceFiguresSchema>;
 
 const balanceSchema = balanceFiguresSchema.extend({
   typeId: z.string(),

@@ -64,6 +64,15 @@ export function countWeekdays(startDate: string, endDate: string): number {
   return weekdayCount;
 }
 
+/** Lists the dates that `countWeekdays` counts. */
+export function listWeekdays(startDate: string, endDate: string): string[] {
+  const weekdays: string[] = [];
+  for (const day = parseDate(startDate); day.format(ISO_DATE) <= endDate; day.add(1, 'day')) {
+    if (day.isoWeekday() <= LAST_ISO_WEEKDAY) weekdays.push(day.format(ISO_DATE));
+  }
+  return weekdays;
+}
+
 /** For example "4 March 2019". */
 export function formatLongDate(date: string): string {
   return parseDate(date).format('D MMMM YYYY');

@@ -84,7 +84,7 @@ export function isLiveStatus(status: RequestStatus): boolean {
   return status === 'pending' || status === 'approved';
 }
 
-function hasOverlap(first: DateRange, second: DateRange): boolean {
+export function hasOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
 

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Holiday } from '@/domain/api/holidays';
+import type { TimeOffRequest } from '@/domain/api/timeOff';
+import type { TimeOffType } from '@/domain/api/timeOffTypes';
 import type { Worker } from '@/domain/api/workers';
 
 export const FAKE_PASSWORD = 'correct horse battery staple';
@@ -54,6 +57,12 @@ export function createFakeData() {
     workers,
     passwordsByWorkerId: new Map(workers.map((worker) => [worker.id, FAKE_PASSWORD])),
     workerIdsByPasswordCode: new Map<string, string>(),
+    timeOffTypes: [] as TimeOffType[],
+    grants: [] as { id: string; workerId: string; typeId: string; year: number; hours: number }[],
+    /** Oldest first. */
+    timeOffRequests: [] as TimeOffRequest[],
+    requestsBySubmissionId: new Map<string, TimeOffRequest[]>(),
+    holidays: [] as Holiday[],
     sessions: [] as { workerId: string; accessToken: string | null; refreshToken: string }[],
   };
 }

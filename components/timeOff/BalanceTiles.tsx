@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
+import type { BalancesQuery } from '@/hooks/timeOff';
+import { BalanceTile } from './BalanceTile';
+
+interface BalanceTilesProps {
+  query: BalancesQuery;
+  onPress?: () => void;
+}
+
+export function NoGrantState(): ReactElement {
+  return (
+    <EmptyState
+      icon="calendar-clear-outline"
+      title="No time off granted"
+      message="An administrator grants hours for each type and year."
+    />
+  );
+}
+
+/** A tile for each balance of `query`, or its loading, error or empty state. */
+export function BalanceTiles({ query, onPress }: BalanceTilesProps): ReactElement {
+  return (
+    <QueryContent query={query} skeleton={<Skeleton className="h-[140px]" />}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <NoGrantState />
+        ) : (
+          <View className="flex-row flex-wrap gap-3">
+            {items.map((balance) => (
+              <BalanceTile key={balance.typeId} balance={balance} onPress={onPress} />
+            ))}
+          </View>
+        )
+      }
+    </QueryContent>
+  );
+}

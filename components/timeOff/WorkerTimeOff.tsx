@@ -1,0 +1,23 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { getYear } from '@/domain/rules/dates';
+import { useBalances, useRequests } from '@/hooks/timeOff';
+import { useToday } from '@/hooks/useToday';
+import { BalanceTiles } from './BalanceTiles';
+import { PeriodStepper } from './PeriodStepper';
+import { RequestList } from './RequestList';
+
+/** A worker's balances and requests, read-only and never stored on the device. The parent scrolls. */
+export function WorkerTimeOff({ workerId }: { workerId: string }): ReactElement {
+  const [year, setYear] = useState(getYear(useToday()));
+  const balances = useBalances(year, workerId);
+  const requests = useRequests(year, workerId);
+  const hasRecords = Boolean(balances.data?.items.length || requests.data?.items.length);
+  return (
+    <View className="gap-3">
+      <PeriodStepper title={`Time off in ${year}`} unit="year" onStep={(step) => setYear(year + step)} />
+      <BalanceTiles query={balances} />
+      {hasRecords && <RequestList query={requests} year={year} />}
+    </View>
+  );
+}
