@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Dialog } from '@/components/Dialog';
+import { FormFooter } from '@/components/form/FormFooter';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { InlineMessage } from '@/components/InlineMessage';
+import { SubmitButton } from '@/components/WriteButton';
+import { MAX_NOTE_LENGTH, noteFields, type Note } from '@/domain/api/notes';
+import { formatFullName, type PersonName } from '@/domain/rules/names';
+import { useCreateNote, useUpdateNote } from '@/hooks/notes';
+import { useClientId } from '@/hooks/useClientId';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useOpenCount } from '@/hooks/useOpenCount';
+import { showToast } from '@/utils/toast';
+import { ConcurrentEditWarning } from './ConcurrentEditWarning';
+
+interface NoteEditorProps {
+  visible: boolean;
+  worker: PersonName & { id: string };
+  /** The note to edit. Without it, the editor creates one. */
+  note?: Note;
+  /** Also called after saving. */
+  onClose: () => void;
+  onSaved?: () => void;
+}
+
+function NoteDialog({ visible, worker, note, onClose, onSaved }: NoteEditorProps): ReactElement {
+  const { clientId } = useClientId();
+  const createNote = useCreateNote();
+  const updateNote = useUpdateNote();
+  const form = useSchemaForm(noteFields, { body: note?.body ?? '' });
+  const submission = useFormSubmission(form, async (values) => {
+    if (note) {
+      await updateNote.mutateAsync({ params: { id: note.id }, body: { ...values, version: note.version } });
+    } else {
+      await createNote.mutateAsync({ params: { id: worker.id }, body: { ...values, id: clientId } });
+    }
+    onClose();
+    onSaved?.();
+    showToast('Note saved');
+  });
+
+  return (
+    <Dialog
+      visible={visible}
+      title={note ? 'Edit Note' : 'Add Note'}
+      subtitle={`About ${formatFullName(worker)}`}
+      onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <FormFooter error={submission.errorMessage}>
+          <SubmitButton label="Save" submission={submission} />
+        </FormFooter>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="body"
+        label="Note"
+        placeholder="Something to remember or to bring up"
+        multiline
+        autoFocus
+        maxLength={MAX_NOTE_LENGTH}
+      />
+      {visible && note && <ConcurrentEditWarning record={note} />}
+      <InlineMessage
+        tone="info"
+        icon="lock-closed-outline"
+        message={`Only you can read this note. ${worker.firstName}, other managers and administrators cannot.`}
+      />
+    </Dialog>
+  );
+}
+
+export function NoteEditor(props: NoteEditorProps): ReactElement {
+  return <NoteDialog key={useOpenCount(props.visible)} {...props} />;
+}
