@@ -4,7 +4,7 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     include: ['test/{domain,api,faults}/**/*.test.ts'],
-    globalSetup: 'test/support/globalSetup.ts',
+    globalSetup: ['test/faults/support/buildServer.ts', 'test/support/globalSetup.ts'],
     setupFiles: 'test/support/propertyTestSetup.ts',
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,

@@ -52,6 +52,20 @@ const NUMBERS = [
   1e308,
 ];
 
+const TIMESTAMP = '2027-01-01T00:00:00.000Z';
+/** A valid key for each sort order in the API, so that a forged cursor differs from one in a single part. */
+const SORT_KEYS = [
+  [TIMESTAMP, UNKNOWN_ID],
+  ['2027-01-01', UNKNOWN_ID],
+  [TIMESTAMP, '2027-01-01', UNKNOWN_ID],
+  ['1', UNKNOWN_ID, 1],
+  ['name', UNKNOWN_ID, '2027-01-01'],
+  ['name', UNKNOWN_ID, '2027'],
+  ['name', UNKNOWN_ID, 2027, 'name'],
+  [1, 'name'],
+  [1],
+];
+
 const server = setUpServer();
 let tenant;
 
@@ -89,7 +103,7 @@ test.each(
   const failures = [];
   let request = await prepareRequest(tenant, sample);
   for (const field of listInputFields(route)) {
-    // A path cannot encode a lone surrogate, and an id of the shared tenant would let a write remove it.
+    // A path cannot encode a lone surrogate, and a shared record's id would let a write remove it.
     const edgeValues = field.path.startsWith('params')
       ? [UNKNOWN_ID, 'a\0b', ...(field.enum ?? [])]
       : listEdgeValues(field, request);
@@ -107,7 +121,13 @@ test.each(
   expect(failures).toEqual([]);
 });
 
-// Runs after the cases above, whose records give most lists a real cursor to start from.
+async function findAcceptedSortKey(requestPage) {
+  for (const sortKey of SORT_KEYS) {
+    if ((await requestPage(encodeCursor(sortKey))).status === 200) return sortKey;
+  }
+  throw new Error('The route accepts none of SORT_KEYS as its cursor');
+}
+
 test.each(
   samples
     .filter(({ route }) => route.query?.shape.cursor)
@@ -115,22 +135,17 @@ test.each(
 )('%s never answers a broken or forged cursor with a server error', async (_routeName, sample) => {
   const { caller, input } = await prepareRequest(tenant, sample);
   const requestPage = (cursor: string) =>
-    sendRouteRequest(server.apiUrl, caller, sample.route, {
-      ...input,
-      query: { ...input.query, limit: 1, cursor },
-    });
-  const { nextCursor } = JSON.parse((await requestPage('')).text);
-  const sortKey = nextCursor
-    ? JSON.parse(Buffer.from(nextCursor, 'base64url').toString())
-    : ['2027-01-01T00:00:00.000Z', UNKNOWN_ID];
-  const forgedCursors = sortKey.flatMap((part, index) =>
-    drawValues(typeof part === 'number' ? NUMBERS : [...TEXTS, ...DATES], 2 * VALUES_PER_FIELD).map((value) =>
-      encodeCursor(sortKey.with(index, value)),
-    ),
+    sendRouteRequest(server.apiUrl, caller, sample.route, { ...input, query: { ...input.query, cursor } });
+  const sortKey = await findAcceptedSortKey(requestPage);
+  const forgedKeys = sortKey.flatMap((part, index) =>
+    drawValues(
+      typeof part === 'number' ? NUMBERS : [...TEXTS, ...DATES, ...NUMBERS.map(String)],
+      VALUES_PER_FIELD,
+    ).map((value) => sortKey.with(index, value)),
   );
 
   expect((await requestPage('not a cursor')).status).toBe(422);
-  for (const cursor of forgedCursors) {
-    expect((await requestPage(cursor)).status, Buffer.from(cursor, 'base64url').toString()).toBeLessThan(500);
+  for (const forgedKey of forgedKeys) {
+    expect((await requestPage(encodeCursor(forgedKey))).status, JSON.stringify(forgedKey)).toBeLessThan(500);
   }
 });

@@ -1,24 +1,19 @@
-import { execFile, spawn } from 'node:child_process';
-import { once as waitForEvent } from 'node:events';
-import { promisify } from 'node:util';
-import once from 'lodash/once';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 import { waitUntil } from '@/test/support/wait';
 
 export const SERVER_COMMAND = [process.execPath, 'server/dist/main.js'];
 export const CLI_COMMAND = [process.execPath, 'server/dist/cli.js'];
 
-const buildServer = once(() => promisify(execFile)('npm', ['run', 'build', '-w', 'server']));
-
 /** Runs the production build in a process group of its own, which is killed when the current test ends. */
 async function startProcess([executable, ...commandArguments]: string[], environment) {
-  await buildServer();
-  const { PATH, HOME } = process.env;
-  const child = spawn(executable, commandArguments, { env: { PATH, HOME, ...environment }, detached: true });
+  const env = { PATH: process.env.PATH, HOME: process.env.HOME, ...environment };
+  const child = spawn(executable, commandArguments, { env, detached: true });
   let output = '';
   let hasExited = false;
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-  const exit = waitForEvent(child, 'close').then(([exitCode]) => {
+  const exit = once(child, 'close').then(([exitCode]) => {
     hasExited = true;
     return { exitCode, output };
   });
