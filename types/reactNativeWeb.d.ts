@@ -16,6 +16,7 @@ declare module 'react-native' {
 
   interface ViewProps {
     onKeyDown?: (event: BrowserKeyboardEvent) => void;
+    onKeyDownCapture?: (event: BrowserKeyboardEvent) => void;
     onKeyUp?: (event: BrowserKeyboardEvent) => void;
     onMouseDown?: (event: BrowserMouseEvent) => void;
   }

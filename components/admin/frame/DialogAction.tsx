@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Pill } from '@/components/Pill';
+import type { Tone } from '@/constants/tokens';
+import { useOfflineReason } from '@/hooks/useIsOnline';
+
+export interface ClosableProps {
+  onClose: () => void;
+}
+
+interface DialogActionProps {
+  label: string;
+  icon: IconName;
+  /** With a description the action is a list row, and without one a pill. */
+  description?: string;
+  tone?: Tone;
+  renderDialog: (onClose: () => void) => ReactElement;
+}
+
+/** A control that opens the dialog of a write. The dialog mounts anew each time. */
+export function DialogAction({
+  label,
+  icon,
+  description,
+  tone,
+  renderDialog,
+}: DialogActionProps): ReactElement {
+  const offlineReason = useOfflineReason();
+  const [isOpen, setIsOpen] = useState(false);
+  const openDialog = offlineReason ? undefined : (): void => setIsOpen(true);
+  return (
+    <>
+      {description ? (
+        <ListRow
+          title={label}
+          subtitle={offlineReason ?? description}
+          leading={<IconTile icon={icon} tone={tone} />}
+          chevron={!offlineReason}
+          onPress={openDialog}
+        />
+      ) : (
+        <Pill label={label} icon={icon} disabled={!openDialog} onPress={openDialog} />
+      )}
+      {isOpen && renderDialog(() => setIsOpen(false))}
+    </>
+  );
+}

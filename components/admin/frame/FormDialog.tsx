@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { ButtonProps } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { FormFooter } from '@/components/form/FormFooter';
+import { SubmitButton } from '@/components/WriteButton';
+import type { FormSubmission } from '@/hooks/useFormSubmission';
+
+interface FormDialogProps {
+  title: string;
+  subtitle?: string;
+  hasUnsavedChanges: boolean;
+  submission: FormSubmission;
+  submitButton: Pick<ButtonProps, 'label' | 'variant' | 'disabled'>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog around one form. It is open while mounted. */
+export function FormDialog({ submission, submitButton, ...dialogProps }: FormDialogProps): ReactElement {
+  const footer = (
+    <FormFooter error={submission.errorMessage}>
+      <SubmitButton {...submitButton} submission={submission} />
+    </FormFooter>
+  );
+  return <Dialog {...dialogProps} visible footer={footer} />;
+}

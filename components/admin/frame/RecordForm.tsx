@@ -1,0 +1,105 @@
+import { useState, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { formatFieldChange, type FieldChange } from '@/components/admin/fieldChanges';
+import { ADMIN_SECTIONS } from '@/components/admin/sections';
+import { FormFooter } from '@/components/form/FormFooter';
+import { IconButton } from '@/components/IconButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { PaneContent } from '@/components/PaneContent';
+import { SubmitButton, WriteButton } from '@/components/WriteButton';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useLayout } from '@/hooks/useLayout';
+import { DeletionDialog, type Deletion } from './DeletionDialog';
+import type { RecordEditor } from './useRecordEditor';
+
+const SHORTCUT_HINT = 'Enter saves. Ctrl+Enter saves and adds another.';
+
+interface RecordFormProps {
+  editor: RecordEditor;
+  /** The name of an existing record. Without it, the form of an existing record has no header. */
+  title?: string;
+  subtitle?: string;
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+function formatConcurrentChanges(changes: FieldChange[]): string | null {
+  if (changes.length === 0) return null;
+  return [
+    'Someone else changed this while you were editing:',
+    ...changes.map((change) => `• ${formatFieldChange(change)}`),
+    'What you typed is kept. Save to apply it.',
+  ].join('\n');
+}
+
+export function RecordForm({ editor, title, subtitle, deletion, children }: RecordFormProps): ReactElement {
+  const { isNew, submission, saveAndAddAnother, concurrentChanges } = editor;
+  const { section, selectedId, selectRecord } = useAdminLocation();
+  const { noun } = ADMIN_SECTIONS[section];
+  const isPhone = useLayout() === 'phone';
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function closeForm(): void {
+    selectRecord(undefined);
+  }
+
+  function saveOnEnter(event: KeyboardEvent): void {
+    const hasModifier = event.ctrlKey || event.metaKey;
+    const isPlainInput = event.target instanceof HTMLInputElement && event.target.role !== 'combobox';
+    if (event.key !== 'Enter' || event.nativeEvent.isComposing || !(hasModifier || isPlainInput)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    void (isNew && hasModifier ? saveAndAddAnother() : submission.submit());
+  }
+
+  const header = isNew
+    ? {
+        title: `New ${noun}`,
+        subtitle: Platform.OS === 'web' && !isPhone ? SHORTCUT_HINT : undefined,
+        actions: (
+          <IconButton icon="close" label="Cancel" color="muted" className="-mr-2" onPress={closeForm} />
+        ),
+      }
+    : {
+        title,
+        subtitle,
+        actions: deletion && (
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${noun}`}
+            color="danger"
+            variant="outline"
+            onPress={() => setIsDeleting(true)}
+          />
+        ),
+      };
+
+  const concurrentChangeMessage = formatConcurrentChanges(concurrentChanges);
+  const isStaleEditExplained = submission.error?.code === 'stale_version' && concurrentChangeMessage !== null;
+  const footer = (
+    <View className="gap-3">
+      <InlineMessage tone="warning" message={concurrentChangeMessage} />
+      <FormFooter
+        error={isStaleEditExplained ? null : submission.errorMessage}
+        onCancel={selectedId && !isNew ? closeForm : undefined}
+      >
+        {isNew && (
+          <WriteButton variant="outlinePrimary" label="Save and add another" onPress={saveAndAddAnother} />
+        )}
+        <SubmitButton label="Save" submission={submission} />
+      </FormFooter>
+    </View>
+  );
+
+  return (
+    <>
+      <PaneContent {...header} footer={footer}>
+        {/* A text input stops its key events from bubbling. */}
+        <View className="gap-4" onKeyDownCapture={Platform.OS === 'web' ? saveOnEnter : undefined}>
+          {children}
+        </View>
+      </PaneContent>
+      {isDeleting && deletion && <DeletionDialog {...deletion} onClose={() => setIsDeleting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ADMIN_SECTION_NAMES, ADMIN_SECTIONS } from '@/components/admin/sections';
+import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useLayout } from '@/hooks/useLayout';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import type { AdminSectionName } from '@/types/admin';
+
+const SECTION_OPTIONS = ADMIN_SECTION_NAMES.map((name) => ({
+  value: name,
+  label: ADMIN_SECTIONS[name].title,
+}));
+
+interface SectionScreenProps {
+  actions?: ReactNode;
+  hasOpenRecord?: boolean;
+  children: ReactNode;
+}
+
+export function SectionScreen({ actions, hasOpenRecord, children }: SectionScreenProps): ReactElement {
+  const { section, openSection } = useAdminLocation();
+  const isPhone = useLayout() === 'phone';
+  const refetchVisibleQueries = useRefetchVisibleQueries();
+  const sectionMenu = (
+    <Select<AdminSectionName | null>
+      variant="pill"
+      label="Go to section"
+      placeholder="Go to"
+      options={SECTION_OPTIONS}
+      value={null}
+      onChange={(name) => name && openSection(name)}
+    />
+  );
+  return (
+    <Screen
+      // On a phone the open record needs the height, and has its own way back.
+      title={isPhone && hasOpenRecord ? undefined : ADMIN_SECTIONS[section].title}
+      titleAccessory={!isPhone && sectionMenu}
+      actions={actions}
+      scroll={false}
+      onBack={() => openSection('overview')}
+      onRefresh={refetchVisibleQueries}
+    >
+      {children}
+    </Screen>
+  );
+}
