@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
+import { DialogAction, type ClosableProps } from '@/components/admin/frame/DialogAction';
+import { FormDialog } from '@/components/admin/frame/FormDialog';
+import { PreviewContent } from '@/components/admin/frame/PreviewContent';
+import { Columns } from '@/components/Columns';
+import { FormDecimalField } from '@/components/form/FormDecimalField';
+import { FormSelect } from '@/components/form/FormSelect';
+import { FormToggle } from '@/components/form/FormToggle';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { grantRoutes } from '@/domain/api/grants';
+import { getYear } from '@/domain/rules/dates';
+import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
+import { useFormPreview } from '@/hooks/admin/useFormPreview';
+import { useTimeOffTypeOptions } from '@/hooks/admin/useTimeOffTypes';
+import { useClientId } from '@/hooks/useClientId';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useToday } from '@/hooks/useToday';
+import { showToast } from '@/utils/toast';
+import { BulkGrantSummary, countChangedGrants, formatBulkGrantResult } from './BulkGrantSummary';
+
+const grantCopySchema = grantRoutes.applyGrantCopy.body;
+
+function GrantCopyDialog({ onClose }: ClosableProps): ReactElement {
+  const currentYear = getYear(useToday());
+  const typeOptions = [{ value: null, label: 'Every active type' }, ...useTimeOffTypeOptions()];
+  const { clientId } = useClientId();
+  const applyGrantCopy = useAdminWrite(grantRoutes.applyGrantCopy);
+  const form = useSchemaForm(grantCopySchema, {
+    fromYear: currentYear,
+    maxCarryOverHours: 0,
+    typeId: null,
+    orgUnitId: null,
+    overwrite: false,
+  });
+  const { control } = form;
+  const fromYear = useWatch({ control, name: 'fromYear' });
+  const preview = useFormPreview(grantRoutes.previewGrantCopy, grantCopySchema, control);
+  const submission = useFormSubmission(form, async (values) => {
+    const result = await applyGrantCopy({ body: { ...values, id: clientId } });
+    onClose();
+    showToast(formatBulkGrantResult(result));
+  });
+
+  return (
+    <FormDialog
+      title="Copy to next year"
+      subtitle="Each worker gets the same hours again, plus unused hours up to the limit."
+      hasUnsavedChanges={form.formState.isDirty}
+      submission={submission}
+      submitButton={
+        preview
+          ? { label: `Copy to ${fromYear + 1}`, disabled: countChangedGrants(preview.data) === 0 }
+          : { label: 'Copy' }
+      }
+      onClose={onClose}
+    >
+      <Columns>
+        <FormDecimalField control={control} name="fromYear" label="From year" inputMode="numeric" />
+        <FormDecimalField control={control} name="maxCarryOverHours" label="Carry over at most" suffix="h" />
+      </Columns>
+      <Columns>
+        <FormSelect control={control} name="typeId" label="Time off type" options={typeOptions} />
+        <OrgUnitPicker control={control} name="orgUnitId" label="Org unit" placeholder="Everyone" />
+      </Columns>
+      <FormToggle control={control} name="overwrite" label="Replace existing grants" />
+      <PreviewContent query={preview} prompt="Fill in the year and the carry-over limit to see a preview.">
+        {(data) => <BulkGrantSummary preview={data} />}
+      </PreviewContent>
+    </FormDialog>
+  );
+}
+
+export function GrantCopyAction(): ReactElement {
+  return (
+    <DialogAction
+      label="Copy to next year"
+      icon="copy-outline"
+      renderDialog={(onClose) => <GrantCopyDialog onClose={onClose} />}
+    />
+  );
+}
