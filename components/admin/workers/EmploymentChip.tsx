@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { StatusChip } from '@/components/StatusChip';
+import type { Worker } from '@/domain/api/workers';
+
+/** Marks what sets a worker apart, and renders nothing for the usual active one. */
+export function EmploymentChip({ worker, today }: { worker: Worker; today: string }): ReactElement | null {
+  if (worker.status === 'inactive') return <StatusChip label="Left" />;
+  if (worker.exitDate) return <StatusChip label="Leaving" tone="warning" />;
+  if (worker.hireDate > today) return <StatusChip label="Not started" tone="info" />;
+  return worker.role === 'admin' ? <StatusChip label="Admin" tone="info" /> : null;
+}

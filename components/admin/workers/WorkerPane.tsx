@@ -1,0 +1,66 @@
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { EditorProps } from '@/components/admin/frame/RecordBrowser';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/IconButton';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
+import type { RosterDetail } from '@/domain/api/roster';
+import { formatFullName } from '@/domain/rules/names';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useToday';
+import { AccountTab } from './AccountTab';
+import { ActionsTab } from './ActionsTab';
+import { DetailsTab } from './DetailsTab';
+import { EmploymentChip } from './EmploymentChip';
+import { HistoryTab } from './HistoryTab';
+import { NewWorkerForm } from './NewWorkerForm';
+
+const WORKER_TABS = [
+  { value: 'details', label: 'Details', Content: DetailsTab },
+  { value: 'history', label: 'History', Content: HistoryTab },
+  { value: 'account', label: 'Account', Content: AccountTab },
+  { value: 'actions', label: 'Actions', Content: ActionsTab },
+] as const;
+
+export function WorkerPane({ record: worker }: EditorProps<RosterDetail>): ReactElement {
+  const { params, setParams } = useAdminLocation();
+  const { openWorkerProfile } = useAppNavigation();
+  const today = useToday();
+  if (!worker) return <NewWorkerForm />;
+
+  const activeTab = WORKER_TABS.find(({ value }) => value === params.tab) ?? WORKER_TABS[0];
+  return (
+    <>
+      <View className="flex-row items-center gap-3 px-5 pb-1 pt-5">
+        <Avatar person={worker} size={56} />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText variant="section" numberOfLines={2} className="shrink">
+              {formatFullName(worker)}
+            </AppText>
+            <EmploymentChip worker={worker} today={today} />
+          </View>
+          <AppText variant="caption" numberOfLines={2}>
+            {compact([worker.jobTitle, worker.orgUnitName]).join(' · ')}
+          </AppText>
+        </View>
+        <IconButton
+          icon="person-outline"
+          label="Open profile"
+          variant="outline"
+          onPress={() => openWorkerProfile(worker.id)}
+        />
+      </View>
+      <UnderlineTabs
+        label="Worker"
+        options={WORKER_TABS}
+        value={activeTab.value}
+        onChange={(tab) => setParams({ tab })}
+      />
+      <activeTab.Content worker={worker} />
+    </>
+  );
+}
