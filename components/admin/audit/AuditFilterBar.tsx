@@ -1,0 +1,113 @@
+import compact from 'lodash/compact';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FilterSelect } from '@/components/admin/fields/FilterSelect';
+import { useWorkerOption, useWorkerPickerSearch } from '@/components/admin/fields/pickerOptions';
+import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
+import { DateField } from '@/components/DateField';
+import { Dialog } from '@/components/Dialog';
+import { Pill } from '@/components/Pill';
+import { TypeAheadField } from '@/components/TypeAheadField';
+import type { AuditEntityType, AuditLogQuery } from '@/domain/api/audit';
+import { formatCount } from '@/domain/rules/text';
+import { useLayout } from '@/hooks/useLayout';
+import { AUDIT_ENTITIES } from './auditText';
+
+const FILTER_COLUMN_WIDTH = 180;
+
+const ENTITY_OPTIONS = Object.entries(AUDIT_ENTITIES).map(([type, { label }]) => ({
+  value: type as AuditEntityType,
+  label,
+}));
+
+export type AuditFilters = Omit<AuditLogQuery, 'limit' | 'cursor'>;
+
+interface PersonFilterProps {
+  label: string;
+  workerId: string | undefined;
+  floating: boolean;
+  onChange: (workerId: string | undefined) => void;
+}
+
+function PersonFilter({ workerId, onChange, ...fieldProps }: PersonFilterProps): ReactElement {
+  const search = useWorkerPickerSearch(true);
+  const worker = useWorkerOption(workerId);
+  return (
+    <TypeAheadField
+      {...fieldProps}
+      {...search}
+      placeholder="Anyone"
+      value={workerId ? (worker ?? { id: workerId, title: 'One worker' }) : null}
+      onChange={(option) => onChange(option?.id)}
+    />
+  );
+}
+
+interface AuditFilterBarProps {
+  filters: AuditFilters;
+  onChange: (filters: AuditFilters) => void;
+}
+
+export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps): ReactElement {
+  const isInline = useLayout() === 'tabletLandscape';
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const fields = (
+    <Columns minWidth={FILTER_COLUMN_WIDTH}>
+      <PersonFilter
+        label="About"
+        floating={isInline}
+        workerId={filters.workerId}
+        onChange={(workerId) => onChange({ ...filters, workerId })}
+      />
+      <PersonFilter
+        label="Changed by"
+        floating={isInline}
+        workerId={filters.actorId}
+        onChange={(actorId) => onChange({ ...filters, actorId })}
+      />
+      <FilterSelect
+        variant="field"
+        label="Kind"
+        allLabel="Everything"
+        options={ENTITY_OPTIONS}
+        value={filters.entityType}
+        onChange={(entityType) => onChange({ ...filters, entityType })}
+      />
+      <DateField
+        clearable
+        label="From"
+        value={filters.from ?? null}
+        onChange={(from) => onChange({ ...filters, from: from ?? undefined })}
+      />
+      <DateField
+        clearable
+        label="To"
+        value={filters.to ?? null}
+        onChange={(to) => onChange({ ...filters, to: to ?? undefined })}
+      />
+    </Columns>
+  );
+  if (isInline) return <View className="z-10">{fields}</View>;
+
+  const activeCount = compact(Object.values(filters)).length;
+  return (
+    <>
+      <Pill
+        icon="options-outline"
+        label={activeCount > 0 ? formatCount(activeCount, 'filter') : 'Filter'}
+        selected={activeCount > 0}
+        className="self-start"
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <Dialog
+        visible={isDialogOpen}
+        title="Filter the audit log"
+        onClose={() => setIsDialogOpen(false)}
+        footer={<Button label="Done" onPress={() => setIsDialogOpen(false)} />}
+      >
+        {fields}
+      </Dialog>
+    </>
+  );
+}

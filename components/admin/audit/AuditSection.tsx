@@ -1,0 +1,75 @@
+import compact from 'lodash/compact';
+import { useState, type ReactElement } from 'react';
+import { RecordList } from '@/components/admin/frame/RecordList';
+import { SectionScreen } from '@/components/admin/frame/SectionScreen';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import type { ListRowProps } from '@/components/ListRow';
+import { SplitView } from '@/components/SplitView';
+import { auditRoutes, type AuditLogEntry } from '@/domain/api/audit';
+import { dateField } from '@/domain/api/fields';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
+import { formatRelativeTime } from '@/utils/formatTimes';
+import { AuditEntryPane } from './AuditEntryPane';
+import { AuditFilterBar, type AuditFilters } from './AuditFilterBar';
+import { AUDIT_ENTITIES, formatAuditActor, formatAuditRecordName, formatAuditTitle } from './auditText';
+
+// A row shows no values, so that no pay or rating is on screen until its entry is opened.
+function describeEntry(entry: AuditLogEntry): ListRowProps {
+  const { icon, tone } = AUDIT_ENTITIES[entry.entityType];
+  const subject = entry.workerName ?? formatAuditRecordName(entry);
+  return {
+    title: formatAuditTitle(entry),
+    subtitle: compact([subject, `By ${formatAuditActor(entry)}`]).join(' · '),
+    leading: <IconTile icon={icon} tone={tone} />,
+    trailing: formatRelativeTime(entry.createdAt),
+  };
+}
+
+export function AuditSection(): ReactElement {
+  const { params, setParams, selectedId, selectRecord } = useAdminLocation();
+  const [localFilters, setLocalFilters] = useState<AuditFilters>({});
+  const filters = { ...localFilters, workerId: params.workerId };
+  // A date that is still being typed does not filter.
+  const query = {
+    ...filters,
+    from: dateField.safeParse(filters.from).data,
+    to: dateField.safeParse(filters.to).data,
+  };
+  const entries = usePagedRouteQuery(auditRoutes.listAuditEntries, { query }, { keepPrevious: true });
+  const selectedEntry = entries.data?.items.find(({ id }) => id === selectedId);
+
+  function changeFilters({ workerId, ...otherFilters }: AuditFilters): void {
+    setLocalFilters(otherFilters);
+    setParams({ workerId, recordId: undefined });
+  }
+
+  const list = (
+    <RecordList
+      query={entries}
+      isFiltered={Object.values(query).some(Boolean)}
+      describeRow={describeEntry}
+      empty={<EmptyState icon="document-text-outline" tone="info" title="No changes yet" />}
+    />
+  );
+  return (
+    <SectionScreen hasOpenRecord={Boolean(selectedEntry)}>
+      <AuditFilterBar filters={filters} onChange={changeFilters} />
+      <SplitView
+        list={list}
+        detail={selectedEntry && <AuditEntryPane key={selectedEntry.id} entry={selectedEntry} />}
+        placeholder={
+          <EmptyState
+            icon="document-text-outline"
+            tone="info"
+            title="No change selected"
+            message="Choose one to see the values before and after."
+          />
+        }
+        backLabel="Audit log"
+        onCloseDetail={() => selectRecord(undefined)}
+      />
+    </SectionScreen>
+  );
+}

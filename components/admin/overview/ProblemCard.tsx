@@ -1,0 +1,67 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BulkGrantAction } from '@/components/admin/grants/BulkGrantAction';
+import { BulkInvitationAction } from '@/components/admin/workers/BulkInvitationAction';
+import { PROBLEM_DESCRIPTIONS } from '@/components/admin/workers/problems';
+import { Divider } from '@/components/Divider';
+import { IconTile } from '@/components/IconTile';
+import { InlineMessage } from '@/components/InlineMessage';
+import { ListRow } from '@/components/ListRow';
+import { SectionCard } from '@/components/SectionCard';
+import { StatusChip } from '@/components/StatusChip';
+import { accountRoutes } from '@/domain/api/accounts';
+import { WORKER_PROBLEMS, type SetupStatus, type WorkerProblem } from '@/domain/api/setup';
+import { formatCount } from '@/domain/rules/text';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+
+function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCount: number }): ReactElement {
+  const { openSection } = useAdminLocation();
+  const { label, consequence, icon } = PROBLEM_DESCRIPTIONS[problem];
+  if (workerCount === 0) {
+    return (
+      <ListRow
+        title={label}
+        leading={<IconTile icon="checkmark" tone="success" />}
+        trailing={<StatusChip label="Nobody" tone="success" />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={label}
+      subtitle={consequence}
+      leading={<IconTile icon={icon} tone="warning" />}
+      trailing={<StatusChip label={formatCount(workerCount, 'worker')} tone="warning" />}
+      chevron
+      onPress={() => openSection('workers', { problem })}
+    />
+  );
+}
+
+export function ProblemCard({ problemCounts }: Pick<SetupStatus, 'problemCounts'>): ReactElement {
+  const { openSection } = useAdminLocation();
+  const undeliveredMail = useRouteQuery(accountRoutes.listUndeliveredMail, { query: { limit: 1 } });
+  return (
+    <SectionCard title="Needs fixing" subtitle="Each line opens the workers it is about." className="grow">
+      {undeliveredMail.data?.items.length ? (
+        <InlineMessage
+          tone="warning"
+          message="Some mail could not be delivered."
+          action={{ label: 'See which', onPress: () => openSection('mail') }}
+          className="mb-2"
+        />
+      ) : null}
+      {WORKER_PROBLEMS.map((problem) => (
+        <Fragment key={problem}>
+          <ProblemRow problem={problem} workerCount={problemCounts[problem]} />
+          <Divider />
+        </Fragment>
+      ))}
+      <View className="mt-4 flex-row flex-wrap gap-2">
+        <BulkGrantAction />
+        <BulkInvitationAction />
+      </View>
+    </SectionCard>
+  );
+}
