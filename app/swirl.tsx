@@ -1,6 +1,78 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/Screen';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Breadcrumbs } from '@/components/swirl/Breadcrumbs';
+import { ReportList } from '@/components/swirl/ReportList';
+import { SwirlCanvas } from '@/components/swirl/SwirlCanvas';
+import { SwirlFooter } from '@/components/swirl/SwirlFooter';
+import { SwirlFrame } from '@/components/swirl/SwirlFrame';
+import { SwirlPlaceholder } from '@/components/swirl/SwirlPlaceholder';
+import { SwirlToolbar } from '@/components/swirl/SwirlToolbar';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
+import { useSwirlMode } from '@/hooks/useSwirlMode';
+import { useSwirlNavigation } from '@/hooks/useSwirlNavigation';
+import { useSwirlOverlay } from '@/hooks/useSwirlOverlay';
+import type { TabScreenProps } from '@/types/navigation';
 
-export function SwirlScreen(): ReactElement {
-  return <Screen title="Org Swirl" />;
+export function SwirlScreen(screenProps: TabScreenProps<'Swirl'>): ReactElement {
+  const isPhone = useLayout() === 'phone';
+  const { openWorkerProfile } = useAppNavigation();
+  const [isListShown, setIsListShown] = useState(false);
+  const mode = useSwirlMode(screenProps);
+  const date = mode.timeTravel?.date;
+  const { query, view, page, homeId, isAtHome, setCenter, setPage } = useSwirlNavigation(screenProps, date);
+  const overlay = useSwirlOverlay(view, mode);
+
+  const actions = { onCenter: setCenter, onOpenProfile: openWorkerProfile };
+  const isTenantEmpty = view?.center === null && view.total === 0 && !mode.timeTravel;
+  const shownView = isTenantEmpty ? undefined : view;
+
+  return (
+    <SwirlFrame pane={shownView && { view: shownView, mode, overlay, onCenter: setCenter }}>
+      <AppText variant="title" className="absolute h-px w-px overflow-hidden">
+        Org Swirl
+      </AppText>
+      <View className={`z-10 ${isPhone ? 'px-4 pt-3' : 'px-6 pt-5'}`}>
+        <SwirlToolbar mode={mode} onCenter={setCenter} />
+        <View className="flex-row items-center gap-5">
+          <Breadcrumbs view={view} onCenter={setCenter} />
+          {!isAtHome && (
+            <Button
+              variant="link"
+              label={homeId ? 'Back to me' : 'Back to the top'}
+              onPress={() => setCenter(homeId)}
+            />
+          )}
+        </View>
+      </View>
+      {!shownView && <SwirlPlaceholder query={query} isTenantEmpty={isTenantEmpty} />}
+      {shownView && isListShown && (
+        <ReportList
+          key={`${shownView.center?.id}:${shownView.page}`}
+          entries={overlay.entries}
+          actions={actions}
+        />
+      )}
+      {shownView && !isListShown && (
+        <SwirlCanvas
+          view={shownView}
+          entries={overlay.entries}
+          isCenterHighlighted={overlay.isCenterHighlighted}
+          actions={actions}
+        />
+      )}
+      {!isTenantEmpty && (
+        <SwirlFooter
+          mode={mode}
+          page={page}
+          total={query.data?.total ?? 0}
+          onChangePage={setPage}
+          isListShown={isListShown}
+          onToggleList={() => setIsListShown(!isListShown)}
+        />
+      )}
+    </SwirlFrame>
+  );
 }

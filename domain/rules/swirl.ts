@@ -8,3 +8,7 @@ const TIME_TRAVEL_MONTH_COUNT = 24;
 export function listPastMonthEnds(today: string): string[] {
   return range(-TIME_TRAVEL_MONTH_COUNT, 0).map((offset) => getLastDayOf('month', addMonths(today, offset)));
 }
+
+export function countRingPages(reportCount: number): number {
+  return Math.max(1, Math.ceil(reportCount / RING_PAGE_SIZE));
+}

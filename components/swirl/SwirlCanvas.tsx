@@ -1,0 +1,93 @@
+import { useId, useMemo, useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { usePalette } from '@/hooks/usePalette';
+import { MIN_CANVAS_SIZE, type Size } from '@/utils/swirlGeometry';
+import { getCenteredSquareStyle } from './boxStyles';
+import type { NodeActions } from './nodePress';
+import { Scene, type SceneContent } from './Scene';
+import { useOutgoingValue, type DiscPose } from './transitions';
+
+function Glow({ size }: { size: number }): ReactElement {
+  const { chartPrimary } = usePalette();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={getCenteredSquareStyle(size)}>
+      <Svg width={size} height={size}>
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0} stopColor={chartPrimary} stopOpacity={0.2} />
+            <Stop offset={0.55} stopColor={chartPrimary} stopOpacity={0.07} />
+            <Stop offset={1} stopColor={chartPrimary} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={size / 2} cy={size / 2} r={size / 2} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+function getSceneKey({ view }: SceneContent): string {
+  return `${view.center?.id}:${view.page}`;
+}
+
+interface ScaledCanvas extends Size {
+  scale: number;
+}
+
+/** An area below the minimum gets a scaled-down canvas. Even lengths put the middle on a whole point. */
+function fitCanvas({ width, height }: Size): ScaledCanvas {
+  const scale = Math.min(1, width / MIN_CANVAS_SIZE.width, height / MIN_CANVAS_SIZE.height);
+  return { scale, width: 2 * Math.round(width / scale / 2), height: 2 * Math.round(height / scale / 2) };
+}
+
+/** Fills its parent with the dial, and animates from one view to the next. */
+export function SwirlCanvas({
+  view,
+  entries,
+  isCenterHighlighted,
+  actions,
+}: SceneContent & { actions: NodeActions }): ReactElement {
+  const [canvas, setCanvas] = useState<ScaledCanvas>();
+  const anchor = useSharedValue<DiscPose>({ x: 0, y: 0, size: 0 });
+  const current = useMemo(
+    () => ({ view, entries, isCenterHighlighted }),
+    [view, entries, isCenterHighlighted],
+  );
+  const outgoing = useOutgoingValue(current, getSceneKey(current));
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen has no size, and keeps its dial as it was.
+    if (layout.width > 0 && layout.height > 0) setCanvas(fitCanvas(layout));
+  }
+
+  return (
+    <View role="region" aria-label="Org chart" className="flex-1 overflow-hidden" onLayout={handleLayout}>
+      {canvas && (
+        <View
+          className="absolute"
+          style={{
+            width: canvas.width,
+            height: canvas.height,
+            transformOrigin: 'left top',
+            transform: [{ scale: canvas.scale }],
+          }}
+        >
+          <Glow size={Math.min(canvas.width, canvas.height)} />
+          {(outgoing ? [outgoing, current] : [current]).map((content) => (
+            <Scene
+              key={getSceneKey(content)}
+              {...content}
+              canvas={canvas}
+              otherView={content === current ? outgoing?.view : view}
+              isLeaving={content !== current}
+              anchor={anchor}
+              actions={actions}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { countRingPages } from '@/domain/rules/swirl';
+import { useLayout } from '@/hooks/useLayout';
+import type { SwirlMode } from '@/hooks/useSwirlMode';
+import { RingPager } from './RingPager';
+import { TimeTravelSlider } from './TimeTravelSlider';
+
+interface SwirlFooterProps {
+  mode: SwirlMode;
+  page: number;
+  total: number;
+  onChangePage: (page: number) => void;
+  isListShown: boolean;
+  onToggleList: () => void;
+}
+
+export function SwirlFooter({
+  mode: { lens, highlight, timeTravel, selectMode },
+  page,
+  total,
+  onChangePage,
+  isListShown,
+  onToggleList,
+}: SwirlFooterProps): ReactElement {
+  const isPhone = useLayout() === 'phone';
+  const pager = countRingPages(total) > 1 && <RingPager page={page} total={total} onChange={onChangePage} />;
+  const monthSlider = timeTravel && (
+    <TimeTravelSlider date={timeTravel.date} onChange={(date) => selectMode({ timeTravel: { date } })} />
+  );
+  const hasHint = !pager && !monthSlider && !isListShown && total > 0;
+  const listToggle = {
+    icon: isListShown ? 'planet-outline' : 'list-outline',
+    label: isListShown ? 'Dial view' : 'List view',
+    onPress: onToggleList,
+  } as const;
+  const timeTravelToggle = {
+    icon: timeTravel ? 'close' : 'time-outline',
+    label: timeTravel ? 'End time travel' : 'Time travel',
+    onPress: () => selectMode(timeTravel ? {} : { timeTravel: {} }),
+  } as const;
+  const hasCompactToggles = isPhone || timeTravel !== undefined;
+  const sideClasses = hasCompactToggles ? 'w-target' : 'min-w-36';
+
+  function renderToggle(props: typeof listToggle | typeof timeTravelToggle): ReactElement {
+    return hasCompactToggles ? <IconButton variant="outline" {...props} /> : <Pill {...props} />;
+  }
+
+  return (
+    <View className={`flex-row items-end gap-2 ${isPhone ? 'px-4 pb-2' : 'px-6 pb-4'}`}>
+      <View className={`items-start ${sideClasses}`}>{renderToggle(listToggle)}</View>
+      <View className="min-h-target flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-2">
+        {pager}
+        {monthSlider}
+        {hasHint && (
+          <AppText variant="caption" numberOfLines={2} className="text-center">
+            Drag to spin · tap to center · hold for the profile
+          </AppText>
+        )}
+      </View>
+      <View className={`items-end ${sideClasses}`}>
+        {!lens && !highlight && renderToggle(timeTravelToggle)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pill } from '@/components/Pill';
+import { DATA_LENSES, LENS_TEXTS } from '@/domain/rules/lenses';
+import { useLayout } from '@/hooks/useLayout';
+import type { SwirlMode } from '@/hooks/useSwirlMode';
+import type { CenterHandler } from '@/hooks/useSwirlNavigation';
+import { WorkerSearch } from './WorkerSearch';
+
+export function SwirlToolbar({ mode, onCenter }: { mode: SwirlMode; onCenter: CenterHandler }): ReactElement {
+  const growClass = useLayout() === 'phone' ? 'grow' : '';
+  return (
+    <View className="z-10 flex-row flex-wrap items-center gap-2">
+      <WorkerSearch onSelect={onCenter} />
+      <View role="group" aria-label="Lens" className={`max-w-full flex-row flex-wrap gap-2 ${growClass}`}>
+        {[undefined, ...DATA_LENSES].map((lens) => (
+          <Pill
+            key={lens ?? 'people'}
+            label={lens ? LENS_TEXTS[lens].label : 'People'}
+            selected={mode.lens === lens}
+            onPress={() => mode.selectMode({ lens })}
+            className={growClass}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { BandCounts, BranchMatches, LensView } from '@/domain/api/lenses';
+import type { RingWorker } from '@/domain/api/swirl';
+import { LENS_BAND_LABELS } from '@/domain/rules/lenses';
+import { formatNumber } from './formatNumbers';
+
+/** A worker on the ring, with what the active lens or highlight says about their branch. */
+export interface RingEntry {
+  worker: RingWorker;
+  /** Under a lens, the bands with any workers. Empty outside the viewer's scope. */
+  bands?: BandCounts;
+  /** Under a highlight. `count` includes the worker, who is in the list if `isMatch`. */
+  matches?: { count: number; isMatch: boolean };
+}
+
+export function buildRingEntries(
+  workers: RingWorker[],
+  { lensNodes, matchNodes }: { lensNodes?: LensView['nodes']; matchNodes?: BranchMatches['nodes'] },
+): RingEntry[] {
+  return workers.map((worker) => {
+    const bands = lensNodes?.find(({ workerId }) => workerId === worker.id)?.bands ?? [];
+    const matches = matchNodes?.find(({ workerId }) => workerId === worker.id);
+    return {
+      worker,
+      bands: lensNodes && bands.filter(({ count }) => count > 0),
+      matches: matchNodes && (matches ?? { count: 0, isMatch: false }),
+    };
+  });
+}
+
+/** Everything that the entry's node shows besides the name, in words. */
+export function describeRingEntry({ worker, bands = [], matches }: RingEntry): string[] {
+  const teamMatchCount = matches ? matches.count - Number(matches.isMatch) : 0;
+  return [
+    worker.jobTitle,
+    worker.employment === 'notStarted' && 'Not started yet',
+    worker.teamSize > 0 && `${formatNumber(worker.teamSize)} in the team`,
+    ...bands.map(({ band, count }) => `${LENS_BAND_LABELS[band]}: ${formatNumber(count)}`),
+    matches?.isMatch && 'Highlighted',
+    teamMatchCount > 0 && `${formatNumber(teamMatchCount)} highlighted below`,
+  ].filter((part) => typeof part === 'string');
+}
