@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
-import { WriteConfirmation, type ConfirmedWrite } from './WriteConfirmation';
+import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
 
 export interface Deletion extends Pick<ConfirmedWrite, 'message' | 'alternatives'> {
   deleteRecord: () => Promise<void>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TimeOffTypePrerequisite } from '@/components/admin/fields/Prerequisites';
 import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
 import { DialogAction, type ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/admin/frame/FormDialog';
+import { FormDialog } from '@/components/FormDialog';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { Columns } from '@/components/Columns';
 import { FormDecimalField } from '@/components/form/FormDecimalField';

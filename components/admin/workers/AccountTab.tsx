@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FieldGroup } from '@/components/admin/fields/FieldGroup';
 import { DialogAction } from '@/components/admin/frame/DialogAction';
-import { WriteConfirmation } from '@/components/admin/frame/WriteConfirmation';
+import { WriteConfirmation } from '@/components/WriteConfirmation';
 import { PaneContent } from '@/components/PaneContent';
 import { QueryContent } from '@/components/QueryContent';
 import { accountRoutes } from '@/domain/api/accounts';

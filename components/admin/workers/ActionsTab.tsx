@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeletionDialog } from '@/components/admin/frame/DeletionDialog';
 import { DialogAction } from '@/components/admin/frame/DialogAction';
-import { WriteConfirmation } from '@/components/admin/frame/WriteConfirmation';
+import { WriteConfirmation } from '@/components/WriteConfirmation';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PaneContent } from '@/components/PaneContent';
 import type { RosterDetail } from '@/domain/api/roster';

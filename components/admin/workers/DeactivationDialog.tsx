@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/admin/frame/FormDialog';
+import { FormDialog } from '@/components/FormDialog';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormToggle } from '@/components/form/FormToggle';
 import { useSchemaForm } from '@/components/form/useSchemaForm';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { JobLevelField } from '@/components/admin/fields/JobLevelField';
 import { OrgUnitPicker, WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/admin/frame/FormDialog';
+import { FormDialog } from '@/components/FormDialog';
 import { Columns } from '@/components/Columns';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormTextField } from '@/components/form/FormTextField';

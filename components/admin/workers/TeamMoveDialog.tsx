@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/admin/frame/FormDialog';
+import { FormDialog } from '@/components/FormDialog';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { SampleList } from '@/components/admin/frame/SampleList';
 import { useSchemaForm } from '@/components/form/useSchemaForm';

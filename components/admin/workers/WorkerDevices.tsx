@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FieldGroup } from '@/components/admin/fields/FieldGroup';
 import { DialogAction } from '@/components/admin/frame/DialogAction';
-import { WriteConfirmation } from '@/components/admin/frame/WriteConfirmation';
+import { WriteConfirmation } from '@/components/WriteConfirmation';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';

@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useToday';
 import { AccountTab } from './AccountTab';
 import { ActionsTab } from './ActionsTab';
 import { DetailsTab } from './DetailsTab';
-import { EmploymentChip } from './EmploymentChip';
+import { EmploymentChip } from '@/components/EmploymentChip';
 import { HistoryTab } from './HistoryTab';
 import { NewWorkerForm } from './NewWorkerForm';
 

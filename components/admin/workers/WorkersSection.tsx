@@ -18,7 +18,7 @@ import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { useToday } from '@/hooks/useToday';
 import type { Choice } from '@/types/choice';
 import { BulkInvitationAction } from './BulkInvitationAction';
-import { EmploymentChip } from './EmploymentChip';
+import { EmploymentChip } from '@/components/EmploymentChip';
 import { PROBLEM_DESCRIPTIONS } from './problems';
 import { WorkerPane } from './WorkerPane';
 
