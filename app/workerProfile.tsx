@@ -1,7 +1,87 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
+import { FeedbackEditor } from '@/components/profile/FeedbackEditor';
+import { NoteEditor } from '@/components/profile/NoteEditor';
+import { ProfileLayout, ProfileSkeleton } from '@/components/profile/ProfileLayout';
+import { ProfileTabs, type ProfileTab } from '@/components/profile/ProfileTabs';
+import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { WriteButton } from '@/components/WriteButton';
+import { workerRoutes, type WorkerProfile } from '@/domain/api/workers';
+import { canGiveFeedback } from '@/domain/rules/feedback';
+import { canAddNote } from '@/domain/rules/notes';
+import type { Relation } from '@/domain/rules/permissions';
+import { useLayout } from '@/hooks/useLayout';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import type { StackScreenProps } from '@/types/navigation';
 
-export function WorkerProfileScreen({ navigation }: StackScreenProps<'WorkerProfile'>): ReactElement {
-  return <Screen title="Profile" onBack={navigation.goBack} />;
+export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'WorkerProfile'>): ReactElement {
+  const viewer = useSignedInWorker();
+  const isPhone = useLayout() === 'phone';
+  const refetchVisibleQueries = useRefetchVisibleQueries();
+  const profile = useRouteQuery(
+    workerRoutes.getWorker,
+    { params: { id: route.params.workerId } },
+    { persist: true },
+  );
+  const [editorName, setEditorName] = useState<'feedback' | 'note' | null>(null);
+
+  function getRelation({ id, isInScope }: WorkerProfile): Relation {
+    return { role: viewer.role, isSelf: id === viewer.id, isInScope };
+  }
+
+  function selectTab(tab: ProfileTab): void {
+    navigation.setParams({ tab });
+  }
+
+  const relation = profile.data && getRelation(profile.data);
+  const buttons = [
+    relation && canAddNote(relation) && (
+      <WriteButton key="note" variant="outline" label="Add Note" onPress={() => setEditorName('note')} />
+    ),
+    relation && canGiveFeedback(relation) && (
+      <WriteButton key="feedback" label="Give Feedback" onPress={() => setEditorName('feedback')} />
+    ),
+  ].filter(Boolean);
+  const hasButtons = buttons.length > 0;
+
+  return (
+    <Screen
+      title="Profile"
+      onBack={navigation.goBack}
+      onRefresh={refetchVisibleQueries}
+      actions={hasButtons && !isPhone && buttons}
+      footer={hasButtons && isPhone && <Columns minWidth={BUTTON_COLUMN_WIDTH}>{buttons}</Columns>}
+    >
+      {/* A link can change the worker of a mounted screen, which must not keep their pay revealed. */}
+      <QueryContent key={route.params.workerId} query={profile} skeleton={<ProfileSkeleton />}>
+        {(worker) => (
+          <>
+            <ProfileLayout worker={worker} relation={getRelation(worker)}>
+              <ProfileTabs
+                worker={worker}
+                relation={getRelation(worker)}
+                requestedTab={route.params.tab}
+                onSelectTab={selectTab}
+              />
+            </ProfileLayout>
+            <FeedbackEditor
+              visible={editorName === 'feedback'}
+              worker={worker}
+              onClose={() => setEditorName(null)}
+              onSaved={() => selectTab('feedback')}
+            />
+            <NoteEditor
+              visible={editorName === 'note'}
+              worker={worker}
+              onClose={() => setEditorName(null)}
+              onSaved={() => selectTab('notes')}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -19,6 +19,8 @@ export interface PagedListProps<Item> {
   empty: ReactElement;
   header?: ReactElement;
   separator?: 'line' | 'gap';
+  /** Above 1, each item goes into the shortest column. */
+  columnCount?: number;
   /** The message of a failed load. Rows that have already loaded stay. */
   error?: string | null;
   onRetry?: () => void;
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   empty,
   header,
   separator = 'line',
+  columnCount = 1,
   error,
   onRetry,
   hasMore = false,
@@ -45,6 +48,8 @@ export function PagedList<Item>({
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const { isRefreshing, startRefresh } = useRefresh(onRefresh);
+  // Columns are two gutters apart, and their rows match that.
+  const gapClass = columnCount > 1 ? 'h-5' : 'h-3';
 
   function renderStatus(): ReactElement | null {
     if (!items?.length) {
@@ -67,9 +72,11 @@ export function PagedList<Item>({
       <FlashList
         data={items}
         keyExtractor={getKey}
+        masonry={columnCount > 1}
+        numColumns={columnCount}
         renderItem={({ item, index }) => (
           <View className={GUTTER_CLASS}>
-            {index > 0 && (separator === 'line' ? <Divider /> : <View className="h-3" />)}
+            {index >= columnCount && (separator === 'line' ? <Divider /> : <View className={gapClass} />)}
             {renderItem(item)}
           </View>
         )}

@@ -7,6 +7,7 @@ interface AppNavigation {
   openTab: <Name extends TabName>(name: Name, params?: TabParamList[Name]) => void;
   /** Pushes a profile, also on top of another one. */
   openWorkerProfile: (workerId: string, tab?: string) => void;
+  openNotes: () => void;
 }
 
 export function useAppNavigation(): AppNavigation {
@@ -19,6 +20,7 @@ export function useAppNavigation(): AppNavigation {
         ),
       openWorkerProfile: (workerId, tab) =>
         navigation.dispatch(StackActions.push('WorkerProfile', { workerId, tab })),
+      openNotes: () => navigation.navigate('Notes'),
     }),
     [navigation],
   );

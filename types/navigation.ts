@@ -24,7 +24,7 @@ export type StackParamList = {
   WorkerProfile: { workerId: string; tab?: string };
   TimeOffRequest: undefined;
   TeamCalendar: undefined;
-  Notes: undefined;
+  Notes: { tab?: string } | undefined;
   Attention: undefined;
   NotFound: undefined;
 };

@@ -5,6 +5,7 @@ import { Dialog } from '@/components/Dialog';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { formatFullName } from '@/domain/rules/names';
+import { hasRoleAtLeast } from '@/domain/rules/permissions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import type { TabName } from '@/types/navigation';
@@ -19,7 +20,7 @@ interface MoreMenuProps {
 
 export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactElement {
   const worker = useSignedInWorker();
-  const { openTab, openWorkerProfile } = useAppNavigation();
+  const { openTab, openWorkerProfile, openNotes } = useAppNavigation();
 
   return (
     <Dialog visible={visible} title="More" subtitle={worker.tenant.name} onClose={onClose}>
@@ -35,6 +36,17 @@ export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactEl
             openWorkerProfile(worker.id);
           }}
         />
+        {hasRoleAtLeast(worker.role, 'manager') && (
+          <ListRow
+            title="My Notes"
+            leading={<IconTile icon="document-text-outline" />}
+            chevron
+            onPress={() => {
+              onClose();
+              openNotes();
+            }}
+          />
+        )}
         {tabNames.map((name) => (
           <ListRow
             key={name}

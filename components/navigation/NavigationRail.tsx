@@ -4,16 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/Avatar';
 import { BrandMark } from '@/components/BrandMark';
 import { Touchable } from '@/components/Touchable';
+import { hasRoleAtLeast } from '@/domain/rules/permissions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import type { TabName } from '@/types/navigation';
+import { TabButton } from './TabButton';
 import { TabList } from './TabList';
 import { listTabsForRole } from './tabs';
 
 export function NavigationRail({ activeTab }: { activeTab: TabName }): ReactElement {
   const worker = useSignedInWorker();
   const insets = useSafeAreaInsets();
-  const { openWorkerProfile } = useAppNavigation();
+  const { openWorkerProfile, openNotes } = useAppNavigation();
   const mainTabs = listTabsForRole(worker.role).filter((name) => name !== 'Settings');
 
   return (
@@ -32,6 +34,16 @@ export function NavigationRail({ activeTab }: { activeTab: TabName }): ReactElem
         </View>
         <TabList tabNames={mainTabs} activeTab={activeTab} direction="column" />
         <View className="min-h-1.5 grow" />
+        {hasRoleAtLeast(worker.role, 'manager') && (
+          <TabButton
+            label="My Notes"
+            aria-label="My Notes"
+            icon="document-text-outline"
+            isActive={false}
+            className="mb-1.5"
+            onPress={openNotes}
+          />
+        )}
         <TabList tabNames={['Settings']} activeTab={activeTab} direction="column" />
         <Touchable
           aria-label="My profile"

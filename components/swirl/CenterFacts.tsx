@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Columns } from '@/components/Columns';
+import { EmailFact } from '@/components/EmailFact';
 import { Fact } from '@/components/Fact';
 import type { CenterWorker } from '@/domain/api/swirl';
 import type { WorkerSummary } from '@/domain/api/workers';
@@ -15,7 +15,6 @@ interface CenterFactsProps {
 }
 
 export function CenterFacts({ center, manager, onCenter }: CenterFactsProps): ReactElement {
-  const mailUrl = `mailto:${encodeURIComponent(center.email).replace('%40', '@')}`;
   return (
     <Columns>
       <Fact label="Org unit" value={center.orgUnitName} />
@@ -24,7 +23,7 @@ export function CenterFacts({ center, manager, onCenter }: CenterFactsProps): Re
       )}
       {center.location !== '' && <Fact label="Location" value={center.location} />}
       <Fact label="Hire date" value={formatLongDate(center.hireDate)} />
-      <Fact label="Email" value={center.email} onPress={() => Linking.openURL(mailUrl)} />
+      <EmailFact email={center.email} />
     </Columns>
   );
 }

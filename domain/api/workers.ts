@@ -31,6 +31,12 @@ export const workerSchema = workerSummarySchema.extend({
 });
 export type Worker = z.output<typeof workerSchema>;
 
+const workerProfileSchema = workerSchema.extend({
+  /** The worker reports to the viewer, directly or transitively. */
+  isInScope: z.boolean(),
+});
+export type WorkerProfile = z.output<typeof workerProfileSchema>;
+
 export const workerRoutes = {
   searchWorkers: defineRoute({
     method: 'GET',
@@ -46,6 +52,6 @@ export const workerRoutes = {
     summary: "Read a worker's profile facts",
     access: 'employee',
     params: idParams,
-    response: workerSchema,
+    response: workerProfileSchema,
   }),
 };

@@ -19,7 +19,8 @@ export const workerEndpoints: Endpoint[] = [
 
   defineEndpoint(workerRoutes.getWorker, async (context, { params }) => {
     const worker = await loadWorker(context, params.id);
-    if (!canReadProfile(getRelation(context.viewer, worker))) throw new ForbiddenError();
-    return redactWorker(context.viewer, worker);
+    const relation = getRelation(context.viewer, worker);
+    if (!canReadProfile(relation)) throw new ForbiddenError();
+    return { ...redactWorker(context.viewer, worker), isInScope: relation.isInScope };
   }),
 ];

@@ -1,0 +1,81 @@
+import clamp from 'lodash/clamp';
+import type { ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { QueryContent } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
+import { StatusChip } from '@/components/StatusChip';
+import { compensationRoutes, type CompensationRecord } from '@/domain/api/compensation';
+import { formatLongDate } from '@/domain/rules/dates';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { formatCompactMoney, formatMoney, formatRatio } from '@/utils/formatNumbers';
+
+function getRangeOffset(amount: number, { rangeMin, rangeMax }: CompensationRecord): DimensionValue {
+  if (rangeMin === rangeMax) return '50%';
+  return `${clamp((amount - rangeMin) / (rangeMax - rangeMin), 0, 1) * 100}%`;
+}
+
+function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
+  const { baseSalary, currency, rangeMin, rangeMid, rangeMax } = record;
+  return (
+    <>
+      <View>
+        <AppText variant="figure">{formatMoney(baseSalary, currency)}</AppText>
+        <AppText variant="caption">{`A year, since ${formatLongDate(record.effectiveDate)}`}</AppText>
+      </View>
+      <View className="gap-1">
+        <View aria-hidden className="mx-2 h-4 justify-center">
+          <View className="-mx-2 h-2 rounded-full bg-primary-tint" />
+          <View
+            className="absolute -ml-px h-4 w-0.5 bg-control-off"
+            style={{ left: getRangeOffset(rangeMid, record) }}
+          />
+          <View
+            className="absolute -ml-2 h-4 w-4 rounded-full border-2 border-card bg-primary"
+            style={{ left: getRangeOffset(baseSalary, record) }}
+          />
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <AppText variant="caption">{`Min ${formatCompactMoney(rangeMin, currency)}`}</AppText>
+          <AppText variant="caption">{`Max ${formatCompactMoney(rangeMax, currency)}`}</AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <StatusChip tone="primary" label={`Compa-ratio ${formatRatio(record.compaRatio)}`} />
+        {baseSalary < rangeMin && <StatusChip tone="warning" label="Below range" />}
+        {baseSalary > rangeMax && <StatusChip tone="warning" label="Above range" />}
+        <AppText variant="caption">{`Midpoint ${formatMoney(rangeMid, currency)}`}</AppText>
+      </View>
+    </>
+  );
+}
+
+function PaySummary({ records }: { records: CompensationRecord[] }): ReactElement {
+  const current = records.find(({ status }) => status === 'current');
+  // Records are sorted newest first, so the last scheduled one takes effect next.
+  const next = records.filter(({ status }) => status === 'scheduled').at(-1);
+  return (
+    <View className="gap-3">
+      {current ? <PayDetails record={current} /> : <AppText color="muted">No pay record in effect</AppText>}
+      {next && (
+        <StatusChip
+          tone="info"
+          icon="time-outline"
+          label={`Scheduled: ${formatMoney(next.baseSalary, next.currency)} from ${formatLongDate(next.effectiveDate)}`}
+        />
+      )}
+    </View>
+  );
+}
+
+export function CurrentPay({ workerId }: { workerId: string }): ReactElement {
+  const records = useRouteQuery(compensationRoutes.listWorkerCompensation, {
+    params: { id: workerId },
+    query: {},
+  });
+  return (
+    <QueryContent query={records} skeleton={<Skeleton className="h-32" />}>
+      {({ items }) => <PaySummary records={items} />}
+    </QueryContent>
+  );
+}

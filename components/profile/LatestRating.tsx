@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { QueryContent } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
+import { ratingRoutes, type Rating } from '@/domain/api/ratings';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+
+const SCORES = [1, 2, 3];
+const SCORE_LABELS: Record<number, string> = { 1: 'Low', 2: 'Medium', 3: 'High' };
+
+/** The talent grid in miniature: performance runs to the right, and potential upwards. */
+function RatingGrid({ rating }: { rating: Rating }): ReactElement {
+  return (
+    <View aria-hidden className="flex-col-reverse gap-1">
+      {SCORES.map((potential) => (
+        <View key={potential} className="flex-row gap-1">
+          {SCORES.map((performance) => {
+            const isRated = performance === rating.performance && potential === rating.potential;
+            return (
+              <View
+                key={performance}
+                className={`h-5 w-5 rounded-md ${isRated ? 'bg-primary' : 'bg-primary-tint'}`}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function LatestRating({ workerId }: { workerId: string }): ReactElement {
+  const ratings = useRouteQuery(ratingRoutes.listWorkerRatings, {
+    params: { id: workerId },
+    query: { limit: 1 },
+  });
+  return (
+    <QueryContent query={ratings} skeleton={<Skeleton className="h-16" />}>
+      {({ items: [rating] }) =>
+        rating ? (
+          <View className="flex-row items-center gap-4">
+            <RatingGrid rating={rating} />
+            <View className="flex-1">
+              <AppText variant="caption">{`Talent rating ${rating.period}`}</AppText>
+              <AppText variant="rowTitle">{`${SCORE_LABELS[rating.performance]} performance`}</AppText>
+              <AppText variant="rowTitle">{`${SCORE_LABELS[rating.potential]} potential`}</AppText>
+            </View>
+          </View>
+        ) : (
+          <AppText color="muted">Not rated yet</AppText>
+        )
+      }
+    </QueryContent>
+  );
+}
