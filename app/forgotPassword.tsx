@@ -5,17 +5,21 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { InlineMessage } from '@/components/InlineMessage';
 import { EMAIL_INPUT_PROPS } from '@/components/signIn/inputProps';
 import { SignInLayout } from '@/components/signIn/SignInLayout';
+import { WorkAccountNotice } from '@/components/signIn/WorkAccountNotice';
 import { SubmitButton } from '@/components/WriteButton';
 import { accountRoutes } from '@/domain/api/accounts';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useSelectedTenant } from '@/hooks/useSelectedTenant';
 import { callRoute } from '@/lib/httpClient';
-import { useSessionStore } from '@/store/session';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function ForgotPasswordScreen({ navigation }: StackScreenProps<'ForgotPassword'>): ReactElement {
-  const tenantCode = useSessionStore((state) => state.tenant?.code);
+  const tenant = useSelectedTenant();
   const [submittedEmail, setSubmittedEmail] = useState<string | null>(null);
-  const form = useSchemaForm(accountRoutes.requestPasswordReset.body, { tenantCode, email: '' });
+  const form = useSchemaForm(accountRoutes.requestPasswordReset.body, {
+    tenantCode: tenant?.code,
+    email: '',
+  });
   const submission = useFormSubmission(form, async (body) => {
     await callRoute(accountRoutes.requestPasswordReset, { body });
     setSubmittedEmail(body.email);
@@ -28,6 +32,9 @@ export function ForgotPasswordScreen({ navigation }: StackScreenProps<'ForgotPas
       onPress={() => navigation.popTo('SignIn')}
     />
   );
+
+  if (tenant?.usesDirectory)
+    return <WorkAccountNotice tenantName={tenant.name}>{backLink}</WorkAccountNotice>;
 
   if (submittedEmail) {
     return (

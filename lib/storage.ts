@@ -7,6 +7,8 @@ export const STORAGE_KEYS = {
   installationId: 'orrery.installationId',
   tenant: 'orrery.tenant',
   pendingSignOut: 'orrery.pendingSignOut',
+  isSharedDevice: 'orrery.isSharedDevice',
+  lastActivityTime: `${SESSION_KEY_PREFIX}lastActivityTime`,
   worker: `${SESSION_KEY_PREFIX}worker`,
 } as const;
 

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { create } from 'zustand';
-import type { RouteInput } from '@/domain/api/route';
+import type { RouteInput, RouteOutput } from '@/domain/api/route';
 import { sessionRoutes, type SignedInWorker, type Tokens } from '@/domain/api/sessions';
 import type { PublicTenant } from '@/domain/api/tenants';
 import { callRoute, closeHttpSession, openHttpSession } from '@/lib/httpClient';
@@ -17,9 +17,10 @@ import {
 } from '@/lib/storage';
 import { clearTokens, getTokens, isCookieSession, restoreTokens, saveTokens } from '@/lib/tokens';
 import { resetSessionScopedStores } from './sessionScopedStore';
+import { getRemainingIdleMs, restoreSharedDeviceSetting, saveActivityTime } from './sharedDevice';
 
 /** Sign-in explains each reason other than 'requested'. */
-export type SignOutReason = 'requested' | 'expired' | 'passwordSet';
+export type SignOutReason = 'requested' | 'expired' | 'idle' | 'passwordSet' | 'secondFactorRemoved';
 
 interface SessionState {
   tenant: PublicTenant | null;
@@ -75,10 +76,15 @@ export async function restoreSession(): Promise<void> {
   try {
     const tenant = await readStoredValue<PublicTenant>(STORAGE_KEYS.tenant);
     useSessionStore.setState({ tenant });
+    await restoreSharedDeviceSetting();
     const worker = await readStoredValue<SignedInWorker>(STORAGE_KEYS.worker);
     // The iOS keychain outlives an uninstall, so a first launch may find tokens to clear.
     if (!worker) return await wipeSession(null);
     await restoreTokens();
+    if ((await getRemainingIdleMs()) === 0) {
+      void revokeSession(getTokens());
+      return await wipeSession('idle');
+    }
     openHttpSession(expireSession);
     await activateSession(worker, false);
   } catch {
@@ -87,13 +93,15 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
-async function startSession(tokens: Tokens): Promise<void> {
+export async function startSession({ accessToken, refreshToken }: Tokens): Promise<void> {
+  // A sign-in response may also hold recovery codes, which must not be stored.
+  const tokens = { accessToken, refreshToken };
   try {
     // The new cookie has replaced any that was waiting to be revoked.
     await Promise.all([saveTokens(tokens), removeStoredValue(STORAGE_KEYS.pendingSignOut)]);
     openHttpSession(expireSession);
     const worker = await callRoute(sessionRoutes.getSignedInWorker, {});
-    await writeStoredValue(STORAGE_KEYS.worker, worker);
+    await Promise.all([saveActivityTime(), writeStoredValue(STORAGE_KEYS.worker, worker)]);
     await activateSession(worker, true);
   } catch (error) {
     void revokeSession(tokens);
@@ -102,13 +110,23 @@ async function startSession(tokens: Tokens): Promise<void> {
   }
 }
 
-export async function signIn(credentials: Credentials): Promise<void> {
+/** Verifies `credentials`. The app stays signed out until the response is passed to `startSession`. */
+export async function requestTokens(
+  credentials: Credentials,
+): Promise<RouteOutput<typeof sessionRoutes.signIn>> {
   useSessionStore.setState({ signOutReason: null });
   await revokePendingSession();
   // The server names a browser by its User-Agent header.
   const deviceName = isCookieSession() ? undefined : Constants.deviceName;
   const body = { ...credentials, deviceName, useCookie: isCookieSession() };
-  await startSession(await callRoute(sessionRoutes.signIn, { body }));
+  const response = await callRoute(sessionRoutes.signIn, { body });
+  // The cookie is revoked at the next launch if the page closes while it shows the recovery codes.
+  if (response.recoveryCodes && isCookieSession()) await writeStoredValue(STORAGE_KEYS.pendingSignOut, true);
+  return response;
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  await startSession(await requestTokens(credentials));
 }
 
 /** Wipes the device at once, and tells the server in the background. */

@@ -5,11 +5,10 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { SubmitButton } from '@/components/WriteButton';
 import { accountRoutes } from '@/domain/api/accounts';
 import { tenantRoutes } from '@/domain/api/tenants';
-import { MIN_PASSWORD_LENGTH } from '@/domain/rules/accounts';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { callRoute } from '@/lib/httpClient';
 import { selectTenant, signOut, useSessionStore } from '@/store/session';
-import { CODE_INPUT_PROPS } from './inputProps';
+import { CODE_INPUT_PROPS, NEW_PASSWORD_PROPS } from './inputProps';
 
 const linkSchema = accountRoutes.setPassword.body.pick({ tenantCode: true, code: true });
 
@@ -62,12 +61,9 @@ export function SetPasswordForm({ linkTenantCode, linkCode, onSaved }: SetPasswo
         </>
       )}
       <FormTextField
+        {...NEW_PASSWORD_PROPS}
         control={form.control}
         name="password"
-        label="New password"
-        hint={`Use at least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`}
-        password
-        autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

@@ -1,4 +1,5 @@
 import type { TextInputProps } from 'react-native';
+import { MIN_PASSWORD_LENGTH } from '@/domain/rules/accounts';
 
 export const CODE_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -12,3 +13,18 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
   inputMode: 'email',
 } satisfies TextInputProps;
+
+export const CURRENT_PASSWORD_PROPS = { password: true, autoComplete: 'current-password' } as const;
+
+export const NEW_PASSWORD_PROPS = {
+  label: 'New password',
+  hint: `Use at least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`,
+  password: true,
+  autoComplete: 'new-password',
+} as const;
+
+export const AUTHENTICATOR_CODE_PROPS = {
+  label: '6-digit code',
+  autoComplete: 'one-time-code',
+  inputMode: 'numeric',
+} as const;
