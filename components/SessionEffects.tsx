@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 import { useAppSwitcherCover } from '@/hooks/useAppSwitcherCover';
+import { useIdleSignOut } from '@/hooks/useIdleSignOut';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useSignedInWorkerSync } from '@/hooks/useSignedInWorkerSync';
 
@@ -9,6 +10,7 @@ export function SessionEffects(): null {
   useSignedInWorkerSync();
   usePushRegistration();
   useAppSwitcherCover();
+  useIdleSignOut();
   // A toast may name a colleague, so it must not outlast the session.
   useEffect(() => () => Toast.hide(), []);
   return null;

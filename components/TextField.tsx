@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { countCodePoints } from '@/domain/rules/text';
 import { usePalette } from '@/hooks/usePalette';
+import { reportUserActivity } from '@/lib/userActivity';
 import { formatNumber } from '@/utils/formatNumbers';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'secureTextEntry' | 'editable'> {
@@ -67,6 +68,8 @@ export function TextField({
           {...(password && { autoCapitalize: 'none', autoCorrect: false })}
           placeholderTextColor={palette.placeholder}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // An on-screen keyboard sends no touch events to the app.
+          onChange={reportUserActivity}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import { reportUserActivity } from '@/lib/userActivity';
 
 const HOVER_CLASSES =
   'web:hover:after:pointer-events-none web:hover:after:absolute web:hover:after:inset-0 web:hover:after:rounded-[inherit] web:hover:after:bg-hover';
@@ -30,13 +31,19 @@ export function Touchable({
     onPress?.();
   }
 
+  function handlePress(): void {
+    // A screen reader or a hardware keyboard presses without a touch event.
+    reportUserActivity();
+    onPress?.();
+  }
+
   return (
     <Pressable
       role={role}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={handlePress}
       onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}
       className={`min-h-target min-w-target active:opacity-70 web:select-none ${disabled ? '' : HOVER_CLASSES} ${className}`}
       {...pressableProps}

@@ -4,11 +4,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from '@/components/AppearanceProvider';
 import { ToastHost } from '@/components/ToastHost';
+import { reportUserActivity } from '@/lib/userActivity';
 
 /** Everything that the shared controls need above them. Mount it once, at the root. */
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
   return (
-    <GestureHandlerRootView>
+    // Touch events bubble through the React tree, so this also receives those inside a modal.
+    <GestureHandlerRootView onTouchStart={reportUserActivity}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppearanceProvider>

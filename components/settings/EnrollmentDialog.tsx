@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { FormFooter } from '@/components/form/FormFooter';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { AuthenticatorKey } from '@/components/signIn/AuthenticatorKey';
+import { CodeForm } from '@/components/signIn/CodeForm';
+import { CURRENT_PASSWORD_PROPS } from '@/components/signIn/inputProps';
+import { SubmitButton } from '@/components/WriteButton';
+import { secondFactorRoutes } from '@/domain/api/secondFactor';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useSecondFactorMutation } from '@/hooks/useSecondFactorMutation';
+import { SecondFactorDialog } from './SecondFactorDialog';
+
+export function EnrollmentDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const start = useSecondFactorMutation(secondFactorRoutes.startEnrollment);
+  const confirmation = useSecondFactorMutation(secondFactorRoutes.confirmEnrollment);
+  const form = useSchemaForm(secondFactorRoutes.startEnrollment.body, { currentPassword: '' });
+  const submission = useFormSubmission(form, (body) => start.mutateAsync({ body }));
+
+  return (
+    <SecondFactorDialog
+      title="Set up two-step verification"
+      subtitle="Turning it on signs out your other devices."
+      recoveryCodes={confirmation.data?.recoveryCodes}
+      onClose={onClose}
+    >
+      {start.data ? (
+        <>
+          <AuthenticatorKey enrollment={start.data} />
+          <CodeForm
+            submitLabel="Turn on"
+            sendCode={(secondFactorCode) => confirmation.mutateAsync({ body: { secondFactorCode } })}
+          />
+        </>
+      ) : (
+        <>
+          <FormTextField
+            {...CURRENT_PASSWORD_PROPS}
+            control={form.control}
+            name="currentPassword"
+            label="Current password"
+            hint="First, confirm that it is you."
+            autoFocus
+            returnKeyType="go"
+            onSubmitEditing={submission.submit}
+          />
+          <FormFooter error={submission.errorMessage}>
+            <SubmitButton label="Continue" submission={submission} />
+          </FormFooter>
+        </>
+      )}
+    </SecondFactorDialog>
+  );
+}

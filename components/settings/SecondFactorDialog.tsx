@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Confirmation } from '@/components/ConfirmPanel';
+import { Dialog } from '@/components/Dialog';
+import { RecoveryCodes } from '@/components/signIn/RecoveryCodes';
+
+interface SecondFactorDialogProps {
+  title: string;
+  subtitle: string;
+  /** Once the server has issued them, they replace `children`. */
+  recoveryCodes: string[] | undefined;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The dialog of a flow that ends with new recovery codes. It is open while mounted. */
+export function SecondFactorDialog({
+  title,
+  subtitle,
+  recoveryCodes,
+  onClose,
+  children,
+}: SecondFactorDialogProps): ReactElement {
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  if (!recoveryCodes) {
+    return (
+      <Dialog visible title={title} subtitle={subtitle} size="small" onClose={onClose}>
+        {children}
+      </Dialog>
+    );
+  }
+
+  const closeQuestion: Confirmation = {
+    title: 'Have you saved the codes?',
+    message: 'They cannot be shown again.',
+    confirmLabel: 'Yes, close',
+    cancelLabel: 'Show them',
+    destructive: false,
+    onConfirm: onClose,
+    onCancel: () => setIsConfirmingClose(false),
+  };
+  return (
+    <Dialog
+      visible
+      title="Your recovery codes"
+      subtitle="Two-step verification is on."
+      size="small"
+      confirmation={isConfirmingClose ? closeQuestion : null}
+      onClose={() => setIsConfirmingClose(true)}
+    >
+      <RecoveryCodes codes={recoveryCodes} onDone={onClose} />
+    </Dialog>
+  );
+}
