@@ -72,11 +72,14 @@ export const timeOffSamples: Sample[] = [
 
   typeCreation,
   defineBodySample(timeOffTypeRoutes.updateTimeOffType, 'admin', createType, { active: false }),
-  ...defineIdSamples('admin', createType, [timeOffTypeRoutes.deleteTimeOffType]),
+  ...defineIdSamples('admin', createType, [
+    timeOffTypeRoutes.getTimeOffType,
+    timeOffTypeRoutes.deleteTimeOffType,
+  ]),
 
   holidayCreation,
   defineBodySample(holidayRoutes.updateHoliday, 'admin', createHoliday, { name: 'Company Day' }),
-  ...defineIdSamples('admin', createHoliday, [holidayRoutes.deleteHoliday]),
+  ...defineIdSamples('admin', createHoliday, [holidayRoutes.getHoliday, holidayRoutes.deleteHoliday]),
 
   grantCreation,
   defineBodySample(grantRoutes.updateGrant, 'admin', createGrant, { hours: 200 }),

@@ -138,9 +138,15 @@ export const expectedStatuses = Object.fromEntries([
     'POST /time-off/grant-copies',
   ]),
   ...buildRows(ADMINS, 404, [
-    ...['/compensation', '/ratings', '/positions', '/time-off/grants', '/admin/workers'].map(
-      (path) => `GET ${path}/:id`,
-    ),
+    ...[
+      '/compensation',
+      '/ratings',
+      '/positions',
+      '/time-off/grants',
+      '/time-off/types',
+      '/holidays',
+      '/admin/workers',
+    ].map((path) => `GET ${path}/:id`),
     ...[
       '/compensation',
       '/ratings',
