@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { Feedback } from '@/domain/api/feedback';
 import type { Holiday } from '@/domain/api/holidays';
+import type { Note } from '@/domain/api/notes';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import type { TimeOffType } from '@/domain/api/timeOffTypes';
 import type { Worker } from '@/domain/api/workers';
+import type { SecondFactorRequirement } from '@/domain/rules/accounts';
 
 export const FAKE_PASSWORD = 'correct horse battery staple';
 
@@ -55,7 +58,13 @@ export function createFakeData() {
     tenant,
     team: { admin, director, manager, employee },
     workers,
+    /** Newest first, as are the notes. */
+    feedback: [] as Omit<Feedback, 'canEdit'>[],
+    notes: [] as Note[],
     passwordsByWorkerId: new Map(workers.map((worker) => [worker.id, FAKE_PASSWORD])),
+    secondFactorRequirement: 'optional' as SecondFactorRequirement,
+    /** Has an entry for each worker whose second factor is on. */
+    recoveryCodesByWorkerId: new Map<string, Set<string>>(),
     workerIdsByPasswordCode: new Map<string, string>(),
     timeOffTypes: [] as TimeOffType[],
     grants: [] as { id: string; workerId: string; typeId: string; year: number; hours: number }[],
@@ -63,7 +72,7 @@ export function createFakeData() {
     timeOffRequests: [] as TimeOffRequest[],
     requestsBySubmissionId: new Map<string, TimeOffRequest[]>(),
     holidays: [] as Holiday[],
-    sessions: [] as { workerId: string; accessToken: string | null; refreshToken: string }[],
+    sessions: [] as { id: string; workerId: string; accessToken: string | null; refreshToken: string }[],
   };
 }
 

@@ -1,4 +1,7 @@
 import { accountHandlers } from './handlers/accounts';
+import { feedbackHandlers } from './handlers/feedback';
+import { noteHandlers } from './handlers/notes';
+import { secondFactorHandlers } from './handlers/secondFactor';
 import { sessionHandlers } from './handlers/sessions';
 import { tenantHandlers } from './handlers/tenants';
 import { timeOffHandlers } from './handlers/timeOff';
@@ -7,6 +10,9 @@ import { workerHandlers } from './handlers/workers';
 // prettier-ignore
 export const featureHandlers = [
   ...accountHandlers,
+  ...feedbackHandlers,
+  ...noteHandlers,
+  ...secondFactorHandlers,
   ...sessionHandlers,
   ...tenantHandlers,
   ...timeOffHandlers,

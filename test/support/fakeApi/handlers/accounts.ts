@@ -1,6 +1,12 @@
 import { accountRoutes } from '@/domain/api/accounts';
 import { RuleError } from '@/server/platform/errors';
-import { defineHandler } from '../handler';
+import { defineHandler, type FakeContext } from '../handler';
+
+export function verifyCurrentPassword({ data, viewer }: FakeContext, password: string) {
+  if (data.passwordsByWorkerId.get(viewer.id) !== password) {
+    throw new RuleError('wrong_password', 'This password is wrong.', 'currentPassword');
+  }
+}
 
 export const accountHandlers = [
   defineHandler(accountRoutes.setPassword, ({ data }, { body }) => {
@@ -11,6 +17,10 @@ export const accountHandlers = [
     data.workerIdsByPasswordCode.delete(body.code);
     data.passwordsByWorkerId.set(workerId, body.password);
     data.sessions = data.sessions.filter((session) => session.workerId !== workerId);
+  }),
+  defineHandler(accountRoutes.changePassword, (context, { body }) => {
+    verifyCurrentPassword(context, body.currentPassword);
+    context.data.passwordsByWorkerId.set(context.viewer.id, body.newPassword);
   }),
   defineHandler(accountRoutes.requestPasswordReset, () => {}),
 ];

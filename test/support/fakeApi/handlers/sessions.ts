@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import remove from 'lodash/remove';
 import { sessionRoutes, UNAUTHORIZED_USER_MESSAGE } from '@/domain/api/sessions';
 import type { Worker } from '@/domain/api/workers';
-import { ForbiddenError, UnauthenticatedError } from '@/server/platform/errors';
+import { ForbiddenError, NotFoundError, UnauthenticatedError } from '@/server/platform/errors';
 import type { FakeData } from '../data';
 import { defineHandler } from '../handler';
+import { verifySignInCode } from './secondFactor';
 import { getWorker } from './workers';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 600;
@@ -20,7 +22,7 @@ function issueTokens({ role }: Worker) {
 
 export function createSession(data: FakeData, worker: Worker) {
   const tokens = issueTokens(worker);
-  data.sessions.push({ workerId: worker.id, ...tokens });
+  data.sessions.push({ id: randomUUID(), workerId: worker.id, ...tokens });
   return tokens;
 }
 
@@ -42,7 +44,8 @@ export const sessionHandlers = [
       throw new UnauthenticatedError('The email address or password is wrong.', 'invalid_credentials');
     }
     if (!isAuthorizedUser(worker)) throw new ForbiddenError(UNAUTHORIZED_USER_MESSAGE);
-    return createSession(data, worker);
+    const recoveryCodes = verifySignInCode(data, worker, body.secondFactorCode);
+    return { ...createSession(data, worker), recoveryCodes };
   }),
   defineHandler(sessionRoutes.refreshTokens, ({ data }, { body }) => {
     const { session, viewer } = authenticateToken(data, 'refreshToken', body.refreshToken);
@@ -54,7 +57,26 @@ export const sessionHandlers = [
   defineHandler(sessionRoutes.getSignedInWorker, ({ data, viewer }) => ({
     ...viewer,
     tenant: data.tenant,
-    canChangePassword: true,
-    hasSecondFactor: false,
+    canChangePassword: !data.tenant.usesDirectory,
+    hasSecondFactor: data.recoveryCodesByWorkerId.has(viewer.id),
   })),
+  defineHandler(sessionRoutes.listOwnSessions, ({ data, viewer, session, today }) => ({
+    items: data.sessions
+      .filter(({ workerId }) => workerId === viewer.id)
+      .map(({ id }, index) => ({
+        id,
+        deviceName: `Tablet ${index + 1}`,
+        createdAt: `${today}T00:00:00Z`,
+        lastUsedAt: `${today}T00:00:00Z`,
+        isCurrent: id === session.id,
+      })),
+    nextCursor: null,
+  })),
+  defineHandler(sessionRoutes.endOwnSession, ({ data, viewer }, { params }) => {
+    const endedSessions = remove(data.sessions, { id: params.id, workerId: viewer.id });
+    if (endedSessions.length === 0) throw new NotFoundError();
+  }),
+  defineHandler(sessionRoutes.endOtherSessions, ({ data, viewer, session }) => {
+    remove(data.sessions, ({ id, workerId }) => workerId === viewer.id && id !== session.id);
+  }),
 ];

@@ -15,21 +15,28 @@ export function isInScopeOf(data: FakeData, worker: Worker, managerId: string): 
   return worker.managerId === managerId || isInScopeOf(data, getWorker(data, worker.managerId), managerId);
 }
 
+export function getRelation({ data, viewer }: FakeContext, worker: Worker): Relation {
+  return {
+    role: viewer.role,
+    isSelf: worker.id === viewer.id,
+    isInScope: isInScopeOf(data, worker, viewer.id),
+  };
+}
+
 /** Returns the worker, or throws the 404 or 403 that the server would. */
 export function authorizeForWorker(
-  { data, viewer }: FakeContext,
+  context: FakeContext,
   workerId: string,
   isAllowed: (relation: Relation) => boolean,
 ): Worker {
-  const worker = getWorker(data, workerId);
-  const isInScope = isInScopeOf(data, worker, viewer.id);
-  if (!isAllowed({ role: viewer.role, isSelf: worker.id === viewer.id, isInScope }))
-    throw new ForbiddenError();
+  const worker = getWorker(context.data, workerId);
+  if (!isAllowed(getRelation(context, worker))) throw new ForbiddenError();
   return worker;
 }
 
 export const workerHandlers = [
-  defineHandler(workerRoutes.getWorker, (context, { params }) =>
-    authorizeForWorker(context, params.id, canReadProfile),
-  ),
+  defineHandler(workerRoutes.getWorker, (context, { params }) => {
+    const worker = authorizeForWorker(context, params.id, canReadProfile);
+    return { ...worker, isInScope: getRelation(context, worker).isInScope };
+  }),
 ];
