@@ -21,7 +21,7 @@ const WorkerProfileScreen = createLazyScreen(
   { preload: true },
 );
 const TimeOffRequestScreen = createLazyScreen(
-  async () => (await import('./timeOffRequest')).TimeOffRequestScreen,
+  async () => (await import('./timeOffScreens')).TimeOffRequestScreen,
   { preload: true },
 );
 const TeamCalendarScreen = createLazyScreen(async () => (await import('./teamCalendar')).TeamCalendarScreen);

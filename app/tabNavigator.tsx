@@ -9,7 +9,7 @@ import type { TabName, TabParamList } from '@/types/navigation';
 import { HomeScreen } from './home';
 
 const SwirlScreen = createLazyScreen(async () => (await import('./swirl')).SwirlScreen, { preload: true });
-const TimeOffScreen = createLazyScreen(async () => (await import('./timeOff')).TimeOffScreen, {
+const TimeOffScreen = createLazyScreen(async () => (await import('./timeOffScreens')).TimeOffScreen, {
   preload: true,
 });
 const InboxScreen = createLazyScreen(async () => (await import('./inbox')).InboxScreen, { preload: true });

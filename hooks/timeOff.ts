@@ -1,17 +1,31 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { useEffect } from 'react';
 import { holidayRoutes } from '@/domain/api/holidays';
+import { inboxRoutes } from '@/domain/api/inbox';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { RouteOutput } from '@/domain/api/route';
-import { timeOffRoutes } from '@/domain/api/timeOff';
+import { timeOffRoutes, type SplitRequest, type TimeOffRequest } from '@/domain/api/timeOff';
 import type { DateRange } from '@/domain/rules/timeOff';
+import { useRouteMutation, type RouteMutation } from './useRouteMutation';
 import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult } from './useRouteQuery';
 
-const { listBalances, listRequests, getTeamCalendar } = timeOffRoutes;
+const {
+  listBalances,
+  listRequests,
+  getRequest,
+  getTeamCalendar,
+  submitRequest,
+  submitSplitRequest,
+  cancelRequest,
+} = timeOffRoutes;
+const AFFECTED_READS = [listBalances, listRequests, getRequest, inboxRoutes.getInboxSummary];
 
 export type BalancesQuery = UseQueryResult<RouteOutput<typeof listBalances>>;
 export type RequestsQuery = PagedQueryResult<RouteOutput<typeof listRequests>>;
 export type TeamScope = 'direct' | 'all';
+type TeamAbsences = RouteOutput<typeof getTeamCalendar>;
 
 /** Without `workerId`, the viewer's own balances, which are the only ones kept for offline use. */
 export function useBalances(year: number, workerId?: string): BalancesQuery {
@@ -42,11 +56,46 @@ export function useOwnHolidays(year: number): UseQueryResult<RouteOutput<typeof 
   });
 }
 
+export function useRequest(requestId: string | undefined): UseQueryResult<TimeOffRequest> {
+  return useRouteQuery(getRequest, { params: { id: requestId ?? '' } }, { enabled: requestId !== undefined });
+}
+
+function mergeHolidays(pages: TeamAbsences[]): Pick<TeamAbsences, 'holidays'> {
+  return {
+    holidays: sortBy(
+      uniqBy(
+        pages.flatMap((page) => page.holidays),
+        'id',
+      ),
+      'date',
+    ),
+  };
+}
+
 /** For managers and admins only. */
 export function useTeamAbsences(
   { startDate, endDate }: DateRange,
   scope: TeamScope,
   limit?: number,
-): PagedQueryResult<RouteOutput<typeof getTeamCalendar>> {
-  return usePagedRouteQuery(getTeamCalendar, { query: { from: startDate, to: endDate, scope, limit } });
+): PagedQueryResult<TeamAbsences> {
+  return usePagedRouteQuery(
+    getTeamCalendar,
+    { query: { from: startDate, to: endDate, scope, limit } },
+    { mergeFields: mergeHolidays },
+  );
+}
+
+/** Returns a function that submits one request for each part, all or none. */
+export function useSubmitRequests(): (body: SplitRequest) => Promise<TimeOffRequest[]> {
+  const single = useRouteMutation(submitRequest, { invalidates: AFFECTED_READS });
+  const split = useRouteMutation(submitSplitRequest, { invalidates: AFFECTED_READS });
+  return async ({ parts, ...fields }) => {
+    const [part] = parts;
+    if (part && parts.length === 1) return [await single.mutateAsync({ body: { ...fields, ...part } })];
+    return (await split.mutateAsync({ body: { ...fields, parts } })).items;
+  };
+}
+
+export function useCancelRequest(): RouteMutation<typeof cancelRequest> {
+  return useRouteMutation(cancelRequest, { invalidates: AFFECTED_READS });
 }

@@ -71,6 +71,11 @@ export type PagedQueryResult<Data> = UseInfiniteQueryResult<Data> & {
   loadNextPage: () => void;
 };
 
+interface PagedReadOptions<Data> extends ReadOptions {
+  /** Combines the fields, other than `items`, that differ between pages. It must be a stable function. */
+  mergeFields?: (pages: Data[]) => Partial<Data>;
+}
+
 function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
   return {
     ...pages[0],
@@ -82,8 +87,15 @@ function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
 export function usePagedRouteQuery<R extends PagedRoute>(
   route: R,
   input: RouteInput<R> & { query: object },
-  options: ReadOptions = {},
+  { mergeFields, ...options }: PagedReadOptions<RouteOutput<R>> = {},
 ): PagedQueryResult<RouteOutput<R>> {
+  const select = useCallback(
+    (data: InfiniteData<Page<unknown>>) => ({
+      ...mergePages(data),
+      ...mergeFields?.(data.pages as RouteOutput<R>[]),
+    }),
+    [mergeFields],
+  );
   const result = useInfiniteQuery({
     ...useSharedQueryOptions(options),
     queryKey: [...buildQueryKey(route, input), 'pages'],
@@ -91,7 +103,7 @@ export function usePagedRouteQuery<R extends PagedRoute>(
       callRoute(route, { ...input, query: { ...input.query, cursor: pageParam } }) as Promise<Page<unknown>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: mergePages,
+    select,
   });
 
   async function loadNextPage(): Promise<void> {

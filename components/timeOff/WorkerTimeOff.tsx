@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { getYear } from '@/domain/rules/dates';
 import { useBalances, useRequests } from '@/hooks/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { BalanceTiles } from './BalanceTiles';
-import { PeriodStepper } from './PeriodStepper';
 import { RequestList } from './RequestList';
+import { YearBalances } from './YearBalances';
 
 /** A worker's balances and requests, read-only and never stored on the device. The parent scrolls. */
 export function WorkerTimeOff({ workerId }: { workerId: string }): ReactElement {
@@ -15,8 +14,7 @@ export function WorkerTimeOff({ workerId }: { workerId: string }): ReactElement 
   const hasRecords = Boolean(balances.data?.items.length || requests.data?.items.length);
   return (
     <View className="gap-3">
-      <PeriodStepper title={`Time off in ${year}`} unit="year" onStep={(step) => setYear(year + step)} />
-      <BalanceTiles query={balances} />
+      <YearBalances query={balances} year={year} onChangeYear={setYear} />
       {hasRecords && <RequestList query={requests} year={year} />}
     </View>
   );

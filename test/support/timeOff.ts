@@ -11,14 +11,17 @@ export async function listInboxTitles(user, category: string) {
   return (await user.listAll(`/inbox?category=${category}`)).map(({ title }) => title);
 }
 
-/** Creates a test team whose `employee` has a Vacation grant for 2027. */
-export async function createTimeOffTeam(server: TestServer, { hours = 40, ...tenantOptions } = {}) {
+/** Creates a test team whose `employee` has a Vacation grant for `year`. */
+export async function createTimeOffTeam(
+  server: TestServer,
+  { hours = 40, year = 2027, ...tenantOptions } = {},
+) {
   const team = await createTestTeam(server, tenantOptions);
   const { admin, employee } = team;
   const typeId = (await admin.post('/time-off/types', { name: 'Vacation' })).id;
 
   function grantHours(worker, fields = {}) {
-    return admin.post('/time-off/grants', { workerId: worker.id, typeId, year: 2027, hours, ...fields });
+    return admin.post('/time-off/grants', { workerId: worker.id, typeId, year, hours, ...fields });
   }
 
   /** 7 June 2027 is a Monday. */
@@ -39,8 +42,8 @@ export async function createTimeOffTeam(server: TestServer, { hours = 40, ...ten
       await grantHours(user);
       return user.post('/time-off/requests', buildRequest(...args));
     },
-    async getBalance(year = 2027) {
-      const { items } = await admin.get(`/time-off/balances?year=${year}&workerId=${employee.id}`);
+    async getBalance(balanceYear = year) {
+      const { items } = await admin.get(`/time-off/balances?year=${balanceYear}&workerId=${employee.id}`);
       return items.find((balance) => balance.typeId === typeId);
     },
   };

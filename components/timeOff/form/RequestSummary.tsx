@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { formatDateRange } from '@/domain/rules/dates';
+import type { RequestPreview } from '@/domain/rules/requestPreview';
+import { sumHours, type DateRange } from '@/domain/rules/timeOff';
+import { useToday } from '@/hooks/useToday';
+import { formatHours, formatNumber } from '@/utils/formatNumbers';
+import { BalanceBar } from '../BalanceBar';
+
+const FIGURE_COLUMN_WIDTH = 92;
+const UNKNOWN_VALUE = '–';
+
+interface Figure {
+  label: string;
+  value: string;
+  isNegative?: boolean;
+}
+
+function listFigures(preview: RequestPreview | undefined): Figure[] {
+  const charges = preview?.charges ?? [];
+  const balanceFigures = charges.map(({ year, availableAfter }) => ({
+    label: charges.length > 1 ? `Available after in ${year}` : 'Available after',
+    value: formatHours(availableAfter),
+    isNegative: availableAfter < 0,
+  }));
+  return [
+    { label: 'Weekdays', value: preview ? formatNumber(preview.weekdayCount) : UNKNOWN_VALUE },
+    { label: 'Total', value: preview ? formatHours(preview.totalHours) : UNKNOWN_VALUE },
+    ...(charges.length > 0 ? balanceFigures : [{ label: 'Available after', value: UNKNOWN_VALUE }]),
+  ];
+}
+
+/** Nothing renders unless the request fits into the balance of a single year. */
+function BalanceAfterBar({
+  preview: { charges, totalHours },
+}: {
+  preview: RequestPreview;
+}): ReactElement | null {
+  const [charge] = charges;
+  if (charges.length > 1 || !charge?.balance || charge.availableAfter < 0) return null;
+  const pending = sumHours([charge.balance.pending, totalHours]);
+  return <BalanceBar balance={{ ...charge.balance, pending }} requestHours={totalHours} />;
+}
+
+interface RequestSummaryProps {
+  typeName: string | undefined;
+  range: DateRange | undefined;
+  preview: RequestPreview | undefined;
+}
+
+export function RequestSummary({ typeName, range, preview }: RequestSummaryProps): ReactElement {
+  const today = useToday();
+  const dates =
+    range && range.startDate <= range.endDate && formatDateRange(range.startDate, range.endDate, today);
+  return (
+    <Card className="gap-3">
+      <AppText variant="section">{[typeName, dates].filter(Boolean).join(' · ')}</AppText>
+      <Columns minWidth={FIGURE_COLUMN_WIDTH}>
+        {listFigures(preview).map(({ label, value, isNegative }) => (
+          <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
+            <AppText variant="figure" color={isNegative ? 'danger' : 'foreground'}>
+              {value}
+            </AppText>
+            <AppText variant="caption">{label}</AppText>
+          </View>
+        ))}
+      </Columns>
+      {preview && <BalanceAfterBar preview={preview} />}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { RequesterRecords } from '@/domain/rules/requestPreview';
+import { useBalances, useOwnHolidays, useRequests, type BalancesQuery, type RequestsQuery } from './timeOff';
+import { useSignedInWorker } from './useSignedInWorker';
+import { useToday } from './useToday';
+
+interface YearQueries {
+  balances: BalancesQuery;
+  requests: RequestsQuery;
+  holidays: ReturnType<typeof useOwnHolidays>;
+}
+
+interface RequesterRecordsResult {
+  /** What has loaded so far. */
+  records: RequesterRecords;
+  /** The first query that has no data yet. Undefined once `records` is complete. */
+  pendingQuery: UseQueryResult<unknown> | undefined;
+}
+
+function useYearQueries(year: number): YearQueries {
+  return { balances: useBalances(year), requests: useRequests(year), holidays: useOwnHolidays(year) };
+}
+
+/** The viewer's balances, requests and holidays of two years, which may be the same. */
+export function useRequesterRecords(firstYear: number, secondYear: number): RequesterRecordsResult {
+  const today = useToday();
+  const { hireDate } = useSignedInWorker();
+  const first = useYearQueries(firstYear);
+  const second = useYearQueries(secondYear);
+  const years = firstYear === secondYear ? [first] : [first, second];
+  return {
+    records: {
+      today,
+      hireDate,
+      balances: years.flatMap(({ balances }) => balances.data?.items ?? []),
+      requests: years.flatMap(({ requests }) => requests.data?.items ?? []),
+      holidays: years.flatMap(({ holidays }) => holidays.data?.items ?? []),
+    },
+    pendingQuery: years
+      .flatMap(({ balances, requests, holidays }) => [balances, requests, holidays])
+      .find((query) => query.data === undefined),
+  };
+}
