@@ -6,6 +6,8 @@ import type { BalanceFigures } from '@/domain/api/timeOff';
 import { sumHours } from '@/domain/rules/timeOff';
 import { formatNumber } from '@/utils/formatNumbers';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface BalanceBarProps {
   balance: BalanceFigures;
   /** The part of `balance.pending` to caption as "in this request". */
@@ -17,7 +19,7 @@ function formatBreakdown({ balance: { granted, used, pending }, requestHours }: 
   const parts = [`${formatNumber(granted)} granted`, `${formatNumber(used)} used`];
   if (!requestHours || otherPending > 0) parts.push(`${formatNumber(otherPending)} pending`);
   if (requestHours) parts.push(`${formatNumber(requestHours)} in this request`);
-  return parts.join(' · ');
+  return parts.map((part) => part.replaceAll(' ', NO_BREAK_SPACE)).join(' · ');
 }
 
 /** The used and pending shares of a grant, with the same figures as a caption. */

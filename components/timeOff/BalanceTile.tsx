@@ -7,7 +7,7 @@ import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BalanceBar } from './BalanceBar';
 
-const MIN_WIDTH = 250;
+const MIN_WIDTH = 190;
 
 interface BalanceTileProps {
   balance: Balance;

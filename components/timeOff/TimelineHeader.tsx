@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -6,30 +5,46 @@ import type { ColorName } from '@/constants/tokens';
 import type { Holiday } from '@/domain/api/holidays';
 import { parseDate } from '@/domain/rules/dates';
 import { useToday } from '@/hooks/useToday';
-import type { TimelineLayout } from './useTimelineLayout';
+import { getColumnStyle, type TimelineLayout } from './useTimelineLayout';
 
-const FULL_LABEL_WIDTH = 52;
-const SHORT_LABEL_WIDTH = 18;
+const DATE_LABEL_WIDTH = 44;
 const WEEKDAYS_PER_WEEK = 5;
+
+/** Widest first. */
+const DAY_FORMATS = [
+  { minWidth: 52, format: 'ddd D' },
+  { minWidth: 24, format: 'dd[\n]D' },
+  { minWidth: 18, format: 'D' },
+];
 
 interface TimelineHeaderProps {
   layout: TimelineLayout;
   holidays: Holiday[];
 }
 
-/** Narrow columns share one label for each week, or for several weeks. */
-function chooseLabeling(dayWidth: number): { format: string; daysPerLabel: number } {
-  if (dayWidth >= FULL_LABEL_WIDTH) return { format: 'ddd D', daysPerLabel: 1 };
-  if (dayWidth >= SHORT_LABEL_WIDTH) return { format: 'D', daysPerLabel: 1 };
-  const weeksPerLabel = Math.ceil(FULL_LABEL_WIDTH / (dayWidth * WEEKDAYS_PER_WEEK));
-  return { format: 'D MMM', daysPerLabel: weeksPerLabel * WEEKDAYS_PER_WEEK };
+/** For columns that are too narrow for a label each: the date of every Monday that has room. */
+function WeekLabels({ days, mondays, dayWidth }: TimelineLayout): ReactElement[] {
+  const weeksPerLabel = Math.ceil(DATE_LABEL_WIDTH / (dayWidth * WEEKDAYS_PER_WEEK));
+  return mondays
+    .filter((_monday, index) => index % weeksPerLabel === 0)
+    .filter((monday) => (days.length - days.indexOf(monday)) * dayWidth >= DATE_LABEL_WIDTH)
+    .map((monday) => (
+      <AppText
+        key={monday}
+        variant="caption"
+        numberOfLines={1}
+        className="absolute"
+        style={{ left: getColumnStyle(days, monday).left }}
+      >
+        {parseDate(monday).format('D MMM')}
+      </AppText>
+    ));
 }
 
 /** Decorative: each row's accessible name holds its dates. */
 export function TimelineHeader({ layout, holidays }: TimelineHeaderProps): ReactElement {
   const today = useToday();
-  const { format, daysPerLabel } = chooseLabeling(layout.dayWidth);
-  const isDaily = daysPerLabel === 1;
+  const format = DAY_FORMATS.find(({ minWidth }) => layout.dayWidth >= minWidth)?.format;
 
   function getColor(day: string): ColorName {
     if (day === today) return 'primary';
@@ -37,20 +52,18 @@ export function TimelineHeader({ layout, holidays }: TimelineHeaderProps): React
   }
 
   return (
-    <View aria-hidden className="flex-row pb-1" style={{ marginLeft: layout.nameWidth }}>
-      {chunk(layout.days, daysPerLabel).map(({ 0: day = '', length: dayCount }) => (
-        <View
-          key={day}
-          className={`rounded-full ${isDaily && day === today ? 'bg-primary-tint' : ''}`}
-          style={{ flex: dayCount }}
-        >
-          {(isDaily || dayCount * layout.dayWidth >= FULL_LABEL_WIDTH) && (
-            <AppText variant="caption" color={getColor(day)} className={isDaily ? 'text-center' : ''}>
+    <View aria-hidden className="mb-1 min-h-[1.125rem] flex-row" style={{ marginLeft: layout.nameWidth }}>
+      {format ? (
+        layout.days.map((day) => (
+          <View key={day} className={`flex-1 rounded-chip ${day === today ? 'bg-primary-tint' : ''}`}>
+            <AppText variant="caption" color={getColor(day)} className="text-center">
               {parseDate(day).format(format)}
             </AppText>
-          )}
-        </View>
-      ))}
+          </View>
+        ))
+      ) : (
+        <WeekLabels {...layout} />
+      )}
     </View>
   );
 }

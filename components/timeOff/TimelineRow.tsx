@@ -18,7 +18,7 @@ import { getColumnStyle, type TimelineLayout } from './useTimelineLayout';
 
 const BAR_HEIGHT = 28;
 const MIN_LABELED_BAR_WIDTH = 74;
-const MIN_ICON_BAR_WIDTH = 14;
+const MIN_ICON_BAR_WIDTH = 13;
 
 // As on the server, locations match whatever their case, accents and punctuation.
 const locationCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
@@ -92,6 +92,15 @@ export function TimelineRow({ worker, holidays, layout, onPressWorker }: Timelin
           </AppText>
         </View>
         <View className="grow" style={{ height }}>
+          {layout.mondays
+            .filter((monday) => monday !== layout.days[0])
+            .map((monday) => (
+              <View
+                key={monday}
+                className="absolute h-full border-l border-border"
+                style={getColumnStyle(layout.days, monday)}
+              />
+            ))}
           {[...listHolidayBars(worker, holidays), ...absenceBars].map((bar) => (
             <TimelineBar key={bar.id} bar={bar} layout={layout} />
           ))}

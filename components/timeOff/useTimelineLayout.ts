@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
-import { listWeekdays } from '@/domain/rules/dates';
+import { getFirstDayOf, listWeekdays } from '@/domain/rules/dates';
 import type { DateRange } from '@/domain/rules/timeOff';
 
 const WIDTH_BEFORE_MEASUREMENT = 480;
@@ -11,6 +11,8 @@ const MIN_SIDE_BY_SIDE_WIDTH = 420;
 export interface TimelineLayout {
   /** One column for each weekday. */
   days: string[];
+  mondays: string[];
+  /** Divided by the text scale, for comparison with the width of a label. */
   dayWidth: number;
   /** 0 when the grid is so narrow that each name sits above its bars. */
   nameWidth: number;
@@ -22,12 +24,14 @@ export function useTimelineLayout({ startDate, endDate }: DateRange): TimelineLa
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(WIDTH_BEFORE_MEASUREMENT);
   const days = useMemo(() => listWeekdays(startDate, endDate), [startDate, endDate]);
+  const mondays = useMemo(() => days.filter((day) => day === getFirstDayOf('isoWeek', day)), [days]);
   const nameWidth =
     width < MIN_SIDE_BY_SIDE_WIDTH * fontScale ? 0 : Math.min(width * NAME_WIDTH_RATIO, MAX_NAME_WIDTH);
   return {
     days,
+    mondays,
     nameWidth,
-    dayWidth: (width - nameWidth) / days.length,
+    dayWidth: (width - nameWidth) / days.length / fontScale,
     // A browser reports a width of 0 for a hidden screen.
     onLayout: (event) => setWidth(event.nativeEvent.layout.width || width),
   };
