@@ -33,6 +33,8 @@ const lensViewSchema = z.object({
       ownBand: bandField.nullable(),
       /** The worker and everyone below them. */
       bands: bandCountsSchema,
+      /** The worker's direct reports. */
+      reportBands: bandCountsSchema,
     }),
   ),
 });

@@ -21,6 +21,8 @@ import { assignGroupsToNodes, loadCenterPath, selectPathBucket, type PathGroup }
 
 interface BandGroup extends PathGroup {
   band: LensBand;
+  /** The group's workers report directly to a node of the page. */
+  isNodeReport: boolean | null;
   /** Of the whole team, under the Pay lens. */
   medianCompaRatio?: number | null;
 }
@@ -59,13 +61,14 @@ export async function loadLensView(
   const { records, band } = LENS_DEFINITIONS[lens](population);
   const statement = sql`
     WITH member AS (
-      SELECT ${selectPathBucket(nodes)} AS path_bucket, ${band} AS band
+      SELECT ${selectPathBucket(nodes)} AS path_bucket, ${band} AS band,
+             job.manager_id = ANY(${nodes.map(({ id }) => id)}::uuid[]) AS is_node_report
              ${lens === 'pay' ? sql`, pay.compa_ratio_hundredths AS ratio` : empty}
       ${buildFromClause(selectEmployed(population, records))}
     )
-    SELECT path_bucket, band, count(*)
+    SELECT path_bucket, band, is_node_report, count(*)
            ${lens === 'pay' ? sql`, (SELECT ${selectMedian(sql`ratio`)} FROM member) AS median_compa_ratio` : empty}
-    FROM member GROUP BY path_bucket, band`;
+    FROM member GROUP BY path_bucket, band, is_node_report`;
   const groups = await queryPopulation<BandGroup>(population, statement);
   return {
     legend: countBands(lens, groups),
@@ -74,6 +77,7 @@ export async function loadLensView(
       workerId,
       ownBand: ownGroup?.band ?? null,
       bands: countBands(lens, branchGroups),
+      reportBands: countBands(lens, filter(branchGroups, 'isNodeReport')),
     })),
   };
 }

@@ -34,6 +34,16 @@ test('a legend row lists the workers below the center, without the center', asyn
   );
 });
 
+test("a node's report bands count its direct reports only", async () => {
+  const { admin, manager, employee } = await createTestTeam(server);
+  await addPay(admin, manager, 60_000);
+  await addPay(admin, employee, 40_000);
+  const [directorNode] = (await admin.get('/lenses/pay')).nodes;
+  expect(directorNode.reportBands.filter(({ count }) => count > 0)).toEqual([
+    { band: 'highRatio', count: 1 },
+  ]);
+});
+
 test('the workers without a pay record are listed by name, across pages', async () => {
   const { admin } = await createTestTeam(server);
   expect(await listFirstNames(admin, '/lenses/pay/workers?band=noRecord', 1)).toEqual([
