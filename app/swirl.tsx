@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Breadcrumbs } from '@/components/swirl/Breadcrumbs';
@@ -16,10 +16,15 @@ import { useSwirlNavigation } from '@/hooks/useSwirlNavigation';
 import { useSwirlOverlay } from '@/hooks/useSwirlOverlay';
 import type { TabScreenProps } from '@/types/navigation';
 
+// A phone in landscape starts with the list.
+const MIN_WINDOW_HEIGHT_FOR_DIAL = 480;
+
 export function SwirlScreen(screenProps: TabScreenProps<'Swirl'>): ReactElement {
   const isPhone = useLayout() === 'phone';
   const { openWorkerProfile } = useAppNavigation();
-  const [isListShown, setIsListShown] = useState(false);
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_DIAL;
+  const [isListChosen, setIsListChosen] = useState<boolean>();
+  const isListShown = isListChosen ?? isWindowShort;
   const mode = useSwirlMode(screenProps);
   const date = mode.timeTravel?.date;
   const { query, view, page, homeId, isAtHome, setCenter, setPage } = useSwirlNavigation(screenProps, date);
@@ -70,7 +75,7 @@ export function SwirlScreen(screenProps: TabScreenProps<'Swirl'>): ReactElement 
           total={query.data?.total ?? 0}
           onChangePage={setPage}
           isListShown={isListShown}
-          onToggleList={() => setIsListShown(!isListShown)}
+          onToggleList={() => setIsListChosen(!isListShown)}
         />
       )}
     </SwirlFrame>

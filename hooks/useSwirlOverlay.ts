@@ -36,7 +36,7 @@ export function useSwirlOverlay(view: SwirlView | undefined, { lens, highlight }
     () =>
       buildRingEntries(view?.items ?? [], {
         lensNodes: lens ? (lensQuery.data?.nodes ?? []) : undefined,
-        matchNodes: highlight ? matchesQuery.data?.nodes : undefined,
+        matchNodes: highlight ? (matchesQuery.data?.nodes ?? []) : undefined,
       }),
     [view, lens, lensQuery.data, highlight, matchesQuery.data],
   );

@@ -1,6 +1,7 @@
+import sumBy from 'lodash/sumBy';
 import type { BandCounts, BranchMatches, LensView } from '@/domain/api/lenses';
 import type { RingWorker } from '@/domain/api/swirl';
-import { LENS_BAND_LABELS } from '@/domain/rules/lenses';
+import { LENS_BAND_LABELS, type LensBand } from '@/domain/rules/lenses';
 import { formatNumber } from './formatNumbers';
 
 /** A worker on the ring, with what the active lens or highlight says about their branch. */
@@ -8,6 +9,8 @@ export interface RingEntry {
   worker: RingWorker;
   /** Under a lens, the bands with any workers. Empty outside the viewer's scope. */
   bands?: BandCounts;
+  /** Under a lens, the bands of the worker's direct reports. */
+  reportBands?: BandCounts;
   /** Under a highlight. `count` includes the worker, who is in the list if `isMatch`. */
   matches?: { count: number; isMatch: boolean };
 }
@@ -17,14 +20,20 @@ export function buildRingEntries(
   { lensNodes, matchNodes }: { lensNodes?: LensView['nodes']; matchNodes?: BranchMatches['nodes'] },
 ): RingEntry[] {
   return workers.map((worker) => {
-    const bands = lensNodes?.find(({ workerId }) => workerId === worker.id)?.bands ?? [];
+    const lensNode = lensNodes?.find(({ workerId }) => workerId === worker.id);
     const matches = matchNodes?.find(({ workerId }) => workerId === worker.id);
     return {
       worker,
-      bands: lensNodes && bands.filter(({ count }) => count > 0),
+      bands: lensNodes && (lensNode?.bands.filter(({ count }) => count > 0) ?? []),
+      reportBands: lensNode?.reportBands,
       matches: matchNodes && (matches ?? { count: 0, isMatch: false }),
     };
   });
+}
+
+/** The band of the worker at `index` when workers are sorted by band. Undefined past the last of them. */
+export function findBandAtIndex(bands: BandCounts, index: number): LensBand | undefined {
+  return bands.find((_, bandIndex) => index < sumBy(bands.slice(0, bandIndex + 1), 'count'))?.band;
 }
 
 /** Everything that the entry's node shows besides the name, in words. */

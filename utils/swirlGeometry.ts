@@ -1,5 +1,5 @@
 // Lengths are in points from the middle of the dial, with y downwards. Angles are degrees clockwise from the top.
-import { convertPolarToPoint, type Point } from './dial';
+import { convertPolarToPoint, getPointAngle, type Point } from './dial';
 
 export interface Size {
   width: number;
@@ -32,6 +32,8 @@ export interface SwirlGeometry {
   /** The radius of the outer ring of dots, or null on a canvas that holds one ring. */
   dotRingRadius: number | null;
   readout: Box | null;
+  /** The dial is in the middle of the canvas below this inset, which makes room for the readout. */
+  topInset: number;
   firstAngle: number;
   stepAngle: number;
   /** The dial comes to rest at multiples of this angle. */
@@ -69,7 +71,7 @@ function createHub(
     centerDisc,
     centerLabel: createLabelBelow(centerDisc, labelWidth, 44),
     managerDisc,
-    managerLabel: createLabelBelow(managerDisc, labelWidth * 0.7, 16),
+    managerLabel: createLabelBelow(managerDisc, -managerY * 1.25, 16),
   };
 }
 
@@ -85,12 +87,16 @@ function addBadge(node: NodeGeometry): NodeGeometry {
   return { ...node, badge: { x: offset, y: -offset, width: 36, height: 20, cornerRadius: 10 } };
 }
 
-const LARGE_HUB = createHub(126, 48, -118, 200);
-const MEDIUM_HUB = createHub(100, 44, -96, 180);
-const SMALL_HUB = createHub(76, 40, -78, 156);
+const SMALLEST_HUB = createHub(76, 40, -78, 156);
 const SMALLEST_NODE = createNode('none', 36);
 
-/** In order of preference. */
+// Candidates are in order of preference.
+const TWO_RING_HUBS = [
+  createHub(126, 48, -118, 280),
+  createHub(126, 48, -118, 200),
+  createHub(100, 44, -96, 180),
+];
+const ONE_RING_HUBS = [createHub(92, 44, -92, 210), createHub(76, 40, -78, 180), SMALLEST_HUB];
 const NODE_CANDIDATES = [
   addBadge(createNode('nameAndRole', 62, 124)),
   addBadge(createNode('nameAndRole', 56, 104)),
@@ -100,10 +106,9 @@ const NODE_CANDIDATES = [
   createNode('fullName', 44, 68),
   addBadge(createNode('firstName', 44, 60)),
   createNode('firstName', 46, 64),
-  createNode('firstName', 42, 54),
+  createNode('firstName', 40, 60),
   createNode('firstName', 38, 48),
-  createNode('none', 42),
-  createNode('none', 39),
+  createNode('none', 41),
 ];
 
 /** The distance between two origins from which their boxes cannot touch, in whichever direction they lie. */
@@ -123,11 +128,16 @@ export function listNodeBoxes({ disc, label, badge }: NodeGeometry): Box[] {
   return [disc, label, badge].filter((box) => box !== undefined);
 }
 
+function canHoldTwoRings({ width, height }: Size): boolean {
+  return Math.min(width, height) >= MIN_TWO_RING_LENGTH;
+}
+
 /** Gives `node` the largest ring that keeps it on the canvas. */
 function arrangeRing(canvas: Size, nodeCount: number, node: NodeGeometry, hub: HubGeometry): SwirlGeometry {
   const boxes = listNodeBoxes(node);
   const hasReadout = node.labelContent === 'none';
-  const hasDotRing = Math.min(canvas.width, canvas.height) >= MIN_TWO_RING_LENGTH;
+  const readoutHeight = hasReadout ? READOUT_SIZE.height : 0;
+  const hasDotRing = canHoldTwoRings(canvas);
   const dotOffset = measureClearance(boxes, [createCircle(0, DOT_SIZE)]);
   const dotExtent = hasDotRing ? dotOffset + DOT_SIZE / 2 : 0;
   const extentX = Math.max(dotExtent, ...boxes.map((box) => Math.abs(box.x) + box.width / 2));
@@ -135,8 +145,9 @@ function arrangeRing(canvas: Size, nodeCount: number, node: NodeGeometry, hub: H
   const ringRadius = Math.min(
     MAX_RING_RADIUS,
     canvas.width / 2 - CANVAS_MARGIN - extentX,
-    canvas.height / 2 - CANVAS_MARGIN - extentY - (hasReadout ? READOUT_SIZE.height : 0),
+    (canvas.height - readoutHeight) / 2 - CANVAS_MARGIN - extentY,
   );
+  const topExtent = ringRadius + extentY + readoutHeight + CANVAS_MARGIN;
   const readoutY = -(ringRadius + extentY + MIN_GAP + READOUT_SIZE.height / 2);
   const stepAngle = 360 / Math.max(1, nodeCount);
   return {
@@ -145,6 +156,7 @@ function arrangeRing(canvas: Size, nodeCount: number, node: NodeGeometry, hub: H
     ringRadius,
     dotRingRadius: hasDotRing ? ringRadius + dotOffset : null,
     readout: hasReadout ? { ...READOUT_SIZE, x: 0, y: readoutY, cornerRadius: 0 } : null,
+    topInset: Math.max(0, 2 * topExtent - canvas.height),
     firstAngle: hasReadout ? 0 : stepAngle / 2,
     stepAngle,
     detentAngle: hasReadout ? stepAngle : stepAngle / Math.ceil(stepAngle / MAX_DETENT_ANGLE),
@@ -162,12 +174,11 @@ function isCollisionFree({ hub, node, ringRadius, stepAngle }: SwirlGeometry): b
 
 /** The most detailed layout in which nothing collides at any rotation. `canvas` is at least MIN_CANVAS_SIZE. */
 export function calculateSwirlGeometry(canvas: Size, nodeCount: number): SwirlGeometry {
-  const isSmallCanvas = Math.min(canvas.width, canvas.height) < MIN_TWO_RING_LENGTH;
-  const hubs = isSmallCanvas ? [SMALL_HUB] : [LARGE_HUB, MEDIUM_HUB];
+  const hubs = canHoldTwoRings(canvas) ? TWO_RING_HUBS : ONE_RING_HUBS;
   return (
     NODE_CANDIDATES.flatMap((node) => hubs.map((hub) => arrangeRing(canvas, nodeCount, node, hub))).find(
       isCollisionFree,
-    ) ?? arrangeRing(canvas, nodeCount, SMALLEST_NODE, SMALL_HUB)
+    ) ?? arrangeRing(canvas, nodeCount, SMALLEST_NODE, SMALLEST_HUB)
   );
 }
 
@@ -179,7 +190,7 @@ export function getNodeAngle({ firstAngle, stepAngle }: SwirlGeometry, index: nu
 export function listDotPoints(geometry: SwirlGeometry, index: number, reportCount: number): Point[] {
   const { dotRingRadius, stepAngle } = geometry;
   if (dotRingRadius === null) return [];
-  const pitchAngle = ((DOT_SIZE * 1.6) / dotRingRadius) * (180 / Math.PI);
+  const pitchAngle = getPointAngle({ x: DOT_SIZE * 1.6, y: -dotRingRadius });
   const dotCount = Math.min(reportCount, Math.floor(Math.min(stepAngle, 90) / pitchAngle) - 1);
   const startAngle = getNodeAngle(geometry, index) - ((dotCount - 1) * pitchAngle) / 2;
   return Array.from({ length: dotCount }, (_, dotIndex) =>

@@ -36,12 +36,20 @@ export function Breadcrumbs({ view, onCenter }: BreadcrumbsProps): ReactElement 
               onPress={() => onCenter(id)}
               className="justify-center rounded web:-outline-offset-2"
             >
-              <AppText variant="caption">{name}</AppText>
+              <AppText variant="caption" numberOfLines={1} className="max-w-[11rem]">
+                {name}
+              </AppText>
             </Touchable>
             <Icon name="chevron-forward" color="muted" size={12} />
           </Fragment>
         ))}
-        <AppText variant="captionStrong" aria-current="page" aria-live="polite">
+        <AppText
+          variant="captionStrong"
+          aria-current="page"
+          aria-live="polite"
+          numberOfLines={1}
+          className="max-w-[11rem]"
+        >
           {view?.center ? formatFullName(view.center) : tenant.name}
         </AppText>
       </View>

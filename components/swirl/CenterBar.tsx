@@ -24,9 +24,11 @@ export function CenterBar({
         {bands?.length ? (
           <View className="flex-1 flex-row flex-wrap gap-x-3">
             {bands.map(({ band, count }) => (
-              <View key={band} className="flex-row items-center gap-1.5">
+              <View key={band} className="max-w-full flex-row items-center gap-1.5">
                 <BandDot band={band} />
-                <AppText variant="caption">{LENS_BAND_LABELS[band]}</AppText>
+                <AppText variant="caption" numberOfLines={1} className="shrink">
+                  {LENS_BAND_LABELS[band]}
+                </AppText>
                 <AppText variant="captionStrong">{formatNumber(count)}</AppText>
               </View>
             ))}

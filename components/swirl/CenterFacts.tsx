@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Columns } from '@/components/Columns';
+import { View } from 'react-native';
 import { EmailFact } from '@/components/EmailFact';
 import { Fact } from '@/components/Fact';
 import type { CenterWorker } from '@/domain/api/swirl';
@@ -11,19 +11,28 @@ import type { CenterHandler } from '@/hooks/useSwirlNavigation';
 interface CenterFactsProps {
   center: CenterWorker;
   manager: WorkerSummary | undefined;
+  isWide: boolean;
   onCenter: CenterHandler;
 }
 
-export function CenterFacts({ center, manager, onCenter }: CenterFactsProps): ReactElement {
+export function CenterFacts({ center, manager, isWide, onCenter }: CenterFactsProps): ReactElement {
+  const className = isWide ? 'w-1/3 pr-3' : 'w-full';
   return (
-    <Columns>
-      <Fact label="Org unit" value={center.orgUnitName} />
+    <View className="flex-row flex-wrap gap-y-3">
+      <Fact label="Org unit" value={center.orgUnitName} className={className} />
       {manager && (
-        <Fact label="Manager" value={formatFullName(manager)} onPress={() => onCenter(manager.id)} />
+        <Fact
+          label="Manager"
+          value={formatFullName(manager)}
+          className={className}
+          onPress={() => onCenter(manager.id)}
+        />
       )}
-      {center.location !== '' && <Fact label="Location" value={center.location} />}
-      <Fact label="Hire date" value={formatLongDate(center.hireDate)} />
-      <EmailFact email={center.email} />
-    </Columns>
+      {center.location !== '' && <Fact label="Location" value={center.location} className={className} />}
+      <Fact label="Hire date" value={formatLongDate(center.hireDate)} className={className} />
+      <View className="max-w-full">
+        <EmailFact email={center.email} />
+      </View>
+    </View>
   );
 }

@@ -77,13 +77,13 @@ export function CenterPane({
             />
           )}
           {!lens && center && (
-            <CenterFacts center={center} manager={view.managers.at(-1)} onCenter={onCenter} />
+            <CenterFacts center={center} manager={view.managers.at(-1)} isWide={isWide} onCenter={onCenter} />
           )}
         </View>
       </ScrollView>
       {center && (
         <View className="px-6 pb-4 pt-2">
-          <CenterActions key={center.id} center={center} />
+          <CenterActions key={center.id} center={center} managers={view.managers} />
         </View>
       )}
     </>

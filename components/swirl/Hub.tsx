@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { Avatar } from '@/components/Avatar';
 import { GradientFill } from '@/components/GradientFill';
@@ -62,6 +62,8 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
   const managerName = manager ? formatFullName(manager) : tenant.name;
   const fillSize = Math.round(centerDisc.width * CENTER_FILL_RATIO);
 
+  const isLarge = fillSize > 80;
+
   const isPaging = relation === 'earlierPage' || relation === 'laterPage';
   const presence = useDerivedValue(() => (isPaging ? 1 : ringPresence.get()));
   const absentCenterPose = useDerivedValue(() => {
@@ -71,7 +73,9 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
   const absentManagerPose = useDerivedValue(() =>
     relation === 'child' ? { x: 0, y: 0, size: fillSize } : { x: 0, y: managerDisc.y * 1.4, size: 0 },
   );
-  const labelStyle = useAnimatedStyle(() => ({ opacity: presence.get() ** 6 }));
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(presence.get(), [0.85, 1], [0, 1], 'clamp'),
+  }));
 
   return (
     <>
@@ -82,7 +86,7 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
               <ManagerArc radius={-managerDisc.y} />
               <View style={getBoxStyle(managerLabel)}>
                 <DialText
-                  fontSize={managerDisc.width / 4 + 0.5}
+                  fontSize={isLarge ? 12 : 11}
                   lineHeight={managerLabel.height}
                   color={palette.foreground}
                 >
@@ -92,12 +96,7 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
             </>
           )}
           <View className="justify-end" style={getBoxStyle(centerLabel)}>
-            <DialText
-              weight="bold"
-              fontSize={fillSize > 80 ? 18 : 15}
-              lineHeight={23}
-              color={palette.foreground}
-            >
+            <DialText weight="bold" fontSize={isLarge ? 18 : 15} lineHeight={23} color={palette.foreground}>
               {title}
             </DialText>
             <DialText fontSize={12} lineHeight={17} color={palette.muted}>
@@ -123,11 +122,13 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
           presence={presence}
           absentPose={absentManagerPose}
         >
-          {manager ? (
-            <Avatar person={manager} size={managerDisc.width} shape="circle" />
-          ) : (
-            <IconTile icon="business-outline" size={managerDisc.width} shape="circle" />
-          )}
+          <View className="rounded-full" style={{ boxShadow: `0 0 0 2px ${palette.page}` }}>
+            {manager ? (
+              <Avatar person={manager} size={managerDisc.width} shape="circle" />
+            ) : (
+              <IconTile icon="business-outline" size={managerDisc.width} shape="circle" />
+            )}
+          </View>
         </HubNode>
       )}
       <HubNode

@@ -1,15 +1,42 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
+import { BAND_COLORS } from '@/constants/swirl';
 import { useActiveColorScheme, usePalette } from '@/hooks/usePalette';
+import type { Point } from '@/utils/dial';
 import { pickPastel } from '@/utils/pastels';
-import type { RingEntry } from '@/utils/ringEntries';
+import { findBandAtIndex, type RingEntry } from '@/utils/ringEntries';
 import { DOT_SIZE, listDotPoints, type SwirlGeometry } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle, MOVING_LAYER_STYLE } from './boxStyles';
 import type { RingMotion } from './ReportNode';
 
 // A row of dots tapers at its ends when the worker has more reports than it can hold.
 const TAPERED_DOT_RATIO = 0.55;
+
+function ReportDots({ entry, points }: { entry: RingEntry; points: Point[] }): ReactElement {
+  const { worker, bands, reportBands = [], matches } = entry;
+  const palette = usePalette();
+  const isDark = useActiveColorScheme() === 'dark';
+  const reportsPerDot = worker.reportCount / points.length;
+
+  function getDotColor(dotIndex: number): string {
+    if (matches) return matches.count > Number(matches.isMatch) ? palette.controlOff : palette.border;
+    if (!bands) return pickPastel(worker.id)[isDark ? 'background' : 'text'];
+    const band = findBandAtIndex(reportBands, (dotIndex + 0.5) * reportsPerDot);
+    return band ? palette[BAND_COLORS[band]] : palette.border;
+  }
+
+  const pastelOpacity = isDark ? 0.6 : 0.38;
+  return (
+    <G fillOpacity={bands || matches ? 0.9 : pastelOpacity}>
+      {points.map(({ x, y }, dotIndex) => {
+        const isTapered = reportsPerDot > 1 && (dotIndex === 0 || dotIndex === points.length - 1);
+        const radius = (DOT_SIZE / 2) * (isTapered ? TAPERED_DOT_RATIO : 1);
+        return <Circle key={dotIndex} cx={x} cy={y} r={radius} fill={getDotColor(dotIndex)} />;
+      })}
+    </G>
+  );
+}
 
 interface OrbitsProps {
   entries: RingEntry[];
@@ -32,12 +59,6 @@ export function Orbits({
     transform: [{ rotate: `${rotation.get()}deg` }, { scale: 1 + (1 - presence.get()) * (absentScale - 1) }],
   }));
 
-  function getDotColor({ worker, bands, matches }: RingEntry): string {
-    if (matches) return matches.count > 0 ? palette.accent : palette.border;
-    if (bands) return palette.controlOff;
-    return pickPastel(worker.id)[isDark ? 'background' : 'text'];
-  }
-
   return (
     <Animated.View aria-hidden style={[getCenteredSquareStyle(size), MOVING_LAYER_STYLE, animatedStyle]}>
       <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
@@ -50,22 +71,11 @@ export function Orbits({
           strokeDasharray={entries.length === 0 ? [4, 8] : undefined}
         />
         {entries.map((entry, index) => (
-          <G key={entry.worker.id} fill={getDotColor(entry)} fillOpacity={isDark ? 0.6 : 0.38}>
-            {listDotPoints(geometry, index, entry.worker.reportCount).map(
-              ({ x, y }, dotIndex, { length }) => {
-                const isTapered =
-                  length < entry.worker.reportCount && (dotIndex === 0 || dotIndex === length - 1);
-                return (
-                  <Circle
-                    key={dotIndex}
-                    cx={x}
-                    cy={y}
-                    r={(DOT_SIZE / 2) * (isTapered ? TAPERED_DOT_RATIO : 1)}
-                  />
-                );
-              },
-            )}
-          </G>
+          <ReportDots
+            key={entry.worker.id}
+            entry={entry}
+            points={listDotPoints(geometry, index, entry.worker.reportCount)}
+          />
         ))}
       </Svg>
     </Animated.View>

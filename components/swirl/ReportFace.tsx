@@ -11,6 +11,9 @@ import { getBoxStyle } from './boxStyles';
 import { DialText } from './DialText';
 import { Halo } from './Halo';
 
+// Sets a pale disc off from the glow behind it.
+const RIM_ALPHA = '1A';
+
 interface ReportFaceProps {
   entry: RingEntry;
   node: NodeGeometry;
@@ -47,7 +50,12 @@ function ReportLabel({
         </>
       ) : (
         nameLines.map((line, index) => (
-          <DialText key={index} fontSize={11} lineHeight={LABEL_LINE_HEIGHT} color={color}>
+          <DialText
+            key={index}
+            fontSize={line.length > 8 ? 10 : 11}
+            lineHeight={LABEL_LINE_HEIGHT}
+            color={color}
+          >
             {line}
           </DialText>
         ))
@@ -68,9 +76,10 @@ export const ReportFace = memo(function ReportFace(props: ReportFaceProps): Reac
     bands || isDimmed
       ? { background: palette.inset, text: isDimmed ? palette.placeholder : palette.foreground }
       : pickPastel(worker.id);
-  const count = matches?.count ?? worker.teamSize;
-  const hasInnerCount = count > 0 && !badge && !bands;
-  const plainBorderColor = hasNotStarted ? palette.controlOff : palette.page;
+  // Under a lens, a count would cover part of the halo.
+  const count = bands ? 0 : (matches?.count ?? worker.teamSize);
+  const hasInnerCount = count > 0 && !badge;
+  const plainBorderColor = hasNotStarted ? palette.controlOff : `${colors.text}${RIM_ALPHA}`;
 
   return (
     <>

@@ -34,7 +34,7 @@ export interface RingMotion {
   relation: ViewRelation;
   rotation: SharedValue<number>;
   presence: SharedValue<number>;
-  /** The place of the child view's center on the parent view's ring. */
+  /** The position of the child view's center on the parent view's ring. */
   anchor: SharedValue<DiscPose>;
 }
 
@@ -71,13 +71,15 @@ export function ReportNode({
   const { turn, radiusRatio, scale } = isOtherCenter
     ? { turn: 0, radiusRatio: 0, scale: hub.centerDisc.width / node.disc.width }
     : ABSENT_POSES[relation];
+  // The other view's center disc takes over early, so that the enlarged label does not linger.
+  const fadeEnd = isOtherCenter ? 0.45 : 0.7;
   const animatedStyle = useAnimatedStyle(() => {
     const absence = 1 - ringPresence.get();
     const radius = ringRadius * (1 + absence * (radiusRatio - 1)) + (1 - ownPresence.get()) * JOINER_DISTANCE;
     const point = convertPolarToPoint(angle.get() + rotation.get() + absence * turn, radius);
     const anchorWeight = relation === 'child' ? absence : 0;
     return {
-      opacity: interpolate(absence, [0.1, 0.7], [1, 0], 'clamp') * ownPresence.get(),
+      opacity: interpolate(absence, [0.1, fadeEnd], [1, 0], 'clamp') * ownPresence.get(),
       // Whole pixels keep the text sharp.
       transform: [
         { translateX: Math.round((point.x + anchor.get().x * anchorWeight) * PIXEL_RATIO) / PIXEL_RATIO },

@@ -42,7 +42,10 @@ export function Scene({
   actions,
 }: SceneProps): ReactElement {
   const geometry = useMemo(() => calculateSwirlGeometry(canvas, entries.length), [canvas, entries.length]);
-  const dial = useDial(canvas, geometry.detentAngle);
+  const dial = useDial(
+    { width: canvas.width, height: canvas.height - geometry.topInset },
+    geometry.detentAngle,
+  );
   const { rotation } = dial;
   const presence = usePresence(isLeaving);
   const motion = { relation: getViewRelation(view, otherView), rotation, presence, anchor };
@@ -71,8 +74,8 @@ export function Scene({
     <GestureDetector gesture={dial.gesture}>
       <View
         collapsable={false}
-        className="absolute inset-0"
-        style={{ pointerEvents: isLeaving ? 'none' : 'auto' }}
+        className="absolute inset-x-0 bottom-0"
+        style={{ top: geometry.topInset, pointerEvents: isLeaving ? 'none' : 'auto' }}
       >
         <View
           ref={controlsRef}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { Text, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { countRingPages } from '@/domain/rules/swirl';
@@ -8,6 +7,16 @@ import { useLayout } from '@/hooks/useLayout';
 import type { SwirlMode } from '@/hooks/useSwirlMode';
 import { RingPager } from './RingPager';
 import { TimeTravelSlider } from './TimeTravelSlider';
+
+/** At a fixed size like the dial's labels, so that large text leaves the dial its room. */
+function GestureHint(): ReactElement {
+  const separator = useLayout() === 'phone' ? '\n' : ' · ';
+  return (
+    <Text allowFontScaling={false} className="max-w-full text-center font-body text-[12px] text-muted">
+      Drag to spin · tap to center{separator}hold for the profile
+    </Text>
+  );
+}
 
 interface SwirlFooterProps {
   mode: SwirlMode;
@@ -55,11 +64,7 @@ export function SwirlFooter({
       <View className="min-h-target flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-2">
         {pager}
         {monthSlider}
-        {hasHint && (
-          <AppText variant="caption" numberOfLines={2} className="text-center">
-            Drag to spin · tap to center · hold for the profile
-          </AppText>
-        )}
+        {hasHint && <GestureHint />}
       </View>
       <View className={`items-end ${sideClasses}`}>
         {!lens && !highlight && renderToggle(timeTravelToggle)}

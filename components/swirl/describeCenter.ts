@@ -6,6 +6,10 @@ export function describeCenter(
   tenantName: string,
 ): { title: string; subtitle: string } {
   if (!center) return { title: tenantName, subtitle: 'Whole organization' };
-  const subtitles = { employed: center.jobTitle, notStarted: 'Not started yet', exited: 'Not employed then' };
+  const subtitles = {
+    employed: center.jobTitle,
+    notStarted: `Not started yet · ${center.jobTitle}`,
+    exited: 'Not employed then',
+  };
   return { title: formatFullName(center), subtitle: subtitles[center.employment] };
 }

@@ -49,6 +49,69 @@ export interface Dial {
   isPressBlocked: () => boolean;
 }
 
+type DialState = Record<
+  'rotation' | 'targetRotation' | 'fingerAngle' | 'pressBlockEndTime',
+  SharedValue<number>
+>;
+
+function createDial(
+  { width, height }: Size,
+  detentAngle: number,
+  { rotation, targetRotation, fingerAngle, pressBlockEndTime }: DialState,
+): Dial {
+  function getOffsetFromMiddle({ x, y }: Point): Point {
+    'worklet';
+    return { x: x - width / 2, y: y - height / 2 };
+  }
+
+  function settleNear(angle: number, velocity: number): void {
+    'worklet';
+    targetRotation.set(angle);
+    const spring = velocity === 0 ? SPRING : { ...COAST_SPRING, velocity };
+    rotation.set(withSpring(snapToDetent(angle, detentAngle), spring));
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId('dial')
+    .minDistance(MIN_DRAG_DISTANCE)
+    .maxPointers(1)
+    .onBegin((event) => {
+      const isCoasting = Math.abs(targetRotation.get() - rotation.get()) > MIN_COASTING_ANGLE;
+      pressBlockEndTime.set(isCoasting ? Infinity : 0);
+      cancelAnimation(rotation);
+      fingerAngle.set(getPointAngle(getOffsetFromMiddle(event)));
+    })
+    .onStart(() => {
+      pressBlockEndTime.set(Infinity);
+    })
+    .onUpdate((event) => {
+      const offset = getOffsetFromMiddle(event);
+      const angle = getPointAngle(offset);
+      if (Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS)
+        rotation.set(rotation.get() + normalizeAngle(angle - fingerAngle.get()));
+      fingerAngle.set(angle);
+    })
+    .onFinalize((event, wasDragged) => {
+      if (pressBlockEndTime.get() > 0) pressBlockEndTime.set(Date.now() + PRESS_BLOCK_MS);
+      const offset = getOffsetFromMiddle(event);
+      const releaseVelocity =
+        wasDragged && Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS
+          ? getAngularVelocity(offset, { x: event.velocityX, y: event.velocityY })
+          : 0;
+      const isFlick = Math.abs(releaseVelocity) >= MIN_FLICK_VELOCITY;
+      const velocity = isFlick ? clamp(releaseVelocity, -MAX_FLICK_VELOCITY, MAX_FLICK_VELOCITY) : 0;
+      settleNear(rotation.get() + velocity / DECAY_RATE, velocity);
+    });
+
+  return {
+    rotation,
+    gesture,
+    turnBy: (angle) => settleNear(targetRotation.get() + angle, 0),
+    turnTo: (angle) => settleNear(targetRotation.get() + normalizeAngle(angle - targetRotation.get()), 0),
+    isPressBlocked: () => Date.now() < pressBlockEndTime.get(),
+  };
+}
+
 export function useDial({ width, height }: Size, detentAngle: number): Dial {
   const rotation = useSharedValue(0);
   const targetRotation = useSharedValue(0);
@@ -58,64 +121,20 @@ export function useDial({ width, height }: Size, detentAngle: number): Dial {
   useAnimatedReaction(
     () => Math.round(rotation.get() / detentAngle),
     (detentIndex, previousIndex) => {
-      if (HAS_HAPTICS && previousIndex !== null && detentIndex !== previousIndex)
-        scheduleOnRN(playDetentHaptic);
+      if (HAS_HAPTICS && detentIndex !== (previousIndex ?? 0)) scheduleOnRN(playDetentHaptic);
     },
   );
 
-  const dial = useMemo((): Dial => {
-    function getOffsetFromMiddle({ x, y }: Point): Point {
-      'worklet';
-      return { x: x - width / 2, y: y - height / 2 };
-    }
-
-    function settleNear(angle: number, velocity: number): void {
-      'worklet';
-      targetRotation.set(angle);
-      const spring = velocity === 0 ? SPRING : { ...COAST_SPRING, velocity };
-      rotation.set(withSpring(snapToDetent(angle, detentAngle), spring));
-    }
-
-    const gesture = Gesture.Pan()
-      .withTestId('dial')
-      .minDistance(MIN_DRAG_DISTANCE)
-      .maxPointers(1)
-      .onBegin((event) => {
-        const isCoasting = Math.abs(targetRotation.get() - rotation.get()) > MIN_COASTING_ANGLE;
-        pressBlockEndTime.set(isCoasting ? Infinity : 0);
-        cancelAnimation(rotation);
-        fingerAngle.set(getPointAngle(getOffsetFromMiddle(event)));
-      })
-      .onStart(() => {
-        pressBlockEndTime.set(Infinity);
-      })
-      .onUpdate((event) => {
-        const offset = getOffsetFromMiddle(event);
-        const angle = getPointAngle(offset);
-        if (Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS)
-          rotation.set(rotation.get() + normalizeAngle(angle - fingerAngle.get()));
-        fingerAngle.set(angle);
-      })
-      .onFinalize((event, wasDragged) => {
-        if (pressBlockEndTime.get() > 0) pressBlockEndTime.set(Date.now() + PRESS_BLOCK_MS);
-        const offset = getOffsetFromMiddle(event);
-        const releaseVelocity =
-          wasDragged && Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS
-            ? getAngularVelocity(offset, { x: event.velocityX, y: event.velocityY })
-            : 0;
-        const isFlick = Math.abs(releaseVelocity) >= MIN_FLICK_VELOCITY;
-        const velocity = isFlick ? clamp(releaseVelocity, -MAX_FLICK_VELOCITY, MAX_FLICK_VELOCITY) : 0;
-        settleNear(rotation.get() + velocity / DECAY_RATE, velocity);
-      });
-
-    return {
-      rotation,
-      gesture,
-      turnBy: (angle) => settleNear(targetRotation.get() + angle, 0),
-      turnTo: (angle) => settleNear(targetRotation.get() + normalizeAngle(angle - targetRotation.get()), 0),
-      isPressBlocked: () => Date.now() < pressBlockEndTime.get(),
-    };
-  }, [width, height, detentAngle, rotation, targetRotation, fingerAngle, pressBlockEndTime]);
+  const dial = useMemo(
+    () =>
+      createDial({ width, height }, detentAngle, {
+        rotation,
+        targetRotation,
+        fingerAngle,
+        pressBlockEndTime,
+      }),
+    [width, height, detentAngle, rotation, targetRotation, fingerAngle, pressBlockEndTime],
+  );
 
   // The detents move when the number of reports changes.
   useEffect(() => dial.turnBy(0), [dial]);

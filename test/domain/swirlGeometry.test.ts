@@ -17,6 +17,7 @@ import {
 const LANDSCAPE = { width: 782, height: 644 };
 const PORTRAIT = { width: 732, height: 674 };
 const PHONE = { width: 390, height: 500 };
+const PHONE_WITH_SAFE_AREAS = { width: 390, height: 430 };
 const NODE_COUNTS = range(1, RING_PAGE_SIZE + 1);
 // Each run covers every node count.
 const PROPERTY_OPTIONS = { numRuns: 40 };
@@ -46,7 +47,9 @@ function listBoxGroups(canvas, nodeCount: number, rotation: number): Box[][] {
     })),
   );
   const fixedBoxes = [...Object.values(geometry.hub), geometry.readout].filter(Boolean);
-  return [...nodeGroups, ...dotGroups, ...fixedBoxes.map((box) => [box])];
+  return [...nodeGroups, ...dotGroups, ...fixedBoxes.map((box) => [box])].map((group) =>
+    group.map((box) => ({ ...box, y: box.y + geometry.topInset / 2 })),
+  );
 }
 
 function areOverlapping(first: Box, second: Box) {
@@ -100,10 +103,13 @@ describe('ring geometry', () => {
     expect(calculateSwirlGeometry(PHONE, 7).dotRingRadius).toBeNull();
   });
 
-  test('a full ring on a phone keeps 44 points for each node', () => {
-    const { ringRadius } = calculateSwirlGeometry(PHONE, RING_PAGE_SIZE);
-    expect(2 * ringRadius * Math.sin(Math.PI / RING_PAGE_SIZE)).toBeGreaterThanOrEqual(44);
-  });
+  test.each([PHONE, PHONE_WITH_SAFE_AREAS])(
+    'a full ring on a phone canvas of %o keeps 44 points for each node',
+    (canvas) => {
+      const { ringRadius } = calculateSwirlGeometry(canvas, RING_PAGE_SIZE);
+      expect(2 * ringRadius * Math.sin(Math.PI / RING_PAGE_SIZE)).toBeGreaterThanOrEqual(44);
+    },
+  );
 
   test('a ring without labels has a readout', () => {
     for (const nodeCount of NODE_COUNTS) {
