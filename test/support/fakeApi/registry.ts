@@ -3,6 +3,7 @@ import { feedbackHandlers } from './handlers/feedback';
 import { noteHandlers } from './handlers/notes';
 import { secondFactorHandlers } from './handlers/secondFactor';
 import { sessionHandlers } from './handlers/sessions';
+import { swirlHandlers } from './handlers/swirl';
 import { tenantHandlers } from './handlers/tenants';
 import { timeOffHandlers } from './handlers/timeOff';
 import { workerHandlers } from './handlers/workers';
@@ -14,6 +15,7 @@ export const featureHandlers = [
   ...noteHandlers,
   ...secondFactorHandlers,
   ...sessionHandlers,
+  ...swirlHandlers,
   ...tenantHandlers,
   ...timeOffHandlers,
   ...workerHandlers,
