@@ -30,9 +30,7 @@ export function CenterFacts({ center, manager, isWide, onCenter }: CenterFactsPr
       )}
       {center.location !== '' && <Fact label="Location" value={center.location} className={className} />}
       <Fact label="Hire date" value={formatLongDate(center.hireDate)} className={className} />
-      <View className="max-w-full">
-        <EmailFact email={center.email} />
-      </View>
+      <EmailFact email={center.email} className="max-w-full" />
     </View>
   );
 }

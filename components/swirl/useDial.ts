@@ -49,15 +49,20 @@ export interface Dial {
   isPressBlocked: () => boolean;
 }
 
-type DialState = Record<
-  'rotation' | 'targetRotation' | 'fingerAngle' | 'pressBlockEndTime',
-  SharedValue<number>
->;
+interface DialState {
+  rotation: SharedValue<number>;
+  /** Where the dial is heading, before it snaps to a detent. */
+  targetRotation: SharedValue<number>;
+  fingerAngle: SharedValue<number>;
+  /** The latest movement came from a flick, as opposed to a slow release, a key or the wheel. */
+  wasFlicked: SharedValue<boolean>;
+  pressBlockEndTime: SharedValue<number>;
+}
 
 function createDial(
   { width, height }: Size,
   detentAngle: number,
-  { rotation, targetRotation, fingerAngle, pressBlockEndTime }: DialState,
+  { rotation, targetRotation, fingerAngle, wasFlicked, pressBlockEndTime }: DialState,
 ): Dial {
   function getOffsetFromMiddle({ x, y }: Point): Point {
     'worklet';
@@ -67,6 +72,7 @@ function createDial(
   function settleNear(angle: number, velocity: number): void {
     'worklet';
     targetRotation.set(angle);
+    wasFlicked.set(velocity !== 0);
     const spring = velocity === 0 ? SPRING : { ...COAST_SPRING, velocity };
     rotation.set(withSpring(snapToDetent(angle, detentAngle), spring));
   }
@@ -76,7 +82,8 @@ function createDial(
     .minDistance(MIN_DRAG_DISTANCE)
     .maxPointers(1)
     .onBegin((event) => {
-      const isCoasting = Math.abs(targetRotation.get() - rotation.get()) > MIN_COASTING_ANGLE;
+      const isCoasting =
+        wasFlicked.get() && Math.abs(targetRotation.get() - rotation.get()) > MIN_COASTING_ANGLE;
       pressBlockEndTime.set(isCoasting ? Infinity : 0);
       cancelAnimation(rotation);
       fingerAngle.set(getPointAngle(getOffsetFromMiddle(event)));
@@ -116,6 +123,7 @@ export function useDial({ width, height }: Size, detentAngle: number): Dial {
   const rotation = useSharedValue(0);
   const targetRotation = useSharedValue(0);
   const fingerAngle = useSharedValue(0);
+  const wasFlicked = useSharedValue(false);
   const pressBlockEndTime = useSharedValue(0);
 
   useAnimatedReaction(
@@ -131,9 +139,10 @@ export function useDial({ width, height }: Size, detentAngle: number): Dial {
         rotation,
         targetRotation,
         fingerAngle,
+        wasFlicked,
         pressBlockEndTime,
       }),
-    [width, height, detentAngle, rotation, targetRotation, fingerAngle, pressBlockEndTime],
+    [width, height, detentAngle, rotation, targetRotation, fingerAngle, wasFlicked, pressBlockEndTime],
   );
 
   // The detents move when the number of reports changes.
