@@ -4,7 +4,7 @@ import type { Decision } from '@/domain/api/approvals';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { getYear } from '@/domain/rules/dates';
 import { LOW_BALANCE_HOURS } from '@/domain/rules/timeOff';
-import { reconcileCarryOver } from '@/server/features/grants/carryOver';
+import { buildReleaseFilter, reconcileCarryOver } from '@/server/features/grants/carryOver';
 import { sendNotifications, type NewNotification } from '@/server/features/inbox/notifications';
 import { auditStatusChanges } from '@/server/features/timeOff/audit';
 import {
@@ -56,7 +56,7 @@ async function saveDecisions(
       SET status = ${decision}, approver_id = ${viewer.id}, decision_reason = ${reason || null}, decided_at = ${now}
       WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(ids)}`),
     settleApprovalItems(context, ids),
-    decision === 'denied' && reconcileCarryOver(context, ids),
+    decision === 'denied' && reconcileCarryOver(context, buildReleaseFilter(requests)),
     sendNotifications(context, [
       ...requests.map((request) => buildDecisionNotice(request, decision, today)),
       ...(decision === 'approved' ? buildLowBalanceAlerts(requests) : []),
@@ -98,7 +98,7 @@ export async function approveRequests(
     requests.map((request) => [request.id, findRefusal(request, context.viewer.id, approval)]),
   );
   const approvable = requests.filter(({ id, status }) => status === 'pending' && !refusals.get(id));
-  await saveDecisions(context, approvable, approval);
+  if (approvable.length > 0) await saveDecisions(context, approvable, approval);
   return ids.map((id) => ({
     id,
     error: refusals.has(id) ? (refusals.get(id) ?? null) : createUnknownRequestError(),

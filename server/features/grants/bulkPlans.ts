@@ -15,6 +15,8 @@ export interface BulkPlan {
    * in hundredths, `hours`, `carry_over`, `carry_over_cap` and `previous_hours` (null for a new grant).
    */
   query: Sql;
+  /** The year of the grants that it writes. */
+  year: number;
   auditAction: string;
   auditValues: AuditValues;
 }
@@ -36,12 +38,14 @@ function buildPlanQuery(
            worker.full_name, proposal.type_id, ${year}::smallint AS year,
            greatest(proposal.hours, existing.drawn) AS hours, proposal.carry_over, proposal.carry_over_cap,
            existing.hours AS previous_hours,
-           ${isWritable} AND greatest(proposal.hours, existing.drawn) IS DISTINCT FROM existing.hours AS is_changed,
+           ${isWritable} AND (greatest(proposal.hours, existing.drawn), proposal.carry_over, proposal.carry_over_cap)
+        IS DISTINCT FROM (existing.hours, existing.carry_over, existing.carry_over_cap) AS is_changed,
            ${isWritable} AND existing.drawn > proposal.hours AS is_limited
     FROM workers worker
     CROSS JOIN LATERAL (${proposals} OFFSET 0) proposal
     LEFT JOIN LATERAL (
-      SELECT id, hours_hundredths AS hours, drawn.total AS drawn
+      SELECT id, hours_hundredths AS hours, drawn.total AS drawn,
+             carry_over_hundredths AS carry_over, carry_over_cap_hundredths AS carry_over_cap
       FROM time_off_grants time_off_grant ${joinDrawnHours('time_off_grant')}
       WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND year = ${year} AND type_id = proposal.type_id
       OFFSET 0
@@ -68,6 +72,7 @@ export async function planBulkGrant(context: TenantContext, input: BulkGrant): P
     SELECT ${typeId}::uuid AS type_id, ${toHundredths(hours)}::integer AS hours, 0 AS carry_over, 0 AS carry_over_cap`;
   return {
     query: buildPlanQuery(context, input, proposals),
+    year,
     auditAction: 'bulkGranted',
     auditValues: { ...(await loadTargetNames(context, input)), year, hours },
   };
@@ -88,6 +93,7 @@ export async function planGrantCopy(context: TenantContext, input: GrantCopy): P
       AND ${typeId ? sql`type_id = ${typeId}` : sql`type_id = ANY(${activeTypeIds})`}`;
   return {
     query: buildPlanQuery(context, { ...input, year }, proposals),
+    year,
     auditAction: 'copied',
     auditValues: { ...(await loadTargetNames(context, input)), fromYear, year, maxCarryOverHours },
   };

@@ -8,6 +8,7 @@ import type { TenantContext, ViewerContext } from '@/server/platform/context';
 import { reserveRecordId } from '@/server/platform/idempotency';
 import { lockOrganization } from '@/server/platform/locks';
 import type { BulkPlan } from './bulkPlans';
+import { reconcileCarryOver } from './carryOver';
 
 const PREVIEW_EXAMPLE_COUNT = 10;
 
@@ -96,6 +97,7 @@ export async function applyBulkAction<Input extends { id?: string | null }>(
     action: plan.auditAction,
     after: { ...plan.auditValues, createdCount: result.createdCount, updatedCount: result.updatedCount },
   });
+  await reconcileCarryOver(context, { firstYear: plan.year + 1 });
   if (changesViewer) await alertOtherAdmins(context, viewer.id, 'grant');
   return result;
 }

@@ -1,67 +1,74 @@
-import sql from 'sql-template-tag';
-import { fromHundredths } from '@/domain/rules/decimals';
+// A copied grant stays linked to the previous year's: its carry-over is that year's available hours, up
+// to the cap. Every write to a grant or to a request's status must call `reconcileCarryOver`.
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { getYear } from '@/domain/rules/dates';
 import { joinDrawnHours } from '@/server/features/timeOff/conditions';
-import { REQUEST_BALANCE } from '@/server/features/timeOff/queries';
-import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
 
-/** A grant that takes hours from the previous year's grant. The hours are in hundredths. */
-interface ReceivingGrant {
-  id: string;
-  workerId: string;
-  year: number;
-  hours: number;
-  carryOver: number;
-  available: number;
-  /** The carry-over that the previous year's available hours and the cap allow. */
-  allowedCarryOver: number;
+interface GrantFilter {
+  /** Undefined selects the whole tenant. */
+  workerIds?: string[];
+  typeId?: string;
+  firstYear: number;
 }
 
-function listReceivingGrants(
-  { db, tenantId }: TenantContext,
-  requestIds: string[],
-): Promise<ReceivingGrant[]> {
-  return db.queryRows<ReceivingGrant>(sql`
-    SELECT DISTINCT target.id, target.worker_id, target.year, target.hours_hundredths AS hours,
-      target.carry_over_hundredths AS carry_over, target.hours_hundredths - drawn.total AS available,
-      least(target.carry_over_cap_hundredths, (SELECT available * 100 FROM ${REQUEST_BALANCE} balance))
-        AS allowed_carry_over
-    FROM time_off_requests request
-    JOIN time_off_grants target ON target.tenant_id = request.tenant_id AND target.worker_id = request.worker_id
-      AND target.year = request.year + 1 AND target.type_id = request.type_id
-    ${joinDrawnHours('target')}
-    WHERE request.tenant_id = ${tenantId} AND request.id = ${matchAnyId(requestIds)}
-      AND target.carry_over_cap_hundredths > 0`);
+interface PassResult {
+  changedCount: number;
+  overdrawnCount: number;
+}
+
+/** `shortfall` is the carry-over that the previous year no longer covers, and is negative when it covers more. */
+function selectLinkedGrants(tenantId: string, { workerIds, typeId, firstYear }: GrantFilter): Sql {
+  return sql`
+    SELECT target.id, target.hours_hundredths - drawn.total AS available,
+      target.carry_over_hundredths - least(target.carry_over_cap_hundredths, coalesce((
+        SELECT source.hours_hundredths - drawn.total FROM time_off_grants source ${joinDrawnHours('source')}
+        WHERE source.tenant_id = target.tenant_id AND source.worker_id = target.worker_id
+          AND source.year = target.year - 1 AND source.type_id = target.type_id
+      ), 0)) AS shortfall
+    FROM time_off_grants target ${joinDrawnHours('target')}
+    WHERE target.tenant_id = ${tenantId} AND target.year >= ${firstYear} AND target.carry_over_cap_hundredths > 0
+      ${workerIds ? sql`AND target.worker_id = ${matchAnyId(workerIds)}` : empty}
+      ${typeId ? sql`AND target.type_id = ${typeId}` : empty}`;
+}
+
+function runPass({ db, tenantId, actorId, now }: TenantContext, filter: GrantFilter): Promise<PassResult> {
+  return db.queryRow<PassResult>(sql`
+    WITH linked AS MATERIALIZED (${selectLinkedGrants(tenantId, filter)}),
+    changed AS (
+      UPDATE time_off_grants target
+      SET hours_hundredths = hours_hundredths - reduction,
+          carry_over_hundredths = carry_over_hundredths - reduction, version = version + 1
+      FROM (SELECT id, least(shortfall, available) AS reduction FROM linked) change
+      WHERE target.tenant_id = ${tenantId} AND target.id = change.id AND reduction <> 0
+      RETURNING target.id, worker_id, year, reduction * 0.01 AS reduction,
+                hours_hundredths * 0.01 AS hours, carry_over_hundredths * 0.01 AS carry_over
+    ), audited AS (
+      INSERT INTO audit_entries (tenant_id, actor_id, worker_id, entity_type, entity_id, action, before, after, created_at)
+      SELECT ${tenantId}, ${actorId}, worker_id, 'grant', id, 'recalculated',
+             jsonb_build_object('hours', hours + reduction, 'carryOverHours', carry_over + reduction),
+             jsonb_build_object('year', year, 'hours', hours, 'carryOverHours', carry_over), ${now}
+      FROM changed
+    )
+    SELECT (SELECT count(*) FROM changed) AS changed_count,
+           (SELECT count(*) FROM linked WHERE shortfall > available) AS overdrawn_count`);
 }
 
 /**
- * Keeps the next year's carry-over equal to what is left after these requests changed status, so that no
- * hour is spent twice. Returns false when the next year has already drawn more than is left.
+ * Recalculates the carry-over of the selected grants, never below their approved and pending hours.
+ * Returns false when one of them has booked hours that its previous year no longer covers.
  */
-export async function reconcileCarryOver(context: TenantContext, requestIds: string[]): Promise<boolean> {
-  const grants = await listReceivingGrants(context, requestIds);
-  for (const { id, workerId, year, hours, carryOver, available, allowedCarryOver } of grants) {
-    const change = Math.max(allowedCarryOver - carryOver, -available);
-    if (change === 0) continue;
-    await context.db.execute(sql`
-      UPDATE time_off_grants
-      SET hours_hundredths = ${hours + change}, carry_over_hundredths = ${carryOver + change}, version = version + 1
-      WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
-    await writeAuditEntry(context, {
-      entityType: 'grant',
-      entityId: id,
-      action: 'recalculated',
-      workerId,
-      before: { hours: fromHundredths(hours), carryOverHours: fromHundredths(carryOver) },
-      after: {
-        year,
-        hours: fromHundredths(hours + change),
-        carryOverHours: fromHundredths(carryOver + change),
-      },
-    });
-  }
-  return grants.every(
-    ({ carryOver, allowedCarryOver, available }) => carryOver - allowedCarryOver <= available,
-  );
+export async function reconcileCarryOver(context: TenantContext, filter: GrantFilter): Promise<boolean> {
+  const { changedCount, overdrawnCount } = await runPass(context, filter);
+  // A changed grant can be the source of a further year, which the next pass reaches.
+  return changedCount > 0 ? reconcileCarryOver(context, filter) : overdrawnCount === 0;
+}
+
+/** The grants whose carry-over can change when these requests release their hours. */
+export function buildReleaseFilter(requests: { workerId: string; startDate: string }[]): GrantFilter {
+  return {
+    workerIds: requests.map(({ workerId }) => workerId),
+    firstYear: Math.min(...requests.map(({ startDate }) => getYear(startDate))),
+  };
 }

@@ -11,13 +11,14 @@ import type { ViewerContext } from '@/server/platform/context';
 import { assertCurrentVersion, RuleError } from '@/server/platform/errors';
 import { reserveRecordId } from '@/server/platform/idempotency';
 import { lockWorkers } from '@/server/platform/locks';
+import { reconcileCarryOver } from './carryOver';
 import { loadGrant } from './queries';
 
 const AUDITED_FIELDS = ['typeName', 'year', 'hours'] as const;
 
-async function recordGrantChange(
+async function applySideEffects(
   context: ViewerContext,
-  { id, workerId }: Grant,
+  { id, workerId, year }: Grant,
   action: string,
   { before, after }: { before?: Grant; after?: Grant },
 ): Promise<void> {
@@ -29,6 +30,8 @@ async function recordGrantChange(
     before: before && pick(before, AUDITED_FIELDS),
     after: after && pick(after, AUDITED_FIELDS),
   });
+  const nextYear = Math.min(year, before?.year ?? year) + 1;
+  await reconcileCarryOver(context, { workerIds: [workerId], firstYear: nextYear });
   await alertOtherAdmins(context, workerId, 'grant');
 }
 
@@ -82,7 +85,7 @@ export async function createGrant(context: ViewerContext, input: NewGrant): Prom
       VALUES (${context.tenantId}, ${id}, ${workerId}, ${typeId}, ${year}, ${toHundredths(hours)})`),
     loadGrant(context, id),
   ]);
-  await recordGrantChange(context, grant, 'created', { after: grant });
+  await applySideEffects(context, grant, 'created', { after: grant });
   return grant;
 }
 
@@ -104,6 +107,7 @@ export async function updateGrant(
     throw new RuleError('immutable_worker', message, 'workerId');
   }
   const isMoved = typeId !== before.typeId || year !== before.year;
+  if (!isMoved && hours === before.hours) return before;
   if (isMoved) {
     // The previous type and year are left with 0 hours.
     assertCoversDrawnHours(before, 0, year === before.year ? 'typeId' : 'year');
@@ -120,7 +124,7 @@ export async function updateGrant(
       WHERE tenant_id = ${context.tenantId} AND id = ${id}`),
     loadGrant(context, id),
   ]);
-  await recordGrantChange(context, after, 'updated', { before, after });
+  await applySideEffects(context, after, 'updated', { before, after });
   return after;
 }
 
@@ -130,5 +134,5 @@ export async function deleteGrant(context: ViewerContext, id: string): Promise<v
   await context.db.execute(
     sql`DELETE FROM time_off_grants WHERE tenant_id = ${context.tenantId} AND id = ${id}`,
   );
-  await recordGrantChange(context, grant, 'deleted', { before: grant });
+  await applySideEffects(context, grant, 'deleted', { before: grant });
 }

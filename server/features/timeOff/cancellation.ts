@@ -3,7 +3,7 @@ import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { canCancelRequest } from '@/domain/rules/timeOff';
 import { isAuthorizedUser } from '@/server/features/accounts/conditions';
 import { buildCancellationNotice, settleApprovalItems } from '@/server/features/approvals/notifications';
-import { reconcileCarryOver } from '@/server/features/grants/carryOver';
+import { buildReleaseFilter, reconcileCarryOver } from '@/server/features/grants/carryOver';
 import { sendNotification } from '@/server/features/inbox/notifications';
 import { isBelowPath } from '@/server/features/workers/conditions';
 import type { TenantContext, ViewerContext } from '@/server/platform/context';
@@ -26,7 +26,7 @@ async function saveCancellations(context: TenantContext, requests: RequestRow[])
       UPDATE time_off_requests SET status = 'cancelled'
       WHERE tenant_id = ${context.tenantId} AND id = ${matchAnyId(ids)}`),
     settleApprovalItems(context, ids),
-    reconcileCarryOver(context, ids),
+    reconcileCarryOver(context, buildReleaseFilter(requests)),
     auditStatusChanges(context, requests, 'cancelled'),
   ]);
 }

@@ -81,6 +81,7 @@ export async function submitRequests(
   const violation = findRequestViolation(drafts, { ...requester, today, isTypeActive: type.active });
   if (violation) throw new RuleError(violation.code, violation.message, violation.field);
 
+  const nextYear = Math.min(...drafts.map(({ startDate }) => getYear(startDate))) + 1;
   const [, requests, isCarryOverCovered] = await Promise.all([
     db.execute(sql`
       INSERT INTO time_off_requests (tenant_id, id, worker_id, type_id, start_date, end_date,
@@ -90,7 +91,7 @@ export async function submitRequests(
       FROM jsonb_to_recordset(${JSON.stringify(drafts)})
         AS draft (id uuid, "startDate" date, "endDate" date, "hoursPerDay" numeric, "totalHours" numeric)`),
     listRequestsById(context, ids),
-    reconcileCarryOver(context, ids),
+    reconcileCarryOver(context, { workerIds: [viewer.id], typeId: type.id, firstYear: nextYear }),
     sendNotifications(
       context,
       drafts.map((draft) => buildApprovalItem(draft, requester.deciderIds, today)),
