@@ -77,7 +77,17 @@ function mapRows<Row>({ fields, rows }: QueryArrayResult<unknown[]>): Row[] {
  * value (`= ANY(...)`, `unnest(...)`) instead of expanding it into the text.
  */
 export class Transaction {
+  private hasEnded = false;
+
   constructor(private readonly client: PoolClient) {}
+
+  /**
+   * Refuses further queries. When one branch of a `Promise.all` rejects, the others keep running, and their
+   * queries would reach the connection after the rollback: without row security, or in another request.
+   */
+  markEnded(): void {
+    this.hasEnded = true;
+  }
 
   async queryRows<Row>(statement: Sql): Promise<Row[]> {
     return mapRows<Row>(await this.send(statement));
@@ -99,6 +109,7 @@ export class Transaction {
   }
 
   private send({ text, values }: Sql): Promise<QueryArrayResult<unknown[]>> {
+    if (this.hasEnded) throw new Error(`Query started after the transaction has ended: ${text}`);
     return this.client.query({ name: getStatementName(text), text, values, rowMode: 'array' });
   }
 }
@@ -143,7 +154,8 @@ export async function runInTransaction<Result>(
     // BEGIN waits for no lock, so a timeout means that the pooled connection died without a reset.
     const begin = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
     await client.query(begin);
-    const result = await work(new Transaction(client));
+    const transaction = new Transaction(client);
+    const result = await work(transaction).finally(() => transaction.markEnded());
     await client.query('COMMIT');
     client.release();
     return result;

@@ -72,3 +72,13 @@ test.each([...TABLES_WITHOUT_TENANT_DATA, 'graphile_worker.jobs'])(
     );
   },
 );
+
+test('a query that is started after its transaction has failed never runs', async () => {
+  let transaction;
+  const failure = runInTenant(server.services, (await createTestTenant(server)).id, async ({ db }) => {
+    transaction = db;
+    throw new Error('refused');
+  });
+  await expect(failure).rejects.toThrow('refused');
+  await expect(transaction.queryRows(sql`SELECT id FROM workers`)).rejects.toThrow('transaction has ended');
+});
