@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { runInTenant, runInTenantIfExists, type TenantContext } from './context';
 import type { Job } from './jobs';
 import { renderMail, type MailContent } from './mailTemplate';
+import { redactTokens } from './randomTokens';
 import type { Services } from './services';
 
 // With the delays of capRetryDelays, the last attempt comes after about a day.
@@ -80,7 +81,9 @@ export function defineMailJob(name: string, prepareContent: PrepareContent): Job
       await sendMail(services, message.recipient, message.content);
     } catch (error) {
       const willRetry = attemptNumber < MAX_DELIVERY_ATTEMPTS;
-      await setDeliveryStatus(services, payload, willRetry ? 'retrying' : 'failed', String(error));
+      // Admins read the reason, in which a spam filter may quote a link with its code.
+      const reason = redactTokens(String(error));
+      await setDeliveryStatus(services, payload, willRetry ? 'retrying' : 'failed', reason);
       if (willRetry) throw error;
       return;
     }

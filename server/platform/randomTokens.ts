@@ -9,3 +9,8 @@ export function generateToken(): string {
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
+
+/** Also removes a token that the text has cut short or wrapped. */
+export function redactTokens(text: string): string {
+  return text.replace(/[0-9a-f]{16,}/gi, '[redacted]');
+}

@@ -5,7 +5,9 @@ export async function startMailbox() {
   const messages: ReceivedMail[] = [];
   const rejectedRecipients = new Set<string>();
   const catcher = await startMailCatcher((mail) => {
-    if (rejectedRecipients.has(mail.to)) throw new Error('Mailbox unavailable');
+    // The rejection quotes the link, as a spam filter's does.
+    if (rejectedRecipients.has(mail.to))
+      throw new Error(`Mailbox unavailable (${/http\S+/.exec(mail.text)})`);
     messages.push(mail);
   });
   return {

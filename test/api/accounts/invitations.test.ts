@@ -108,6 +108,12 @@ describe('undelivered mail', () => {
     ]);
   });
 
+  test('a reason that quotes the link does not give admins the code', async () => {
+    const { admin } = await createRejectedInvitation();
+    const [{ lastError }] = await admin.listAll('/mail/undelivered');
+    expect(lastError).toContain('&code=[redacted])');
+  });
+
   test('the list is newest first, across pages', async () => {
     const { auth, admin, worker } = await createRejectedInvitation();
     await auth.requestReset(worker.email);
