@@ -1,6 +1,7 @@
 import type { Credentials } from '@/domain/api/credentialFields';
 import { SECOND_FACTOR_ENROLLMENT_REQUIRED, SECOND_FACTOR_REQUIRED } from '@/domain/api/sessions';
 import { isSecondFactorRequired } from '@/domain/rules/accounts';
+import { revokePasswordCodes } from '@/server/features/accounts/codes';
 import { authorizeIdentity, verifyCredentials } from '@/server/features/accounts/credentials';
 import type { Account } from '@/server/features/accounts/queries';
 import { linkDirectoryEntry } from '@/server/features/directory/queries';
@@ -67,6 +68,8 @@ export async function signIn(services: Services, request: SignInRequest): Promis
 
     const { hasSecondFactor, recoveryCodes } = secondFactor;
     if (recoveryCodes) await deleteWorkerSessions(context, workerId);
+    // This sign-in confirms a changed address, so the previous one must lose its way in.
+    if (account.securityEmail !== account.email) await revokePasswordCodes(context, workerId);
     if (identity.directoryEntryId) await linkDirectoryEntry(context, workerId, identity.directoryEntryId);
     const sessionId = await createSession(context, workerId, {
       deviceName: request.deviceName,

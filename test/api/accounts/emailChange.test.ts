@@ -34,6 +34,14 @@ describe('the address of a worker who has signed in', () => {
     expect(server.mailbox.messages.filter(({ to }) => to === newEmail)).toEqual([]);
   });
 
+  test('signing in with the new address voids the codes that went to the previous one', async () => {
+    const { auth, admin, user, previousEmail, newEmail } = await changeUserEmail();
+    await admin.post(`/workers/${user.id}/invitation`);
+    const code = await auth.takeMailedCode(previousEmail);
+    await auth.signIn(newEmail);
+    expect((await auth.setPassword(code)).status).toBe(422);
+  });
+
   test('codes go to the new address once the worker has signed in with it', async () => {
     const { auth, newEmail } = await changeUserEmail();
     await auth.signIn(newEmail);
