@@ -77,12 +77,18 @@ export function sendNotification(context: TenantContext, notification: NewNotifi
   return sendNotifications(context, [notification]);
 }
 
+/** Deletes the inbox items, and their mail if it has not been sent. An item and its mail share `created_at`. */
 export async function withdrawNotifications(
   { db, tenantId }: TenantContext,
   kind: NotificationKind,
   targetId: string,
 ): Promise<void> {
-  await db.execute(
-    sql`DELETE FROM notifications WHERE tenant_id = ${tenantId} AND target_id = ${targetId} AND kind = ${kind}`,
-  );
+  await db.execute(sql`
+    WITH item AS (
+      DELETE FROM notifications WHERE tenant_id = ${tenantId} AND target_id = ${targetId} AND kind = ${kind}
+      RETURNING recipient_id, created_at
+    )
+    DELETE FROM mail_messages mail USING item
+    WHERE mail.tenant_id = ${tenantId} AND mail.worker_id = item.recipient_id AND mail.created_at = item.created_at
+      AND mail.kind = ${kind} AND mail.status <> 'sent'`);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpServer } from '@/test/support/apiFixture';
 import { createTestTeam } from '@/test/support/tenant';
+import { waitUntil } from '@/test/support/wait';
 
 const server = setUpServer();
 const SHARED = { body: 'Great launch', visibility: 'workerAndManager' };
@@ -149,4 +150,13 @@ describe('the notification', () => {
     await manager.delete(`/feedback/${(await manager.post(path, SHARED)).id}`);
     expect(await listNotifications()).toEqual([]);
   });
+});
+
+test('hiding feedback withdraws its mail that has not left yet', async () => {
+  server.mailbox.rejectedRecipients.add(employee.email);
+  const { id } = await manager.post(path, SHARED);
+  await director.post(path, SHARED);
+  await waitUntil('two failures', async () => (await admin.listAll('/mail/undelivered')).length === 2);
+  await manager.patch(`/feedback/${id}`, { visibility: 'managerOnly' });
+  expect(await admin.listAll('/mail/undelivered')).toHaveLength(1);
 });
