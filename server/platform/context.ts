@@ -81,8 +81,8 @@ export async function runInEachTenant(
   work: (context: TenantContext) => Promise<void>,
 ): Promise<void> {
   for (const { id } of tenants) {
-    await runInTenant(services, id, work).catch(({ stack }: Error) =>
-      services.log.error({ tenantId: id, stack }, 'scheduled job failed in a tenant'),
+    await runInTenant(services, id, work).catch((error: unknown) =>
+      services.log.error({ tenantId: id, error }, 'scheduled job failed in a tenant'),
     );
   }
 }
