@@ -1,6 +1,8 @@
+import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import { TENANT_NOT_FOUND_MESSAGE, tenantRoutes } from '@/domain/api/tenants';
 import { loadAccount } from '@/server/features/accounts/queries';
+import { alignExitsWithTimeZone } from '@/server/features/workers/exits';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { ViewerContext } from '@/server/platform/context';
 import { defineEndpoint, definePublicEndpoint, type Endpoint } from '@/server/platform/endpoint';
@@ -34,6 +36,7 @@ export const tenantEndpoints: Endpoint[] = [
     await lockOrganization(context);
     const tenant = await loadTenant(context);
     assertCurrentVersion(tenant, version);
+    if (isMatch(tenant, changes)) return tenant;
     const editedTenant = { ...tenant, ...changes };
     if (editedTenant.secondFactorRequirement !== 'optional') await assertViewerHasSecondFactor(context);
     await writeAuditEntry(context, {
@@ -43,6 +46,8 @@ export const tenantEndpoints: Endpoint[] = [
       before: pick(tenant, AUDITED_FIELDS),
       after: pick(editedTenant, AUDITED_FIELDS),
     });
+    if (editedTenant.timeZone !== tenant.timeZone)
+      await alignExitsWithTimeZone(context, editedTenant.timeZone);
     return updateTenant(context, editedTenant);
   }),
 ];

@@ -2,6 +2,7 @@ import mapKeys from 'lodash/mapKeys';
 import type { NewWorker } from '@/domain/api/workerAdmin';
 import { isActiveOn } from '@/domain/rules/organization';
 import { inviteWorkers } from '@/server/features/accounts/invitations';
+import { reassignPendingApprovals } from '@/server/features/approvals/routing';
 import { createCompensationRecord } from '@/server/features/compensation/records';
 import { createGrant } from '@/server/features/grants/writes';
 import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
@@ -93,6 +94,7 @@ export async function createWorker(context: ViewerContext, input: NewWorker): Pr
   });
   if (isActive && manager) await promoteToManager(context, manager);
   if (isActive && record.exitDate) await scheduleExit(context, id);
+  if (worker.role === 'admin') await reassignPendingApprovals(context, [id]);
   await createFirstRecords(context, worker, input);
   return worker;
 }

@@ -126,9 +126,6 @@ async function updateAccess(context: TenantContext, transition: Transition): Pro
       newEmail: after.email,
     });
   }
-  if (isReturning || hasChanged(transition, 'managerId', 'role', 'userEnabled')) {
-    await reassignPendingApprovals(context, [before.id]);
-  }
 }
 
 async function updateExit(
@@ -168,6 +165,9 @@ export async function editWorker(
   await writeJobHistory(context, transition, correctedFields);
   await updateAccess(context, transition);
   if (exitPlan || hasChanged(transition, 'exitDate')) await updateExit(context, transition, exitPlan?.after);
+  if (hasChanged(transition, 'managerId', 'role', 'userEnabled', 'exitDate')) {
+    await reassignPendingApprovals(context, [before.id]);
+  }
 
   const saved = await loadWorker(context, before.id);
   await writeAuditEntry(context, {

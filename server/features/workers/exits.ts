@@ -9,7 +9,7 @@ import { runInTransaction } from '@/server/platform/database';
 import type { Job } from '@/server/platform/jobs';
 import { lockOrganization } from '@/server/platform/locks';
 import type { Services } from '@/server/platform/services';
-import { deleteExitPlan } from './exitPlans';
+import { deleteExitPlan, findExitPlan } from './exitPlans';
 import { loadWorker, type WorkerRow } from './queries';
 import {
   exceedsDepthLimit,
@@ -38,6 +38,8 @@ async function findSuccessor(
   if (!exit.newManagerId) return undefined;
   const successor = await loadWorker(context, exit.newManagerId);
   if (!isActiveOn(successor, exit.exitDate)) return undefined;
+  // A successor whose own exit has been applied would never pass the reports on.
+  if (successor.status === 'inactive' && !(await findExitPlan(context, successor.id))) return undefined;
   if (isInSubtree(successor, leaver)) return successor;
   const { levelCount } = await measureSubtrees(context, reportIds);
   return exceedsDepthLimit(successor, levelCount) ? undefined : successor;
@@ -93,6 +95,22 @@ export async function applyDueExits(context: TenantContext): Promise<void> {
  */
 export async function beginWorkerWrite(context: TenantContext): Promise<void> {
   await Promise.all([lockOrganization(context), applyDueExits({ ...context, actorId: null })]);
+}
+
+/** A new time zone can move today across an exit date, in either direction. */
+export async function alignExitsWithTimeZone(context: TenantContext, timeZone: string): Promise<void> {
+  const { db, tenantId, now } = context;
+  const today = getDateInTimeZone(now, timeZone);
+  const rescheduled = await db.queryRows<{ workerId: string }>(sql`
+    INSERT INTO scheduled_exits (tenant_id, worker_id)
+    SELECT tenant_id, id FROM workers WHERE tenant_id = ${tenantId} AND exit_date > ${today}
+    ON CONFLICT DO NOTHING RETURNING worker_id`);
+  const zoneContext = { ...context, timeZone, today };
+  await applyDueExits(zoneContext);
+  await reassignPendingApprovals(
+    zoneContext,
+    rescheduled.map(({ workerId }) => workerId),
+  );
 }
 
 async function applyScheduledExits(services: Services): Promise<void> {

@@ -1,6 +1,7 @@
 // Keeps `manager_id` and `path` in step. Every write here runs under `lockOrganization`.
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX_HIERARCHY_DEPTH } from '@/domain/rules/organization';
+import { reassignPendingApprovals } from '@/server/features/approvals/routing';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
 import { isActive } from './conditions';
@@ -109,4 +110,5 @@ export async function promoteToManager(context: TenantContext, { id, role }: Wor
       after: { role: 'manager' },
     }),
   ]);
+  await reassignPendingApprovals(context, [id]);
 }

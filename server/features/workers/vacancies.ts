@@ -1,5 +1,6 @@
 // What a worker who leaves or is deleted no longer holds.
 import sql from 'sql-template-tag';
+import type { PositionState } from '@/domain/rules/positions';
 import { writeAuditEntries } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
 import type { WorkerRow } from './queries';
@@ -20,18 +21,23 @@ export async function clearUnitHead(context: TenantContext, worker: WorkerRow): 
   );
 }
 
+/** A position whose org unit has been deleted is closed instead. */
 export async function reopenPositions(context: TenantContext, worker: WorkerRow): Promise<void> {
-  const positions = await context.db.queryRows<{ id: string }>(sql`
-    UPDATE positions SET state = 'open', worker_id = NULL, version = version + 1
-    WHERE tenant_id = ${context.tenantId} AND worker_id = ${worker.id} AND state = 'filled' RETURNING id`);
+  const positions = await context.db.queryRows<{ id: string; state: PositionState }>(sql`
+    UPDATE positions position
+    SET state = CASE WHEN unit.archived THEN 'closed' ELSE 'open' END, worker_id = NULL, version = position.version + 1
+    FROM org_units unit
+    WHERE position.tenant_id = ${context.tenantId} AND position.worker_id = ${worker.id} AND position.state = 'filled'
+      AND unit.tenant_id = position.tenant_id AND unit.id = position.org_unit_id
+    RETURNING position.id, position.state`);
   await writeAuditEntries(
     context,
-    positions.map(({ id }) => ({
+    positions.map(({ id, state }) => ({
       entityType: 'position',
       entityId: id,
-      action: 'reopened',
+      action: state === 'open' ? 'reopened' : 'closed',
       before: { state: 'filled', workerId: worker.id, workerName: worker.fullName },
-      after: { state: 'open', workerId: null, workerName: null },
+      after: { state, workerId: null, workerName: null },
     })),
   );
 }

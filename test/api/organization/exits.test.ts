@@ -63,6 +63,23 @@ describe('an exit today', () => {
     expect((await admin.get(`/org-units/${unit.id}`)).headWorkerId).toBeNull();
   });
 
+  test('is applied again when a new time zone has put its date back in the future', async () => {
+    await deactivate(manager, TODAY);
+    await admin.patch('/tenant', { timeZone: 'Pacific/Honolulu' });
+    await admin.patch(`/workers/${employee.id}`, { managerId: manager.id });
+    await runExitJob();
+    expect(await getManagerId(employee)).toBe(director.id);
+  });
+
+  test('closes a position in a deleted unit instead of reopening it', async () => {
+    const unit = await admin.post('/org-units', { name: 'Research' });
+    const fields = { orgUnitId: unit.id, title: 'Analyst', jobLevel: 3, workerId: employee.id };
+    const position = await admin.post('/positions', fields);
+    await admin.delete(`/org-units/${unit.id}`);
+    await deactivate(employee, TODAY, { reopenPosition: true });
+    expect((await admin.get(`/positions/${position.id}`)).state).toBe('closed');
+  });
+
   test.each([
     [true, 'open'],
     [false, 'filled'],
@@ -112,6 +129,12 @@ describe('a scheduled exit', () => {
   test("falls back to the leaver's manager when the chosen one has left", async () => {
     await deactivate(successor, '2027-03-05');
     await runExitJob();
+    expect(await getManagerId(employee)).toBe(director.id);
+  });
+
+  test("falls back to the leaver's manager when it is backdated to before the chosen one left", async () => {
+    await deactivate(successor, TODAY);
+    await admin.patch(`/workers/${manager.id}`, { exitDate: '2027-02-26' });
     expect(await getManagerId(employee)).toBe(director.id);
   });
 

@@ -86,3 +86,27 @@ test("an admin's list merges their own reports' requests with the admins' reques
   ];
   expect(await admin.listAll('/approvals', 1)).toMatchObject(requests);
 });
+
+test("a leaver's request returns to a former manager whom a new report promotes", async () => {
+  const { employee, manager, admin, createWorker, submitRequest } = await createTimeOffTeam(server);
+  const request = await submitRequest('2027-02-01');
+  await admin.post(`/workers/${employee.id}/deactivation`, { exitDate: TODAY });
+  await admin.patch(`/workers/${manager.id}`, { role: 'employee' });
+  await createWorker('Nia', { managerId: manager.id });
+  await expectDeciders(request, { deciders: [manager], others: [admin] });
+});
+
+test("a new admin gets the admins' pending requests", async () => {
+  const { director, admin, createUser, grantAndSubmit } = await createTimeOffTeam(server);
+  const request = await grantAndSubmit(director);
+  const newAdmin = await createUser('Alan', { role: 'admin' });
+  await expectDeciders(request, { deciders: [admin, newAdmin], others: [] });
+});
+
+test('correcting an exit to an earlier date cancels the pending requests after it', async () => {
+  const { employee, manager, admin, submitRequest } = await createTimeOffTeam(server);
+  await submitRequest('2027-02-22');
+  await admin.post(`/workers/${employee.id}/deactivation`, { exitDate: TODAY });
+  await admin.post(`/workers/${employee.id}/deactivation`, { exitDate: '2027-02-15' });
+  expect(await manager.listAll('/approvals')).toEqual([]);
+});
