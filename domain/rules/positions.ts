@@ -24,10 +24,9 @@ export function applyStaffingChange(current: Staffing, { state, workerId }: Staf
   return { state: current.state, workerId: current.workerId };
 }
 
-/** A position has a worker exactly when it is filled. Returns the message for the `workerId` field. */
+/** An open position counts as vacant, so it has no worker. Returns the message for the `workerId` field. */
 export function findStaffingError({ state, workerId }: Staffing): string | undefined {
-  if (state === 'filled') return workerId ? undefined : 'Choose the worker who fills this position';
-  return workerId
-    ? 'Only a filled position has a worker. Mark it as filled, or remove the worker'
+  return state === 'open' && workerId
+    ? 'An open position has no worker. Mark it as filled, or remove the worker'
     : undefined;
 }

@@ -22,25 +22,6 @@ import {
 const STORED_FIELDS = ['orgUnitId', 'title', 'jobLevel', 'state', 'workerId'] as const;
 const AUDITED_FIELDS = [...STORED_FIELDS, 'orgUnitName', 'workerName'] as const;
 
-async function assertWorkerAssignable(context: TenantContext, workerId: string): Promise<void> {
-  const [worker, positions] = await Promise.all([
-    loadWorker(context, workerId, 'workerId'),
-    listPositions(context, { workerId, limit: 1 }),
-  ]);
-  if (worker.status === 'inactive') {
-    throw new RuleError(
-      'inactive_worker',
-      `${worker.fullName} has left. Choose an active worker.`,
-      'workerId',
-    );
-  }
-  const [filledPosition] = positions.items;
-  if (filledPosition) {
-    const message = `${worker.fullName} already fills the position ${filledPosition.title}. Reopen or close that one first.`;
-    throw new RuleError('worker_has_position', message, 'workerId');
-  }
-}
-
 async function validatePosition(
   context: TenantContext,
   after: PositionValues,
@@ -51,8 +32,7 @@ async function validatePosition(
   // A closed position may stay in a unit that has since been deleted.
   const needsCurrentUnit = after.state !== 'closed' || after.orgUnitId !== before?.orgUnitId;
   if (needsCurrentUnit) await loadOrgUnit(context, after.orgUnitId, 'orgUnitId');
-  if (after.workerId && after.workerId !== before?.workerId)
-    await assertWorkerAssignable(context, after.workerId);
+  if (after.workerId) await loadWorker(context, after.workerId, 'workerId');
 }
 
 function auditPosition(

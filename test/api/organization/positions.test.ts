@@ -31,22 +31,24 @@ test('reopening a position releases its worker', async () => {
   });
 });
 
-test('a filled position needs a worker', async () => {
-  expect(await getRefusalCode({ state: 'filled' })).toBe('invalid_staffing');
+test('a filled position needs no worker', async () => {
+  expect(await addPosition({ state: 'filled' })).toMatchObject({ state: 'filled', workerId: null });
 });
 
 test('an open position takes no worker', async () => {
   expect(await getRefusalCode({ state: 'open', workerId: worker.id })).toBe('invalid_staffing');
 });
 
-test('a worker fills at most one position', async () => {
+test('a worker can fill two positions', async () => {
   await addPosition({ workerId: worker.id });
-  expect(await getRefusalCode({ workerId: worker.id })).toBe('worker_has_position');
+  await addPosition({ workerId: worker.id, title: 'Interim lead' });
+  expect(await listTitles(`workerId=${worker.id}`)).toEqual(['Analyst', 'Interim lead']);
 });
 
-test('a leaver cannot be assigned', async () => {
+test('a closed position can name the leaver who last held it', async () => {
   const leaver = await tenant.createWorker('Lea', { exitDate: '2026-01-01' });
-  expect(await getRefusalCode({ workerId: leaver.id })).toBe('inactive_worker');
+  const fields = { state: 'closed', workerId: leaver.id };
+  expect(await addPosition(fields)).toMatchObject(fields);
 });
 
 test('deleting a worker reopens their position', async () => {
