@@ -144,15 +144,6 @@ const REQUEST_CHECKS: RequestCheck[] = [
     findMessage: (_draft, { isTypeActive }) =>
       isTypeActive ? undefined : 'This type of time off no longer takes requests',
   },
-  // There is no such check for the exit date: a refusal would reveal a scheduled exit to the worker.
-  {
-    code: 'before_hire_date',
-    field: 'startDate',
-    findMessage: ({ startDate }, { hireDate }) =>
-      startDate < hireDate
-        ? `Time off cannot start before your hire date, ${formatLongDate(hireDate)}`
-        : undefined,
-  },
   {
     code: 'overlapping_parts',
     field: 'startDate',

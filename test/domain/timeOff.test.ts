@@ -49,7 +49,6 @@ test.each([
   ['2027-06-08', '2027-06-07', 'end_before_start'],
   ['2027-12-30', '2028-01-03', 'crosses_year_end'],
   ['2027-06-12', '2027-06-13', 'no_weekdays'],
-  ['2027-01-29', '2027-02-01', 'before_hire_date'],
   ['2027-08-03', '2027-08-04', 'overlapping_request'],
   ['2027-06-07', '2027-06-14', 'insufficient_balance'],
   ['2028-01-03', '2028-01-03', 'insufficient_balance'],

@@ -206,3 +206,13 @@ test('each status change of a request is audited', async () => {
     { action: 'cancelled', actor_id: employee.id },
   ]);
 });
+
+test('a rehired worker can record time off from their earlier employment', async () => {
+  const { admin, employee, typeId, signInAs } = await createTimeOffTeam(server);
+  await admin.post(`/workers/${employee.id}/deactivation`, { exitDate: '2027-02-01' });
+  const rehired = await signInAs(
+    await admin.post(`/workers/${employee.id}/rehire`, { hireDate: '2027-02-15' }),
+  );
+  const body = { typeId, startDate: '2027-01-18', endDate: '2027-01-18' };
+  expect((await rehired.send('POST', '/time-off/requests', body)).status).toBe(201);
+});
