@@ -54,7 +54,7 @@ export const noteRoutes = {
     summary: "Edit one of the viewer's notes",
     access: 'employee',
     params: idParams,
-    body: noteFields.extend({ version: versionField }),
+    body: noteFields.partial().extend({ version: versionField }),
     response: noteSchema,
   }),
   deleteNote: defineRoute({

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import sql from 'sql-template-tag';
 import { holidayRoutes, type Holiday } from '@/domain/api/holidays';
@@ -63,11 +64,9 @@ export const holidayEndpoints: Endpoint[] = [
     const [, before] = await Promise.all([lockOrganization(context), loadHoliday(context, id)]);
     assertCurrentVersion(before, body.version);
     const { date = before.date, name = before.name, location = before.location } = body;
-    return saveHoliday(
-      context,
-      { id, date, name, location: location || null, version: before.version + 1 },
-      before,
-    );
+    const values = { date, name, location: location || null };
+    if (isMatch(before, values)) return before;
+    return saveHoliday(context, { ...values, id, version: before.version + 1 }, before);
   }),
 
   defineEndpoint(holidayRoutes.deleteHoliday, async (context, { params: { id } }) => {

@@ -28,7 +28,7 @@ export const noteEndpoints: Endpoint[] = [
 
   defineEndpoint(noteRoutes.updateNote, async (context, { params: { id }, body: { body, version } }) => {
     const note = await loadNoteForUpdate(context, id);
-    if (body === note.body) return note;
+    if (body === undefined || body === note.body) return note;
     assertCurrentVersion(note, version);
     await updateNote(context, id, body);
     return loadNoteForUpdate(context, id);

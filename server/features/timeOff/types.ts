@@ -99,10 +99,13 @@ export const timeOffTypeEndpoints: Endpoint[] = [
   defineEndpoint(timeOffTypeRoutes.updateTimeOffType, async (context, { params: { id }, body }) => {
     const [, before] = await Promise.all([lockOrganization(context), loadTimeOffType(context, id)]);
     assertCurrentVersion(before, body.version);
-    if (body.name) await assertUniqueName(context, id, body.name);
+    const name = body.name ?? before.name;
+    const active = body.active ?? before.active;
+    if (name === before.name && active === before.active) return before;
+    await assertUniqueName(context, id, name);
     const after = await context.db.queryRow<TimeOffType>(sql`
       UPDATE time_off_types
-      SET name = ${body.name ?? before.name}, active = ${body.active ?? before.active}, version = version + 1
+      SET name = ${name}, active = ${active}, version = version + 1
       WHERE tenant_id = ${context.tenantId} AND id = ${id}
       RETURNING ${TYPE_COLUMNS}`);
     await auditTypeChange(context, id, 'updated', { before, after });
