@@ -5,15 +5,21 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useLayout } from '@/hooks/useLayout';
 
+const TABLET_WIDTH_CLASSES = {
+  list: { list: 'w-[44%] max-w-[400px]', detail: 'flex-1' },
+  detail: { list: 'flex-1', detail: 'w-[46%] max-w-[340px]' },
+};
+
 interface SplitViewProps {
   list: ReactNode;
   /** Null while nothing is open. */
   detail: ReactNode;
-  /** Fills the detail's card on tablets while nothing is open, usually an EmptyState. */
+  /** Fills the detail's card on tablets while nothing is open, usually an EmptyState. False hides the card. */
   placeholder: ReactNode;
   /** Called on phones by the back link and by Android's back button. */
   onCloseDetail: () => void;
   backLabel?: string;
+  narrowSide?: keyof typeof TABLET_WIDTH_CLASSES;
 }
 
 /** Both sides stay mounted when the layout changes, so scroll positions and typed text survive. */
@@ -23,9 +29,11 @@ export function SplitView({
   placeholder,
   onCloseDetail,
   backLabel = 'Back to list',
+  narrowSide = 'list',
 }: SplitViewProps): ReactElement {
   const isPhone = useLayout() === 'phone';
   const isListCovered = isPhone && Boolean(detail);
+  const widthClasses = TABLET_WIDTH_CLASSES[narrowSide];
 
   useFocusEffect(
     useCallback(() => {
@@ -42,12 +50,12 @@ export function SplitView({
     <View className="flex-1 flex-row gap-4">
       <View
         aria-hidden={isListCovered}
-        className={`gap-3 ${isPhone ? 'flex-1' : 'w-[44%] max-w-[400px]'} ${isListCovered ? 'opacity-0 web:invisible' : ''}`}
+        className={`gap-3 ${isPhone ? 'flex-1' : widthClasses.list} ${isListCovered ? 'opacity-0 web:invisible' : ''}`}
       >
         {list}
       </View>
       {detail ? (
-        <View className={isPhone ? 'absolute inset-0 bg-page' : 'flex-1 bg-page'}>
+        <View className={`bg-page ${isPhone ? 'absolute inset-0' : widthClasses.detail}`}>
           {isPhone && (
             <Button
               variant="link"
@@ -60,7 +68,7 @@ export function SplitView({
           {detail}
         </View>
       ) : (
-        !isPhone && <Card className="flex-1">{placeholder}</Card>
+        !isPhone && placeholder && <Card className={widthClasses.detail}>{placeholder}</Card>
       )}
     </View>
   );
