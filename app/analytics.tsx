@@ -1,6 +1,81 @@
 import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { FigureGuideLink, FigureGuidePane } from '@/components/analytics/FigureGuide';
+import { FilterBar } from '@/components/analytics/filters/FilterBar';
+import { SelectedList } from '@/components/analytics/lists/SelectedList';
+import { PanelContent } from '@/components/analytics/PanelContent';
+import { PanelScrollView } from '@/components/analytics/PanelScrollView';
 import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SplitView } from '@/components/SplitView';
+import { compensationPanelFilters } from '@/domain/api/analyticsFilters';
+import { ANALYTICS_PANELS, type AnalyticsPanel } from '@/domain/rules/analytics';
+import { usePanelQueries } from '@/hooks/analytics';
+import { useAnalyticsSelection } from '@/hooks/useAnalyticsSelection';
+import { useLayout } from '@/hooks/useLayout';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import type { Choice } from '@/types/choice';
+import type { TabScreenProps } from '@/types/navigation';
 
-export function AnalyticsScreen(): ReactElement {
-  return <Screen title="Analytics" />;
+const PANEL_OPTIONS: Choice<AnalyticsPanel>[] = [
+  { value: 'workforce', label: 'Workforce Planning' },
+  { value: 'compensation', label: 'Compensation' },
+  { value: 'talent', label: 'Talent' },
+];
+
+// An invalid parameter falls back to its default, which the filter bar then shows.
+const paramsSchema = z.object({
+  panel: z.enum(ANALYTICS_PANELS).catch('workforce'),
+  orgUnit: compensationPanelFilters.shape.orgUnit.catch(undefined),
+  period: compensationPanelFilters.shape.period.catch(undefined),
+  currency: compensationPanelFilters.shape.currency.catch(undefined),
+});
+
+export function AnalyticsScreen({ route, navigation }: TabScreenProps<'Analytics'>): ReactElement {
+  const layout = useLayout();
+  const refetchVisibleQueries = useRefetchVisibleQueries();
+  const params = paramsSchema.parse(route.params ?? {});
+  const queries = usePanelQueries(params);
+  const { selectedList, getSelectableProps, clearSelection } = useAnalyticsSelection(params);
+
+  const isPhone = layout === 'phone';
+  const hasGuidePane = layout === 'tabletLandscape';
+  const filterBar = <FilterBar params={params} queries={queries} onChangeParams={navigation.setParams} />;
+
+  return (
+    <Screen
+      title="Analytics"
+      scroll={false}
+      onRefresh={refetchVisibleQueries}
+      titleAccessory={
+        <SegmentedControl
+          label="Panel"
+          options={PANEL_OPTIONS}
+          value={params.panel}
+          onChange={(panel) => navigation.setParams({ panel })}
+        />
+      }
+      actions={!isPhone && filterBar}
+    >
+      <SplitView
+        narrowSide="detail"
+        list={
+          <PanelScrollView key={params.panel} onRefresh={refetchVisibleQueries}>
+            {isPhone && filterBar}
+            <PanelContent
+              params={params}
+              queries={queries}
+              getSelectableProps={getSelectableProps}
+              onChangeParams={navigation.setParams}
+            />
+            {!hasGuidePane && <FigureGuideLink panel={params.panel} />}
+          </PanelScrollView>
+        }
+        detail={selectedList && <SelectedList list={selectedList} onClose={clearSelection} />}
+        placeholder={hasGuidePane && <FigureGuidePane panel={params.panel} />}
+        onCloseDetail={clearSelection}
+        backLabel="Back to charts"
+      />
+    </Screen>
+  );
 }

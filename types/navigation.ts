@@ -10,7 +10,7 @@ export type TabParamList = {
   Swirl: { center?: string } | undefined;
   TimeOff: { year?: string; requestId?: string } | undefined;
   Inbox: { segment?: string; requestId?: string } | undefined;
-  Analytics: { panel?: string; orgUnit?: string; period?: string } | undefined;
+  Analytics: { panel?: string; orgUnit?: string; period?: string; currency?: string } | undefined;
   Admin: AdminParams | undefined;
   Settings: undefined;
 };

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { ButtonProps } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+
+interface NotEnoughDataProps {
+  reason: string;
+  action?: ButtonProps;
+}
+
+export function NotEnoughData({ reason, action }: NotEnoughDataProps): ReactElement {
+  const isAdmin = useSignedInWorker().role === 'admin';
+  const nextStep = isAdmin ? 'add records in Admin' : 'ask an administrator to add records';
+  return (
+    <Card className="grow">
+      <EmptyState
+        icon="bar-chart-outline"
+        title="Not enough data"
+        message={`${reason} Change the filters, or ${nextStep}.`}
+        action={action && { variant: 'outlinePrimary', ...action }}
+      />
+    </Card>
+  );
+}

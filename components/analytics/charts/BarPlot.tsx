@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { usePalette } from '@/hooks/usePalette';
+import { BARE_PLOT_PROPS, type ScaledDatum } from './geometry';
+import { useMeasuredSize } from './useMeasuredSize';
+
+const MAX_THICKNESS = 80;
+const CORNER_RADIUS = 6;
+const UNSELECTED_ALPHA = 'B3';
+
+// gifted-charts' `horizontal` mode offsets the plot by its label sizes, so an upright plot is transformed.
+const DIRECTIONS = {
+  up: { transform: [], thicknessRatio: 0.78 },
+  down: { transform: [{ scaleY: -1 }], thicknessRatio: 0.78 },
+  right: { transform: [{ rotate: '90deg' }], thicknessRatio: 0.5 },
+};
+
+const SERIES_COLORS = {
+  primary: { bar: 'chartPrimary', selectedBar: 'primary' },
+  secondary: { bar: 'chartSecondary', selectedBar: 'danger' },
+} as const;
+
+interface BarPlotProps {
+  bars: ScaledDatum[];
+  direction?: keyof typeof DIRECTIONS;
+  series?: keyof typeof SERIES_COLORS;
+  hasRules?: boolean;
+}
+
+/** Fills its parent with evenly spaced bars. Decorative: the buttons over it take touches and carry the labels. */
+export function BarPlot({
+  bars,
+  direction = 'up',
+  series = 'primary',
+  hasRules = false,
+}: BarPlotProps): ReactElement {
+  const palette = usePalette();
+  const { onLayout, ...size } = useMeasuredSize();
+  const { transform, thicknessRatio } = DIRECTIONS[direction];
+  const { width, height } = direction === 'right' ? { width: size.height, height: size.width } : size;
+  const slotWidth = width / bars.length;
+  const barWidth = Math.min(slotWidth * thicknessRatio, MAX_THICKNESS);
+  const colors = SERIES_COLORS[series];
+  return (
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden"
+    >
+      {width > 0 && (
+        <View style={{ width, height, transform }}>
+          <BarChart
+            {...BARE_PLOT_PROPS}
+            data={bars.map(({ fraction, selected }) => ({
+              value: fraction,
+              frontColor: selected ? palette[colors.selectedBar] : palette[colors.bar] + UNSELECTED_ALPHA,
+            }))}
+            width={width}
+            height={height}
+            barWidth={barWidth}
+            spacing={slotWidth - barWidth}
+            initialSpacing={(slotWidth - barWidth) / 2}
+            barBorderTopLeftRadius={CORNER_RADIUS}
+            barBorderTopRightRadius={CORNER_RADIUS}
+            noOfSections={4}
+            hideRules={!hasRules}
+            rulesColor={palette.border}
+            disablePress
+          />
+        </View>
+      )}
+    </View>
+  );
+}

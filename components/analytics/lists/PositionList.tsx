@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { useOpenPositions } from '@/hooks/analytics';
+import { ListPane, type ListProps } from './ListPane';
+
+export function PositionList(props: ListProps<'positions'>): ReactElement {
+  const query = useOpenPositions(props.list.filters);
+  return (
+    <ListPane
+      {...props}
+      query={query}
+      noun="position"
+      renderItem={({ title, jobLevel, orgUnitName }) => (
+        <ListRow
+          title={title}
+          subtitle={`Level ${jobLevel} · ${orgUnitName}`}
+          leading={<IconTile icon="briefcase-outline" />}
+        />
+      )}
+    />
+  );
+}

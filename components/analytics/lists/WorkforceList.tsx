@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { WorkforceWorker } from '@/domain/api/analytics';
+import type { WorkforceListFilters } from '@/domain/api/analyticsFilters';
+import { formatLongDate } from '@/domain/rules/dates';
+import { formatCount } from '@/domain/rules/text';
+import { useWorkforceWorkers } from '@/hooks/analytics';
+import { ListPane, type ListProps } from './ListPane';
+import { WorkerRow } from './WorkerRow';
+
+function getRowNoun({ hiredIn, exitedIn, managers }: WorkforceListFilters): string {
+  if (hiredIn) return 'hire';
+  if (exitedIn) return 'exit';
+  return managers ? 'manager' : 'worker';
+}
+
+function formatDetail(
+  { eventDate, reportCount }: WorkforceWorker,
+  { hiredIn }: WorkforceListFilters,
+): string | undefined {
+  if (eventDate) return `${hiredIn ? 'Hire' : 'Exit'} date ${formatLongDate(eventDate)}`;
+  return reportCount ? formatCount(reportCount, 'direct report') : undefined;
+}
+
+export function WorkforceList(props: ListProps<'workforce'>): ReactElement {
+  const { filters } = props.list;
+  const query = useWorkforceWorkers(filters);
+  return (
+    <ListPane
+      {...props}
+      query={query}
+      noun={getRowNoun(filters)}
+      renderItem={(worker) => <WorkerRow worker={worker} detail={formatDetail(worker, filters)} />}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { GetSelectableProps } from '@/hooks/useAnalyticsSelection';
+import type { AnalyticsParams } from '@/types/analytics';
+
+export type ChangeParams = (changes: Partial<AnalyticsParams>) => void;
+
+export interface FigureProps<Data> {
+  data: Data;
+  getSelectableProps: GetSelectableProps;
+}
+
+export interface PanelProps<Data> extends FigureProps<Data> {
+  onChangeParams: ChangeParams;
+}

@@ -1,0 +1,41 @@
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import type { PanelFilters } from '@/domain/api/analyticsFilters';
+import type { SwirlHighlight } from '@/store/swirlHighlight';
+import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
+
+/** The list behind a figure. */
+export type AnalyticsList =
+  | (SwirlHighlight & { isSortedBySalary?: boolean })
+  | { panel: 'positions'; label: string; filters: PanelFilters };
+
+/** Adds the unit and period of the address to the filters of `list`. */
+export type GetSelectableProps = (list: AnalyticsList) => SelectableProps;
+
+interface AnalyticsSelection {
+  selectedList: AnalyticsList | null;
+  getSelectableProps: GetSelectableProps;
+  clearSelection: () => void;
+}
+
+/**
+ * The selection is not in the address and is cleared when `params` change, so that neither a link
+ * nor a filter shows a named worker's pay or rating without a tap.
+ */
+export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelection {
+  const [selection, setSelection] = useState<{ list: AnalyticsList; params: AnalyticsParams } | null>(null);
+  if (selection && !isEqual(selection.params, params)) setSelection(null);
+
+  function getSelectableProps(figureList: AnalyticsList): SelectableProps {
+    const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };
+    const list = { ...figureList, filters };
+    const selected = isEqual(selection?.list, list);
+    return { selected, onPress: () => setSelection(selected ? null : { list, params }) };
+  }
+
+  return {
+    selectedList: selection?.list ?? null,
+    getSelectableProps,
+    clearSelection: () => setSelection(null),
+  };
+}
