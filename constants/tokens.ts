@@ -32,6 +32,7 @@ const LIGHT_PALETTE = {
   info: '#1B67E0',
   infoTint: '#E8F0FF',
   chartPrimary: '#7C73FF',
+  chartBar: '#A59FFF',
   chartSecondary: '#FF9191',
 };
 
@@ -65,6 +66,7 @@ const DARK_PALETTE: Palette = {
   neutralTint: '#2F2F2F',
   info: '#4786E9',
   infoTint: '#101F40',
+  chartBar: '#5F58C0',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -7,7 +7,8 @@ import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
 /** The list behind a figure. */
 export type AnalyticsList =
   | (SwirlHighlight & { isSortedBySalary?: boolean })
-  | { panel: 'positions'; label: string; filters: PanelFilters };
+  | { panel: 'positions'; label: string; filters: PanelFilters }
+  | { panel: 'netChange'; label: string; filters: PanelFilters };
 
 /** Adds the unit and period of the address to the filters of `list`. */
 export type GetSelectableProps = (list: AnalyticsList) => SelectableProps;

@@ -91,7 +91,7 @@ export function CompensationFigures({
       </View>
       <ChartCard
         title="Salary distribution"
-        subtitle={`Workers by annual base salary in ${currency} on ${periodEnd}`}
+        subtitle={`Workers paid in ${currency} on ${periodEnd}`}
         explanation={FIGURE_EXPLANATIONS.histogram}
       >
         <ResponsiveBars label="Salary distribution" data={bins} />

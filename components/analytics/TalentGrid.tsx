@@ -16,7 +16,7 @@ import type { FigureProps } from './panelProps';
 import { describeScores, getCellName, SCORE_LABELS } from './ratingLabels';
 
 const SCORE_COUNT = 3;
-const GRID_HEIGHT = 366;
+const GRID_HEIGHT = 348;
 const MIN_WIDTH = 280;
 const AXIS_THICKNESS = 42;
 const CELL_INSET = 3;
@@ -66,7 +66,7 @@ function CellButton({ cell, ratedCount }: { cell: GridCell; ratedCount: number }
       aria-label={`${name}. ${describeScores(performance, potential)}: ${formatCount(count, 'worker')}, ${share}`}
       selected={selected}
       onPress={onPress}
-      className="flex-1 items-center rounded-control px-2 py-3"
+      className="flex-1 items-center rounded-control p-2"
     >
       <View className="flex-1 justify-end">
         <AppText variant="captionStrong" className="text-center">

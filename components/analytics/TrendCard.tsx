@@ -4,11 +4,9 @@ import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { Touchable } from '@/components/Touchable';
 import type { WorkforcePanel } from '@/domain/api/analytics';
-import { ALL_MONTHS } from '@/domain/api/analyticsFilters';
 import { FIGURE_EXPLANATIONS } from '@/domain/rules/analytics';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
-import type { AnalyticsList } from '@/hooks/useAnalyticsSelection';
 import type { ChartDatum, SelectableProps } from '@/types/analytics';
 import { formatMonth } from '@/utils/analyticsLabels';
 import { formatNumber } from '@/utils/formatNumbers';
@@ -18,6 +16,7 @@ import { ColumnFrame } from './charts/ColumnFrame';
 import { ColumnSeries } from './charts/ColumnSeries';
 import { findMaxValue, scaleBars, scalePoints } from './charts/geometry';
 import { LinePlot } from './charts/LinePlot';
+import { EVENT_LISTS } from './lists/eventLists';
 import type { FigureProps } from './panelProps';
 
 const LINE_HEIGHT = 80;
@@ -28,17 +27,6 @@ const SERIES = {
   hires: { filterName: 'hiredIn', label: 'Hires' },
   exits: { filterName: 'exitedIn', label: 'Exits' },
 } as const;
-
-export const ALL_HIRES_LIST: AnalyticsList = {
-  panel: 'workforce',
-  label: 'Hires over 12 months',
-  filters: { hiredIn: ALL_MONTHS },
-};
-export const ALL_EXITS_LIST: AnalyticsList = {
-  panel: 'workforce',
-  label: 'Exits over 12 months',
-  filters: { exitedIn: ALL_MONTHS },
-};
 
 function buildSeries(
   name: keyof typeof SERIES,
@@ -121,13 +109,13 @@ export function TrendCard(props: FigureProps<WorkforcePanel>): ReactElement {
         </View>
         <LegendButton
           label={formatCount(data.hires, 'hire')}
-          swatchClass="bg-chart-primary"
-          {...getSelectableProps(ALL_HIRES_LIST)}
+          swatchClass="bg-chart-bar"
+          {...getSelectableProps(EVENT_LISTS.hires)}
         />
         <LegendButton
           label={formatCount(data.exits, 'exit')}
           swatchClass="bg-chart-secondary"
-          {...getSelectableProps(ALL_EXITS_LIST)}
+          {...getSelectableProps(EVENT_LISTS.exits)}
         />
       </View>
     </ChartCard>

@@ -5,9 +5,10 @@ import type { WorkforcePanel } from '@/domain/api/analytics';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatNetChange } from '@/utils/analyticsLabels';
 import { formatNumber, formatPercent } from '@/utils/formatNumbers';
+import { EVENT_LISTS } from './lists/eventLists';
 import { NotEnoughData } from './NotEnoughData';
 import type { PanelProps } from './panelProps';
-import { ALL_EXITS_LIST, ALL_HIRES_LIST, TrendCard } from './TrendCard';
+import { TrendCard } from './TrendCard';
 import { UnitHeadcountCard } from './UnitHeadcountCard';
 
 const NO_VALUE = '–';
@@ -28,12 +29,12 @@ export function WorkforceFigures(props: PanelProps<WorkforcePanel>): ReactElemen
         <StatTile
           label="Net change"
           value={formatNetChange(data.netChange)}
-          {...getSelectableProps(ALL_HIRES_LIST)}
+          {...getSelectableProps({ panel: 'netChange', label: 'Net change', filters: {} })}
         />
         <StatTile
           label="Turnover"
           value={data.turnover === null ? NO_VALUE : formatPercent(data.turnover)}
-          {...getSelectableProps(ALL_EXITS_LIST)}
+          {...getSelectableProps(EVENT_LISTS.exits)}
         />
         <StatTile
           label="Average span"

@@ -7,7 +7,6 @@ import { useMeasuredSize } from './useMeasuredSize';
 
 const MAX_THICKNESS = 80;
 const CORNER_RADIUS = 6;
-const UNSELECTED_ALPHA = 'B3';
 
 // gifted-charts' `horizontal` mode offsets the plot by its label sizes, so an upright plot is transformed.
 const DIRECTIONS = {
@@ -17,7 +16,7 @@ const DIRECTIONS = {
 };
 
 const SERIES_COLORS = {
-  primary: { bar: 'chartPrimary', selectedBar: 'primary' },
+  primary: { bar: 'chartBar', selectedBar: 'primary' },
   secondary: { bar: 'chartSecondary', selectedBar: 'danger' },
 } as const;
 
@@ -41,6 +40,7 @@ export function BarPlot({
   const { width, height } = direction === 'right' ? { width: size.height, height: size.width } : size;
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * thicknessRatio, MAX_THICKNESS);
+  const spacing = slotWidth - barWidth;
   const colors = SERIES_COLORS[series];
   return (
     <View
@@ -49,18 +49,19 @@ export function BarPlot({
       className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden"
     >
       {width > 0 && (
-        <View style={{ width, height, transform }}>
+        // Padding replaces `initialSpacing`, which a browser applies twice.
+        <View style={{ width, height, transform, paddingLeft: spacing / 2 }}>
           <BarChart
             {...BARE_PLOT_PROPS}
             data={bars.map(({ fraction, selected }) => ({
               value: fraction,
-              frontColor: selected ? palette[colors.selectedBar] : palette[colors.bar] + UNSELECTED_ALPHA,
+              frontColor: palette[selected ? colors.selectedBar : colors.bar],
             }))}
-            width={width}
+            width={width - spacing}
             height={height}
             barWidth={barWidth}
-            spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            spacing={spacing}
+            initialSpacing={0}
             barBorderTopLeftRadius={CORNER_RADIUS}
             barBorderTopRightRadius={CORNER_RADIUS}
             noOfSections={4}

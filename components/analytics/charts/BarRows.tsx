@@ -7,7 +7,7 @@ import type { ChartDatum } from '@/types/analytics';
 import { BarPlot } from './BarPlot';
 import { estimateLabelWidth, MIN_TARGET_SIZE, scaleBars } from './geometry';
 
-const NAME_WIDTH_CLASSES = 'w-[44%] max-w-52';
+const LABEL_GAP = 8;
 
 export interface BarRow extends ChartDatum {
   /** An IconButton after the row. */
@@ -23,7 +23,9 @@ interface BarRowsProps {
 /** Horizontal bars, each in a button between its name and its value. */
 export function BarRows({ label, data }: BarRowsProps): ReactElement {
   const rowHeight = useTextScaledLength(MIN_TARGET_SIZE);
-  const valueWidth = useTextScaledLength(estimateLabelWidth(data));
+  const valueWidth = useTextScaledLength(estimateLabelWidth(data, 'valueLabel') + LABEL_GAP);
+  const nameWidth = useTextScaledLength(estimateLabelWidth(data, 'axisLabel') + 2 * LABEL_GAP);
+  const nameStyle = { width: nameWidth, maxWidth: '46%' } as const;
   const actionWidth = data.some(({ action }) => action) ? MIN_TARGET_SIZE : 0;
   return (
     <View role="group" aria-label={label} className="-mx-2">
@@ -35,7 +37,7 @@ export function BarRows({ label, data }: BarRowsProps): ReactElement {
             onPress={onPress}
             className={`flex-1 flex-row items-center justify-between rounded-chip px-2 ${selected ? 'bg-primary-tint' : ''}`}
           >
-            <AppText variant="segment" numberOfLines={2} className={`pr-2 ${NAME_WIDTH_CLASSES}`}>
+            <AppText variant="segment" numberOfLines={2} className="pr-2" style={nameStyle}>
               {axisLabel}
             </AppText>
             <AppText variant="segment">{valueLabel}</AppText>
@@ -49,7 +51,7 @@ export function BarRows({ label, data }: BarRowsProps): ReactElement {
         className="pointer-events-none absolute inset-y-0 left-0 flex-row px-2"
         style={{ right: actionWidth }}
       >
-        <View className={NAME_WIDTH_CLASSES} />
+        <View style={nameStyle} />
         <View className="flex-1">
           <BarPlot bars={scaleBars(data)} direction="right" />
         </View>

@@ -14,7 +14,7 @@ interface ColumnFrameProps extends PropsWithChildren {
 /** Puts an axis under one or more ColumnSeries, and scrolls sideways when the columns do not fit. */
 export function ColumnFrame({ data, startsAtEnd = false, children }: ColumnFrameProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const minWidth = useTextScaledLength(estimateLabelWidth(data) * data.length);
+  const minWidth = useTextScaledLength(estimateLabelWidth(data, 'valueLabel') * data.length);
   return (
     <ScrollView
       ref={scrollViewRef}

@@ -50,7 +50,7 @@ export function ColumnSeries({
 
 function ValueLabel({ text, selected }: { text: string; selected: boolean }): ReactElement {
   return (
-    <View className={`rounded-full px-1.5 ${selected ? 'bg-foreground' : ''}`}>
+    <View className={`-mx-1.5 rounded-full px-1.5 ${selected ? 'bg-foreground' : ''}`}>
       <AppText variant="captionStrong" color={selected ? 'card' : 'foreground'}>
         {text}
       </AppText>

@@ -48,10 +48,7 @@ export function scalePoints(data: ChartDatum[]): ScaledDatum[] {
   });
 }
 
-/** The width that fits the longest value label at the default text size, and at least a touch target. */
-export function estimateLabelWidth(data: ChartDatum[]): number {
-  return Math.max(
-    MIN_TARGET_SIZE,
-    ...data.map(({ valueLabel }) => valueLabel.length * CAPTION_CHARACTER_WIDTH),
-  );
+/** The width that fits the longest `label` at the default text size, and at least a touch target. */
+export function estimateLabelWidth(data: ChartDatum[], label: 'valueLabel' | 'axisLabel'): number {
+  return Math.max(MIN_TARGET_SIZE, ...data.map((datum) => datum[label].length * CAPTION_CHARACTER_WIDTH));
 }

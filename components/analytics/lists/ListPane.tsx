@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryList } from '@/components/QueryList';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Page } from '@/domain/api/pagination';
+import type { AnalyticsPanel } from '@/domain/rules/analytics';
 import { formatCount } from '@/domain/rules/text';
 import type { AnalyticsList } from '@/hooks/useAnalyticsSelection';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -21,7 +22,7 @@ export interface ListProps<Panel = AnalyticsList['panel']> {
   onClose: () => void;
 }
 
-interface ListPaneProps<Item> extends ListProps {
+interface ListPaneProps<Item> extends ListProps<AnalyticsPanel | 'positions'> {
   query: PagedQueryResult<Page<Item> & { total: number }>;
   /** What one row is, in the singular. */
   noun?: string;

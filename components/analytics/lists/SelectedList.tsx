@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CompensationList } from './CompensationList';
 import type { ListProps } from './ListPane';
+import { NetChangeList } from './NetChangeList';
 import { PositionList } from './PositionList';
 import { TalentList } from './TalentList';
 import { WorkforceList } from './WorkforceList';
@@ -11,6 +12,8 @@ export function SelectedList({ list, onClose }: ListProps): ReactElement {
   switch (list.panel) {
     case 'workforce':
       return <WorkforceList key={key} list={list} onClose={onClose} />;
+    case 'netChange':
+      return <NetChangeList key={key} list={list} onClose={onClose} />;
     case 'positions':
       return <PositionList key={key} list={list} onClose={onClose} />;
     case 'compensation':

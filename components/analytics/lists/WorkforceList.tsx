@@ -21,7 +21,7 @@ function formatDetail(
   return reportCount ? formatCount(reportCount, 'direct report') : undefined;
 }
 
-export function WorkforceList(props: ListProps<'workforce'>): ReactElement {
+export function WorkforceList(props: ListProps<'workforce'> & { toolbar?: ReactElement }): ReactElement {
   const { filters } = props.list;
   const query = useWorkforceWorkers(filters);
   return (
