@@ -3,6 +3,7 @@ import { emailField } from '@/domain/api/fields';
 import { formatCount } from '@/domain/rules/text';
 import { issueCodeCommand } from './features/accounts/commands';
 import { directoryCommands } from './features/directory/commands';
+import { directoryUserCommands } from './features/directory/userCommands';
 import { reencryptBindPassword } from './features/directory/queries';
 import { resetSecondFactorCommand } from './features/secondFactor/commands';
 import { reencryptAuthenticatorKeys } from './features/secondFactor/queries';
@@ -72,7 +73,11 @@ export const operatorCommands: CommandGroup = {
       summary: 'help a locked-out user',
       commands: [issueCodeCommand, resetSecondFactorCommand],
     },
-    { name: 'directory', summary: "manage a tenant's LDAP directory", commands: directoryCommands },
+    {
+      name: 'directory',
+      summary: "manage a tenant's LDAP directory",
+      commands: [...directoryCommands, ...directoryUserCommands],
+    },
     { name: 'mail', summary: 'check outgoing mail', commands: [testMailCommand] },
     { name: 'secrets', summary: 'rotate the encryption key', commands: [reencryptCommand] },
   ],

@@ -15,9 +15,10 @@ import { noteEndpoints } from './features/notes/routes';
 import { setupEndpoints } from './features/setup/routes';
 import { swirlEndpoints } from './features/swirl/routes';
 import { holidayEndpoints } from './features/holidays/routes';
+import { inboxDeliveryEndpoints } from './features/inbox/deliveryRoutes';
 import { inboxEndpoints } from './features/inbox/routes';
 import { timeOffEndpoints } from './features/timeOff/routes';
-import { timeOffTypeEndpoints } from './features/timeOff/types';
+import { timeOffTypeEndpoints } from './features/timeOffTypes/routes';
 import { compensationEndpoints } from './features/compensation/routes';
 import { positionEndpoints } from './features/positions/routes';
 import { ratingEndpoints } from './features/ratings/routes';
@@ -54,6 +55,7 @@ export const endpoints: Endpoint[] = [
   ...holidayEndpoints,
   ...approvalEndpoints,
   ...inboxEndpoints,
+  ...inboxDeliveryEndpoints,
   ...compensationEndpoints,
   ...ratingEndpoints,
   ...positionEndpoints,

@@ -2,6 +2,7 @@
 // `z.number()`, because their job is to drop undeclared keys, and stored data is already valid.
 import { z } from 'zod';
 import { hasAtMostTwoDecimals } from '@/domain/rules/decimals';
+import { ROLES } from '@/domain/rules/permissions';
 import { countCodePoints } from '@/domain/rules/text';
 
 export const MAX_NAME_LENGTH = 200;
@@ -77,6 +78,10 @@ export function createDecimalField(min: number, max: number): z.ZodNumber {
     .max(max)
     .refine(hasAtMostTwoDecimals, 'Use at most two decimals');
 }
+
+export const booleanField = z.boolean('Use true or false');
+
+export const roleField = z.enum(ROLES, 'Choose employee, manager or admin');
 
 export const yearField = createIntegerField(MIN_YEAR, MAX_YEAR);
 

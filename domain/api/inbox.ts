@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, idParams, nameField, queryBooleanField } from './fields';
+import { booleanField, idField, idParams, nameField, queryBooleanField } from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 import { workerSummarySchema } from './workers';
@@ -22,7 +22,7 @@ export type NotificationKind = keyof typeof NOTIFICATION_KINDS;
 export type NotificationTargetType = (typeof NOTIFICATION_KINDS)[NotificationKind]['targetType'];
 
 const categoryField = z.enum(NOTIFICATION_CATEGORIES, 'Use notification, alert or approval');
-const flagField = z.boolean('Use true or false').nullish();
+const flagField = booleanField.nullish();
 
 const inboxItemSchema = z.object({
   id: z.string(),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ROLES } from '@/domain/rules/permissions';
-import { idField, idParams, lineField, queryBooleanField } from './fields';
+import { idField, idParams, lineField, queryBooleanField, roleField } from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 import { WORKER_PROBLEMS } from './setup';
@@ -34,7 +33,7 @@ const rosterQuery = pageQuery.extend({
   /** Matches names as the worker search does or, when no name matches, the start of an email address. */
   q: lineField.default(''),
   status: z.enum(['active', 'inactive'], 'Choose active or inactive').optional(),
-  role: z.enum(ROLES, 'Choose employee, manager or admin').optional(),
+  role: roleField.optional(),
   /** Includes the units below it, unless `direct` is true. */
   orgUnitId: idField.optional(),
   direct: queryBooleanField.optional(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { credentialsSchema, secondFactorCodeField } from './credentialFields';
-import { idField, idParams, lineField } from './fields';
+import { booleanField, idField, idParams, lineField } from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 import { publicTenantSchema } from './tenants';
@@ -48,7 +48,7 @@ export const sessionRoutes = {
       /** Defaults to the browser and operating system in the User-Agent header. */
       deviceName: lineField.nullish(),
       /** Browsers have no secure store, so they ask for the refresh token as a cookie. */
-      useCookie: z.boolean('Use true or false').nullish(),
+      useCookie: booleanField.nullish(),
     }),
     response: tokensSchema.extend({
       /** Present only when this sign-in completed a second-factor enrollment. */

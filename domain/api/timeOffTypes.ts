@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientIdField, idParams, lineField, nameField, versionField } from './fields';
+import { booleanField, clientIdField, idParams, lineField, nameField, versionField } from './fields';
 import { createPageSchema, pageQuery } from './pagination';
 import { defineRoute } from './route';
 
@@ -12,7 +12,7 @@ const timeOffTypeSchema = z.object({
 });
 export type TimeOffType = z.output<typeof timeOffTypeSchema>;
 
-const activeField = z.boolean('Use true or false').nullish();
+const activeField = booleanField.nullish();
 
 export const timeOffTypeRoutes = {
   listTimeOffTypes: defineRoute({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { ROLES } from '@/domain/rules/permissions';
 import { compensationFields } from './compensation';
 import {
+  booleanField,
   clientIdField,
   dateField,
   emailField,
@@ -10,6 +10,7 @@ import {
   jobLevelField,
   lineField,
   nameField,
+  roleField,
   versionField,
 } from './fields';
 import { newGrantSchema } from './grants';
@@ -17,9 +18,6 @@ import { defineRoute } from './route';
 import { workerSchema, workerSummarySchema } from './workers';
 
 const MAX_FIRST_GRANTS = 50;
-
-const switchField = z.boolean('Use true or false');
-const roleField = z.enum(ROLES, 'Choose employee, manager or admin');
 
 export const workerFields = z.object({
   firstName: nameField,
@@ -32,7 +30,7 @@ export const workerFields = z.object({
   location: lineField,
   hireDate: dateField,
   exitDate: dateField.nullish(),
-  userEnabled: switchField.nullish(),
+  userEnabled: booleanField.nullish(),
   role: roleField.nullish(),
 });
 
@@ -43,7 +41,7 @@ const newWorkerSchema = workerFields.extend({
     .array(newGrantSchema.omit({ id: true, workerId: true }), 'Use a list of grants')
     .max(MAX_FIRST_GRANTS, `Add at most ${MAX_FIRST_GRANTS} grants`)
     .nullish(),
-  invite: switchField.nullish(),
+  invite: booleanField.nullish(),
 });
 export type NewWorker = z.output<typeof newWorkerSchema>;
 
@@ -85,7 +83,7 @@ export const workerAdminRoutes = {
     body: workerFields.partial().extend({
       /** Null is accepted only for the first admin, while they have no unit. */
       orgUnitId: idField.nullish(),
-      correction: switchField.nullish(),
+      correction: booleanField.nullish(),
       version: versionField,
     }),
     response: workerSchema,
@@ -100,7 +98,7 @@ export const workerAdminRoutes = {
       exitDate: dateField,
       /** Defaults to the leaver's own manager. A member of the leaver's team takes the leaver's place. */
       newManagerId: idField.nullish(),
-      reopenPosition: switchField.nullish(),
+      reopenPosition: booleanField.nullish(),
       version: versionField,
     }),
     response: workerSchema,

@@ -22,7 +22,8 @@ export interface TypedDraft extends RequestDraft {
 }
 
 /** The requester's records of every type, for the one or two years that a draft touches. */
-export interface RequesterRecords extends Pick<RequestConstraints, 'today' | 'hireDate' | 'requests'> {
+export interface RequesterRecords extends Pick<RequestConstraints, 'today' | 'requests'> {
+  hireDate: string;
   balances: Balance[];
   holidays: Holiday[];
 }

@@ -30,7 +30,6 @@ export interface RequestDraft extends DateRange {
 /** What is known of the requester and the chosen type when a draft is checked. */
 export interface RequestConstraints {
   today: string;
-  hireDate: string;
   isTypeActive: boolean;
   /** The available hours of the chosen type, for each year that has a grant. */
   balances: { year: number; available: number }[];

@@ -52,6 +52,12 @@ export class UnavailableError extends ApiError {
   }
 }
 
+/** A 404 for an id in the path, and a 422 for one in the input `field`. `subject` starts the message. */
+export function createUnknownRecordError(code: string, subject: string, field?: string): ApiError {
+  const message = `${subject} does not exist, or was deleted.`;
+  return field ? new RuleError(code, `${message} Choose another.`, field) : new NotFoundError(message);
+}
+
 /** Refuses an edit that was made from a stale copy. An edit without a version always passes. */
 export function assertCurrentVersion(record: { version: number }, sentVersion?: number | null): void {
   if (typeof sentVersion === 'number' && sentVersion !== record.version) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField } from '@/domain/api/fields';
+import { idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import { RuleError } from './errors';
 
@@ -9,6 +9,8 @@ export const cursorTimestampSchema = z.iso.datetime({ precision: 3 }).regex(/^[1
 
 /** The sort key of a list in order of creation. PostgreSQL has no year 0, which ISO 8601 allows. */
 export const createdAtCursorSchema = z.tuple([cursorTimestampSchema, idField]);
+
+export const nameCursorSchema = z.tuple([storableString, idField]);
 
 /** Returns the sort key of the previous page's last row. `keySchema` must reject what SQL cannot cast. */
 export function decodeCursor<Key extends SortKey>(

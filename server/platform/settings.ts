@@ -56,12 +56,10 @@ const environmentSchema = z.object({
 
 export type Settings = z.output<typeof environmentSchema>;
 
-export class SettingsError extends Error {}
-
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   // An empty variable counts as unset, since it would otherwise be read as port 0.
   const result = environmentSchema.safeParse(pickBy(environment));
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
-  throw new SettingsError(`Invalid environment variables:\n${lines.join('\n')}`);
+  throw new Error(`Invalid environment variables:\n${lines.join('\n')}`);
 }

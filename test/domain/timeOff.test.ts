@@ -14,7 +14,6 @@ import {
 
 const CONSTRAINTS = {
   today: '2027-03-01',
-  hireDate: '2027-02-01',
   isTypeActive: true,
   balances: [{ year: 2027, available: 40 }],
   requests: [

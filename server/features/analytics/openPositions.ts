@@ -1,13 +1,11 @@
 import compact from 'lodash/compact';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 import type { OpenPosition } from '@/domain/api/analytics';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
-import { idField, storableString } from '@/domain/api/fields';
 import type { PageQuery } from '@/domain/api/pagination';
 import { isActive, isOverseenBy } from '@/server/features/workers/conditions';
 import type { ViewerContext } from '@/server/platform/context';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import { definePopulation, joinConditions, type Population } from './population';
 import type { CountedPage } from './workerList';
 
@@ -43,7 +41,7 @@ export async function listOpenPositions(
   context: ViewerContext,
   { cursor, limit, ...filters }: PanelFilters & PageQuery,
 ): Promise<CountedPage<OpenPosition>> {
-  const after = decodeCursor(cursor, z.tuple([storableString, idField]));
+  const after = decodeCursor(cursor, nameCursorSchema);
   const population = await definePopulation(context, filters);
   const [total, positions] = await Promise.all([
     countVisibleOpenPositions(population),

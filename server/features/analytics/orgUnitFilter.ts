@@ -2,9 +2,8 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { PanelHeader } from '@/domain/api/analytics';
 import type { ListFilters } from '@/domain/api/analyticsFilters';
-import { selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
+import { createUnknownOrgUnitError, selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
 import type { TenantContext } from '@/server/platform/context';
-import { RuleError } from '@/server/platform/errors';
 
 export function selectOrgUnitIds(tenantId: string, { orgUnit, direct }: ListFilters): Sql | undefined {
   if (!orgUnit) return undefined;
@@ -33,12 +32,6 @@ export async function loadOrgUnitPath(
   const units = await db.queryRows<{ id: string; name: string }>(
     selectUnitsWithAncestors(tenantId, sql`SELECT ${orgUnitId}::uuid`),
   );
-  if (units.length === 0) {
-    throw new RuleError(
-      'unknown_org_unit',
-      'This org unit does not exist, or was deleted. Choose another.',
-      'orgUnit',
-    );
-  }
+  if (units.length === 0) throw createUnknownOrgUnitError('orgUnit');
   return units.reverse();
 }

@@ -1,11 +1,9 @@
 import sql from 'sql-template-tag';
-import { z } from 'zod';
 import type { OrgUnitOption } from '@/domain/api/analytics';
-import { idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import { matchesSearchText } from '@/server/features/workers/search';
 import type { ViewerContext } from '@/server/platform/context';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import { selectPositionUnitIds } from './openPositions';
 import { selectUnitsWithAncestors } from './orgUnitFilter';
 import { buildFromClause, definePopulation, isAmong, joinConditions, queryPopulation } from './population';
@@ -16,7 +14,7 @@ export async function listOrgUnitOptions(
   { q, cursor, limit }: PageQuery & { q?: string },
 ): Promise<Page<OrgUnitOption>> {
   const { tenantId, viewer } = context;
-  const after = decodeCursor(cursor, z.tuple([storableString, idField]));
+  const after = decodeCursor(cursor, nameCursorSchema);
   const population = await definePopulation(context);
   const unitsInScope = selectUnitsWithAncestors(
     tenantId,

@@ -9,7 +9,7 @@ import {
   getRequestSortKey,
   REQUEST_BALANCE,
   REQUEST_COLUMNS,
-  requestSortKeySchema,
+  requestCursorSchema,
   requireRequest,
 } from '@/server/features/timeOff/queries';
 import { isActive, isOverseenBy } from '@/server/features/workers/conditions';
@@ -60,7 +60,7 @@ export async function listPendingApprovals(
   context: ViewerContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PendingApproval>> {
-  const queue = selectQueue(context, limit + 1, decodeCursor(cursor, requestSortKeySchema));
+  const queue = selectQueue(context, limit + 1, decodeCursor(cursor, requestCursorSchema));
   const approvals = await context.db.queryRows<PendingApproval>(sql`
     SELECT ${selectApprovalColumns(context)},
       (SELECT bool_and(read) FILTER (WHERE recipient_id = ${context.viewer.id} AND category = 'approval')

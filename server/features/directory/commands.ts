@@ -3,14 +3,8 @@ import { PresenceFilter } from 'ldapts';
 import { z } from 'zod';
 import { emailField } from '@/domain/api/fields';
 import { formatCount } from '@/domain/rules/text';
-import { writeAccountAuditEntry } from '@/server/features/accounts/queries';
-import { deleteTenantSessions, deleteWorkerSessions } from '@/server/features/sessions/queries';
-import {
-  resolveTenant,
-  runForUser,
-  tenantOptions,
-  userOptions,
-} from '@/server/features/tenants/commandTargets';
+import { deleteTenantSessions } from '@/server/features/sessions/queries';
+import { resolveTenant, tenantOptions } from '@/server/features/tenants/commandTargets';
 import { writeAuditEntry } from '@/server/platform/audit';
 import { defineCommand, type OperatorCommand } from '@/server/platform/command';
 import { runInTenant, type TenantContext } from '@/server/platform/context';
@@ -22,9 +16,7 @@ import {
   findDirectory,
   insertDirectory,
   listEmergencyAdminEmails,
-  setEmergencyAccess,
   unlinkAllDirectoryEntries,
-  unlinkDirectoryEntry,
 } from './queries';
 
 const connectOptions = tenantOptions.extend({
@@ -141,54 +133,6 @@ export const directoryCommands: OperatorCommand[] = [
         json: { usesDirectory: false },
       };
     },
-  }),
-
-  defineCommand({
-    name: 'grant-emergency-access',
-    summary: "let an admin's local password work beside the directory",
-    options: userOptions,
-    run: (services, options) =>
-      runForUser(services, options, async (context, { workerId, email, role, passwordHash }) => {
-        if (role !== 'admin')
-          throw new Error(`${email} has the role "${role}". Only admins get emergency access.`);
-        await setEmergencyAccess(context, workerId, true);
-        await writeAccountAuditEntry(context, workerId, 'emergencyAccessGranted');
-        const hasPassword = passwordHash !== null;
-        const nextStep = hasPassword ? '' : ' They have no local password yet: run "user issue-code".';
-        return {
-          text: `${email} has emergency access.${nextStep}`,
-          json: { hasEmergencyAccess: true, hasPassword },
-        };
-      }),
-  }),
-
-  defineCommand({
-    name: 'revoke-emergency-access',
-    summary: "stop an admin's local password from working, and end their sessions",
-    options: userOptions,
-    run: (services, options) =>
-      runForUser(services, options, async (context, { workerId, email }) => {
-        await setEmergencyAccess(context, workerId, false);
-        await deleteWorkerSessions(context, workerId);
-        await writeAccountAuditEntry(context, workerId, 'emergencyAccessRevoked');
-        return { text: `${email} has no emergency access.`, json: { hasEmergencyAccess: false } };
-      }),
-  }),
-
-  defineCommand({
-    name: 'unlink',
-    summary: "let the entry with a worker's current address take over their account",
-    options: userOptions,
-    run: (services, options) =>
-      runForUser(services, options, async (context, account) => {
-        await unlinkDirectoryEntry(context, account);
-        await deleteWorkerSessions(context, account.workerId);
-        await writeAccountAuditEntry(context, account.workerId, 'directoryEntryUnlinked');
-        return {
-          text: `The next sign-in as ${account.email} links the account last used as ${account.securityEmail}.`,
-          json: { workerId: account.workerId, lastSignInEmail: account.securityEmail },
-        };
-      }),
   }),
 
   defineCommand({

@@ -5,7 +5,7 @@ import type { AuditValues } from '@/domain/api/audit';
 import { toHundredths } from '@/domain/rules/decimals';
 import { loadOrgUnit, selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
 import { joinDrawnHours } from '@/server/features/timeOff/conditions';
-import { loadTimeOffType } from '@/server/features/timeOff/types';
+import { loadTimeOffType } from '@/server/features/timeOffTypes/queries';
 import { isActive } from '@/server/features/workers/conditions';
 import type { TenantContext } from '@/server/platform/context';
 

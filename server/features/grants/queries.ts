@@ -1,6 +1,6 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { z } from 'zod';
-import { storableString, yearField } from '@/domain/api/fields';
+import { idField, storableString, yearField } from '@/domain/api/fields';
 import type { Grant, GrantListQuery } from '@/domain/api/grants';
 import type { Page } from '@/domain/api/pagination';
 import { formatFullName } from '@/domain/rules/names';
@@ -11,7 +11,7 @@ import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
-const sortKeySchema = z.tuple([storableString, z.guid(), yearField, storableString]);
+const cursorSchema = z.tuple([storableString, idField, yearField, storableString]);
 
 const GRANT_COLUMNS = sql`
   time_off_grant.id, time_off_grant.worker_id, ${buildWorkerSummary('worker')} AS worker, time_off_grant.type_id,
@@ -31,7 +31,7 @@ export async function listGrants(
   { db, tenantId }: TenantContext,
   { q, workerId, typeId, year, cursor, limit }: GrantListQuery,
 ): Promise<Page<Grant>> {
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, cursorSchema);
   const sortKey = sql`worker.full_name, worker.id, time_off_grant.year, type_name`;
   // Workers are read in name order and probed for grants, whatever the statistics say after a bulk write.
   const grants = await db.queryRows<Grant>(sql`

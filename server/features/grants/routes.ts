@@ -1,5 +1,5 @@
 import { grantRoutes } from '@/domain/api/grants';
-import { loadTimeOffType } from '@/server/features/timeOff/types';
+import { loadTimeOffType } from '@/server/features/timeOffTypes/queries';
 import { loadWorker } from '@/server/features/workers/queries';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { planBulkGrant, planGrantCopy } from './bulkPlans';

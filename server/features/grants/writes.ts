@@ -4,7 +4,7 @@ import type { Grant, NewGrant } from '@/domain/api/grants';
 import { toHundredths } from '@/domain/rules/decimals';
 import { formatHours, sumHours } from '@/domain/rules/timeOff';
 import { alertOtherAdmins } from '@/server/features/inbox/adminAlerts';
-import { loadTimeOffType } from '@/server/features/timeOff/types';
+import { loadTimeOffType } from '@/server/features/timeOffTypes/queries';
 import { loadWorker } from '@/server/features/workers/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { ViewerContext } from '@/server/platform/context';

@@ -1,6 +1,6 @@
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { dateField } from '@/domain/api/fields';
+import { dateField, idField } from '@/domain/api/fields';
 import type { Holiday } from '@/domain/api/holidays';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { DateRange } from '@/domain/rules/timeOff';
@@ -9,7 +9,7 @@ import { matchAnyId } from '@/server/platform/database';
 import { NotFoundError } from '@/server/platform/errors';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
-const sortKeySchema = z.tuple([dateField, z.guid()]);
+const cursorSchema = z.tuple([dateField, idField]);
 
 function selectHolidays(tenantId: string): Sql {
   return sql`SELECT id, date, name, location, version FROM public_holidays holiday WHERE tenant_id = ${tenantId}`;
@@ -48,7 +48,7 @@ export async function listHolidays(
     limit,
   }: PageQuery & { q?: string; workerId?: string; from?: string; to?: string },
 ): Promise<Page<Holiday>> {
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, cursorSchema);
   const holidays = await db.queryRows<Holiday>(sql`
     ${selectHolidays(tenantId)} AND date BETWEEN ${from ?? '-infinity'} AND ${to ?? 'infinity'}
       ${q ? sql`AND strpos(fold_label(concat_ws(' ', name, location)), fold_label(${q})) > 0` : empty}

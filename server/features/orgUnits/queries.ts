@@ -1,14 +1,10 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
-import { idField, storableString } from '@/domain/api/fields';
 import type { OrgUnit } from '@/domain/api/orgUnits';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import { isActive } from '@/server/features/workers/conditions';
 import type { TenantContext } from '@/server/platform/context';
-import { NotFoundError, RuleError } from '@/server/platform/errors';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
-
-const cursorSchema = z.tuple([storableString, idField]);
+import { createUnknownRecordError, type ApiError } from '@/server/platform/errors';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 
 function selectOrgUnits({ tenantId, today }: TenantContext): Sql {
   return sql`
@@ -36,12 +32,8 @@ function selectOrgUnits({ tenantId, today }: TenantContext): Sql {
     WHERE unit.tenant_id = ${tenantId} AND NOT unit.archived`;
 }
 
-/** An unknown or deleted unit is a 404 when the path names it, and a 422 when the input `field` does. */
-function createUnknownOrgUnitError(field?: string): NotFoundError | RuleError {
-  const message = 'This org unit does not exist, or was deleted.';
-  return field
-    ? new RuleError('unknown_org_unit', `${message} Choose another.`, field)
-    : new NotFoundError(message);
+export function createUnknownOrgUnitError(field?: string): ApiError {
+  return createUnknownRecordError('unknown_org_unit', 'This org unit', field);
 }
 
 export async function loadOrgUnit(context: TenantContext, id: string, field?: string): Promise<OrgUnit> {
@@ -69,7 +61,7 @@ export async function listOrgUnits(
   condition: Sql,
   { limit, cursor }: PageQuery,
 ): Promise<Page<OrgUnit>> {
-  const key = decodeCursor(cursor, cursorSchema);
+  const key = decodeCursor(cursor, nameCursorSchema);
   const units = await context.db.queryRows<OrgUnit>(sql`
     ${selectOrgUnits(context)} AND ${condition}
       ${key ? sql`AND (unit.name, unit.id) > (${key[0]}, ${key[1]})` : empty}

@@ -1,17 +1,13 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
-import { idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import type { Position, PositionListQuery } from '@/domain/api/positions';
 import { selectOrgUnitSubtree } from '@/server/features/orgUnits/queries';
 import { matchesNameWord, matchesSearchText } from '@/server/features/workers/search';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 
 export type PositionValues = Pick<Position, 'orgUnitId' | 'title' | 'jobLevel' | 'state' | 'workerId'>;
-
-const cursorSchema = z.tuple([storableString, idField]);
 
 const SELECT_POSITIONS = sql`
   SELECT position.id, position.tenant_id, position.org_unit_id, position.title, position.job_level,
@@ -40,7 +36,7 @@ export async function listPositions(
   { db, tenantId }: TenantContext,
   { q, state, orgUnitId, workerId, cursor, limit }: PositionListQuery,
 ): Promise<Page<Position>> {
-  const after = decodeCursor(cursor, cursorSchema);
+  const after = decodeCursor(cursor, nameCursorSchema);
   const orgUnits = orgUnitId && selectOrgUnitSubtree(tenantId, orgUnitId);
   const rows = await db.queryRows<Position>(sql`
     ${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId}

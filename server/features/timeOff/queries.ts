@@ -1,6 +1,6 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { z } from 'zod';
-import { dateField, storableString } from '@/domain/api/fields';
+import { dateField, idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { Balance, TimeOffRequest } from '@/domain/api/timeOff';
 import { toHundredths } from '@/domain/rules/decimals';
@@ -37,9 +37,9 @@ export const REQUEST_BALANCE = sql`(
     AND time_off_grant.year = request.year AND time_off_grant.type_id = request.type_id)`;
 
 // The parts of a split request share `createdAt`, so `startDate` orders them.
-export const requestSortKeySchema = z.tuple([cursorTimestampSchema, dateField, z.guid()]);
+export const requestCursorSchema = z.tuple([cursorTimestampSchema, dateField, idField]);
 
-const balanceSortKeySchema = z.tuple([z.int32(), storableString]);
+const balanceCursorSchema = z.tuple([z.int32(), storableString]);
 
 export function getRequestSortKey({ createdAt, startDate, id }: TimeOffRequest): string[] {
   return [createdAt, startDate, id];
@@ -85,7 +85,7 @@ export async function listRequests(
   workerId: string,
   { year, cursor, limit }: PageQuery & { year?: number },
 ): Promise<Page<TimeOffRequest>> {
-  const after = decodeCursor(cursor, requestSortKeySchema);
+  const after = decodeCursor(cursor, requestCursorSchema);
   const requests = await db.queryRows<RequestRow>(sql`
     SELECT ${REQUEST_COLUMNS} FROM time_off_requests request ${joinWorkerAndType('request')}
     WHERE request.tenant_id = ${tenantId} AND request.worker_id = ${workerId}
@@ -101,7 +101,7 @@ export async function listBalances(
   workerId: string,
   { year, cursor, limit }: PageQuery & { year: number },
 ): Promise<Page<Balance>> {
-  const after = decodeCursor(cursor, balanceSortKeySchema);
+  const after = decodeCursor(cursor, balanceCursorSchema);
   const balances = await db.queryRows<Balance>(sql`
     SELECT type.id AS type_id, type.name AS type_name, type.active AS is_type_active, time_off_grant.year,
            ${BALANCE_COLUMNS}

@@ -12,6 +12,7 @@ import { selectAssigneeId, selectDeciderIds } from '@/server/features/approvals/
 import { buildApprovalItem } from '@/server/features/approvals/notifications';
 import { reconcileCarryOver } from '@/server/features/grants/carryOver';
 import { sendNotifications } from '@/server/features/inbox/notifications';
+import { loadTimeOffType } from '@/server/features/timeOffTypes/queries';
 import type { ViewerContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
 import { reserveRecordId } from '@/server/platform/idempotency';
@@ -19,9 +20,8 @@ import { lockWorkers } from '@/server/platform/locks';
 import { auditStatusChanges } from './audit';
 import { BALANCE_COLUMNS, isLiveRequest, joinDrawnHours } from './conditions';
 import { listRequestsById } from './queries';
-import { loadTimeOffType } from './types';
 
-interface Requester extends Pick<RequestConstraints, 'hireDate' | 'balances' | 'requests'> {
+interface Requester extends Pick<RequestConstraints, 'balances' | 'requests'> {
   assigneeId: string | null;
   deciderIds: string[];
 }
@@ -40,7 +40,7 @@ function loadRequester(
   const years = parts.map(({ startDate }) => getYear(startDate));
   const isRequestedYear = sql`year BETWEEN ${Math.min(...years)} AND ${Math.max(...years)}`;
   return db.queryRow<Requester>(sql`
-    SELECT worker.hire_date, ${selectAssigneeId(today)} AS assignee_id,
+    SELECT ${selectAssigneeId(today)} AS assignee_id,
       ${selectDeciderIds(tenantId, today)} AS decider_ids,
       (SELECT coalesce(json_agg(balance), '[]') FROM (
         SELECT year, ${BALANCE_COLUMNS} FROM time_off_grants time_off_grant ${joinDrawnHours('time_off_grant')}

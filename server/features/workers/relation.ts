@@ -1,20 +1,15 @@
 import sql from 'sql-template-tag';
 import type { Relation } from '@/domain/rules/permissions';
 import type { Viewer, ViewerContext } from '@/server/platform/context';
-import { ForbiddenError, NotFoundError, RuleError } from '@/server/platform/errors';
-
-const WORKER_NOT_FOUND_MESSAGE = 'This worker does not exist, or was deleted.';
+import { createUnknownRecordError, ForbiddenError, type ApiError } from '@/server/platform/errors';
 
 export function getRelation(viewer: Viewer, worker: { id: string; path: string }): Relation {
   const isSelf = worker.id === viewer.id;
   return { role: viewer.role, isSelf, isInScope: !isSelf && worker.path.startsWith(viewer.path) };
 }
 
-/** An unknown worker is a 404 when the path names them, and a 422 when the input `field` does. */
-export function createUnknownWorkerError(field?: string): NotFoundError | RuleError {
-  return field
-    ? new RuleError('unknown_worker', WORKER_NOT_FOUND_MESSAGE, field)
-    : new NotFoundError(WORKER_NOT_FOUND_MESSAGE);
+export function createUnknownWorkerError(field?: string): ApiError {
+  return createUnknownRecordError('unknown_worker', 'This worker', field);
 }
 
 export async function loadRelation(

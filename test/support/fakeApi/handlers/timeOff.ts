@@ -39,7 +39,6 @@ function submitRequests(
   const drafts = parts.map((part) => ({ ...part, typeId, hoursPerDay, comment: fields.comment || null }));
   const violation = findRequestViolation(drafts, {
     today,
-    hireDate: viewer.hireDate,
     isTypeActive: Boolean(getType(data, typeId)?.active),
     balances: listBalancesOf(data, viewer.id).filter((balance) => balance.typeId === typeId),
     requests: listRequestsOf(data, viewer.id),
