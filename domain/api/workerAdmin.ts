@@ -96,7 +96,7 @@ export const workerAdminRoutes = {
     params: idParams,
     body: z.object({
       exitDate: dateField,
-      /** Defaults to the leaver's own manager. A member of the leaver's team takes the leaver's place. */
+      /** Defaults to the leaver's own manager. A member of the leaver's team replaces the leaver. */
       newManagerId: idField.nullish(),
       reopenPosition: booleanField.nullish(),
       version: versionField,

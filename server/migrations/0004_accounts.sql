@@ -36,7 +36,7 @@ CREATE TABLE accounts (
   password_hash text,
   invited_at timestamptz(3),
   last_sign_in_at timestamptz(3),
-  -- Codes go here, so that editing workers.email gives an admin no way into the account.
+  -- Codes go here, so that editing workers.email gives an admin no access to the account.
   last_sign_in_email text,
   -- The entryUUID or objectGUID of the first directory sign-in, in hex.
   directory_entry_id text,

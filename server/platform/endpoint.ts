@@ -44,7 +44,7 @@ async function authenticateRequest({ services, request }: HttpContext): Promise<
 /**
  * Implements a route for a signed-in worker. The handler runs in the tenant's transaction, which is
  * read-only for GET. Throwing rolls it back. Returning an ApiError commits and then refuses, for
- * writes that must outlast the refusal, such as a count of failed attempts.
+ * writes that must persist despite the error, such as a count of failed attempts.
  */
 export function defineEndpoint<R extends Route & { access: Exclude<Access, 'public'> }>(
   route: R,

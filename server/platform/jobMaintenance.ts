@@ -13,7 +13,7 @@ export async function recordHeartbeat(pool: Pool, runnerId: string): Promise<voi
 
 export async function releaseAbandonedJobs(pool: Pool): Promise<void> {
   await pool.query(sql`DELETE FROM job_runners WHERE heartbeat_at < ${HEARTBEAT_DEADLINE}`);
-  // The condition on locked_at spares a new runner that has yet to record its first heartbeat.
+  // The condition on locked_at excludes a new runner that has yet to record its first heartbeat.
   await pool.query(sql`
     SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs
     WHERE locked_at < ${HEARTBEAT_DEADLINE} AND locked_by NOT IN (SELECT id FROM job_runners)

@@ -16,7 +16,7 @@ export async function lockOrganization({ db, tenantId }: TenantContext): Promise
 }
 
 /**
- * Serializes writes to these workers' grants and requests, and holds the reporting lines still.
+ * Serializes writes to these workers' grants and requests, and blocks changes to reporting lines.
  * `workerIds` may be an SQL array expression, which saves the round trip that reads them.
  */
 export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: string[] | Sql): Promise<void> {

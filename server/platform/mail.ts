@@ -96,7 +96,7 @@ export const sendMailJob = defineMailJob('send_mail', async (_context, { content
 
 interface QueueOptions {
   job: Job;
-  /** Bulk mail leaves only while no other mail is waiting. */
+  /** Bulk mail is sent only while no other mail is queued. */
   isBulk: boolean;
 }
 

@@ -12,7 +12,7 @@ function usesDirectory(alias: string): Sql {
   return sql`EXISTS (SELECT FROM directories WHERE directories.tenant_id = ${raw(alias)}.tenant_id)`;
 }
 
-/** Active and `userEnabled`: gets in once their credentials are verified. */
+/** Active and `userEnabled`: is given a session once their credentials are verified. */
 export function isAuthorizedUser(alias: string, today: string): Sql {
   return sql`(${raw(alias)}.user_enabled AND ${isActive(alias, today)})`;
 }

@@ -23,7 +23,7 @@ export async function handleEmailChange(
   await revokePasswordCodes(context, workerId);
 
   if (account.lastSignInAt === null) {
-    // The previous address may be a stranger's, who must not keep a password or learn the new address.
+    // The previous address may be a third party's, who must not keep a password or learn the new address.
     await context.db.execute(sql`
       UPDATE accounts SET password_hash = NULL, invited_at = NULL
       WHERE tenant_id = ${context.tenantId} AND worker_id = ${workerId}`);

@@ -7,7 +7,7 @@ import { buildInvitationOpening, sendInvitationJob } from './codeMail';
 import { isAuthorizedUser, needsInvitation } from './conditions';
 import { SECURITY_EMAIL } from './queries';
 
-/** `soleWorkerId` is null for a bulk invitation, whose mail yields to all other mail. */
+/** `soleWorkerId` is null for a bulk invitation, whose mail has the lowest priority. */
 async function inviteMatchingWorkers(
   context: TenantContext,
   condition: Sql,

@@ -72,7 +72,7 @@ export async function countAttempt(
     WHERE ${matchThrottle(tenantId, action, subject)}`);
 }
 
-/** Takes back one counted attempt that turned out not to be a failure. */
+/** Decrements the count for an attempt that was not a failure. */
 export async function revertAttempt(
   { db, tenantId }: TenantContext,
   action: ThrottledAction,

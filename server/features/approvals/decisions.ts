@@ -16,7 +16,7 @@ import {
 import type { ViewerContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
 import { ForbiddenError, RuleError, type ApiError } from '@/server/platform/errors';
-import { buildDecisionNotice, buildLowBalanceAlert, settleApprovalItems } from './notifications';
+import { buildDecisionNotice, buildLowBalanceAlert, deleteApprovalItems } from './notifications';
 
 /** Repeating the decision that a request already has is not refused. */
 function findRefusal(request: LockedRequest, viewerId: string, { decision }: Decision): ApiError | undefined {
@@ -55,7 +55,7 @@ async function saveDecisions(
       UPDATE time_off_requests
       SET status = ${decision}, approver_id = ${viewer.id}, decision_reason = ${reason || null}, decided_at = ${now}
       WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(ids)}`),
-    settleApprovalItems(context, ids),
+    deleteApprovalItems(context, ids),
     decision === 'denied' && reconcileCarryOver(context, buildReleaseFilter(requests)),
     sendNotifications(context, [
       ...requests.map((request) => buildDecisionNotice(request, decision, today)),

@@ -90,7 +90,7 @@ export function buildLowBalanceAlert(request: RequestSubject & { available: numb
 }
 
 /** Deletes the approval items and reminders of requests that are no longer pending. */
-export async function settleApprovalItems(
+export async function deleteApprovalItems(
   { db, tenantId }: TenantContext,
   requestIds: string[],
 ): Promise<void> {

@@ -70,7 +70,7 @@ export async function verifyDirectoryPassword(
       const [entry, secondEntry] = await findEntries(client, config, email);
       if (entry && !secondEntry) return (await tryBind(client, entry.dn, password)) ? entry.id : null;
       if (secondEntry) log.warn({ tenantId }, 'sign-in address matches more than one directory entry');
-      // Binds all the same, so that timing does not reveal which addresses the directory has.
+      // Binds regardless, so that timing does not reveal which addresses the directory has.
       await client.bind(config.bindDn, config.bindPassword);
       return null;
     });

@@ -73,7 +73,7 @@ export async function runInDirectory<Result>(
     return await Promise.race([runExchange(), timeout]);
   } finally {
     clearTimeout(timer);
-    // Not awaited, because an unresponsive directory would delay the reply again.
+    // Not awaited, because an unresponsive directory would delay the response again.
     client.unbind().catch(noop);
   }
 }

@@ -57,7 +57,7 @@ export async function canEntryUseAccount(
   account: Account,
 ): Promise<boolean> {
   if (account.directoryEntryId !== null) return account.directoryEntryId === entryId;
-  // An account that was used with a local password is not handed over by an edited address either.
+  // An edited address must not link an account that was last used under another address.
   if (account.securityEmail !== account.email) return false;
   const linkedAccountCount = await db.execute(
     sql`SELECT FROM accounts WHERE tenant_id = ${tenantId} AND directory_entry_id = ${entryId}`,

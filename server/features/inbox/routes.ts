@@ -22,7 +22,7 @@ export const inboxEndpoints: Endpoint[] = [
 
   defineEndpoint(inboxRoutes.updateInboxItem, async (context, { params, body }) => {
     const item = await lockOwnInboxItem(context, params.id);
-    // An approval item exists only while its request is pending, and stays until that is settled.
+    // An approval item exists only while its request is pending, and cannot be dismissed.
     const changes = body.dismissed && item.category === 'approval' ? { read: true, dismissed: false } : body;
     const read = changes.read ?? item.read;
     const dismissed = changes.dismissed ?? item.dismissed;
@@ -33,7 +33,7 @@ export const inboxEndpoints: Endpoint[] = [
   }),
 
   defineEndpoint(inboxRoutes.markInboxRead, async ({ db, tenantId, viewer }, { body }) => {
-    // A locked item is being settled or changed. Waiting for it could deadlock with a bulk approval.
+    // A locked item is being deleted or updated. Waiting for it could deadlock with a bulk approval.
     await db.execute(sql`
       UPDATE notifications SET read = true
       WHERE tenant_id = ${tenantId} AND id = ANY(ARRAY(

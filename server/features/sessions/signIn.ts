@@ -68,7 +68,7 @@ export async function signIn(services: Services, request: SignInRequest): Promis
 
     const { hasSecondFactor, recoveryCodes } = secondFactor;
     if (recoveryCodes) await deleteWorkerSessions(context, workerId);
-    // This sign-in confirms a changed address, so the previous one must lose its way in.
+    // This sign-in confirms a changed address, so the codes sent to the previous one must expire.
     if (account.securityEmail !== account.email) await revokePasswordCodes(context, workerId);
     if (identity.directoryEntryId) await linkDirectoryEntry(context, workerId, identity.directoryEntryId);
     const sessionId = await createSession(context, workerId, {

@@ -12,7 +12,7 @@ import { generateToken, hashToken } from '@/server/platform/randomTokens';
 import type { Services } from '@/server/platform/services';
 import { deleteSession, isSessionLive } from './queries';
 
-/** A rotated token stays valid this long, for a client that did not receive the reply. */
+/** A rotated token stays valid this long, for a client that did not receive the response. */
 const ROTATION_GRACE_MS = 30 * SECOND_MS;
 
 export type TokenPair = Required<Tokens>;

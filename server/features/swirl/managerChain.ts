@@ -19,7 +19,7 @@ export function loadManagerChain(
   const selectWorker = (id: Sql): Sql => sql`
     SELECT worker.id, worker.first_name, worker.last_name, worker.email, worker.location,
            CASE WHEN period.valid_from < worker.hire_date THEN (
-             -- The date falls in a stretch before a rehire.
+             -- The date falls in an employment before a rehire.
              SELECT max(valid_from) FROM job_periods
              WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND starts_with_hire AND valid_from <= ${date}
            ) ELSE worker.hire_date END AS hire_date,

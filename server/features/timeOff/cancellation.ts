@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { canCancelRequest } from '@/domain/rules/timeOff';
 import { isAuthorizedUser } from '@/server/features/accounts/conditions';
-import { buildCancellationNotice, settleApprovalItems } from '@/server/features/approvals/notifications';
+import { buildCancellationNotice, deleteApprovalItems } from '@/server/features/approvals/notifications';
 import { buildReleaseFilter, reconcileCarryOver } from '@/server/features/grants/carryOver';
 import { sendNotification } from '@/server/features/inbox/notifications';
 import { isBelowPath } from '@/server/features/workers/conditions';
@@ -25,7 +25,7 @@ async function saveCancellations(context: TenantContext, requests: RequestRow[])
     context.db.execute(sql`
       UPDATE time_off_requests SET status = 'cancelled'
       WHERE tenant_id = ${context.tenantId} AND id = ${matchAnyId(ids)}`),
-    settleApprovalItems(context, ids),
+    deleteApprovalItems(context, ids),
     reconcileCarryOver(context, buildReleaseFilter(requests)),
     auditStatusChanges(context, requests, 'cancelled'),
   ]);

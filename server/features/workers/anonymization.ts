@@ -25,7 +25,7 @@ const PERSONAL_ROWS = [
   ['private_notes', 'author_id'],
 ] as const;
 
-/** Replaces each name that stands beside the worker's id, such as `managerName` beside `managerId`. */
+/** Replaces each name that is paired with the worker's id, such as `managerName` with `managerId`. */
 function replaceAuditedNames(values: Sql, workerId: string): Sql {
   return sql`${values} || (
     SELECT coalesce(jsonb_object_agg(key, ${formatFullName(ANONYMOUS_NAME)}::text), '{}')

@@ -1,4 +1,4 @@
-// What is to happen on a worker's exit date. `exits.ts` carries it out.
+// Validates and stores the options of an exit, which `exits.ts` applies on the exit date.
 import sql from 'sql-template-tag';
 import type { ExitPlan } from '@/domain/api/roster';
 import { formatLongDate } from '@/domain/rules/dates';

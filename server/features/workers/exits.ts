@@ -28,7 +28,7 @@ interface DueExit {
   reopenPosition: boolean;
 }
 
-/** The chosen manager, unless they have left since or now sit too deep to take the team. */
+/** The chosen manager, unless they have left since or the move would exceed the depth limit. */
 async function findSuccessor(
   context: TenantContext,
   exit: DueExit,
@@ -52,7 +52,7 @@ async function reassignReports(context: TenantContext, exit: DueExit, leaver: Wo
   const successor = await findSuccessor(context, exit, leaver, reportIds);
   const effectiveDate = exit.exitDate;
   if (successor && isInSubtree(successor, leaver)) {
-    // A successor from inside the team first takes the leaver's place, or the move would make a cycle.
+    // A successor from inside the team first moves to the leaver's manager, which avoids a cycle.
     await moveReports(context, {
       reportIds: [successor.id],
       previous: successor,
@@ -91,7 +91,7 @@ export async function applyDueExits(context: TenantContext): Promise<void> {
 
 /**
  * Starts every write to workers. It takes the organization lock and applies the exits that the job has
- * not reached yet, so that the write never meets an active worker with an inactive manager.
+ * not reached yet, so that the write never reads an active worker with an inactive manager.
  */
 export async function beginWorkerWrite(context: TenantContext): Promise<void> {
   await Promise.all([lockOrganization(context), applyDueExits({ ...context, actorId: null })]);

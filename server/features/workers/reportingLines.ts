@@ -1,4 +1,4 @@
-// Keeps `manager_id` and `path` in step. Every write here runs under `lockOrganization`.
+// Keeps `manager_id` and `path` consistent. Every write here runs under `lockOrganization`.
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX_HIERARCHY_DEPTH } from '@/domain/rules/organization';
 import { reassignPendingApprovals } from '@/server/features/approvals/routing';

@@ -1,4 +1,4 @@
-// What a worker who leaves or is deleted no longer holds.
+// Removes an exited or deleted worker from org units and positions.
 import sql from 'sql-template-tag';
 import type { PositionState } from '@/domain/rules/positions';
 import { writeAuditEntries } from '@/server/platform/audit';
