@@ -1,6 +1,77 @@
 import type { ReactElement } from 'react';
+import { BalanceCard } from '@/components/home/BalanceCard';
+import { CardRow } from '@/components/home/CardRow';
+import { NextTimeOffCard } from '@/components/home/NextTimeOffCard';
+import { PendingApprovalsCard } from '@/components/home/PendingApprovalsCard';
+import { SetupCard } from '@/components/home/SetupCard';
+import { TeamCard } from '@/components/home/TeamCard';
+import { UnreadCard } from '@/components/home/UnreadCard';
+import { UpcomingCard } from '@/components/home/UpcomingCard';
 import { Screen } from '@/components/Screen';
+import { WriteButton } from '@/components/WriteButton';
+import { setupRoutes } from '@/domain/api/setup';
+import { parseDate } from '@/domain/rules/dates';
+import { useInboxCounts } from '@/hooks/inbox';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import { useClockValue, useToday } from '@/hooks/useToday';
+import type { TabScreenProps } from '@/types/navigation';
 
-export function HomeScreen(): ReactElement {
-  return <Screen title="Home" />;
+function getGreeting(now: Date): string {
+  if (now.getHours() < 12) return 'Good morning';
+  return now.getHours() < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const { firstName, role, tenant } = useSignedInWorker();
+  const today = useToday();
+  const greeting = useClockValue(getGreeting);
+  const refetchVisibleQueries = useRefetchVisibleQueries();
+  const approvalCount = useInboxCounts().approval;
+  const setupSteps = useRouteQuery(setupRoutes.getSetupStatus, {}, { enabled: role === 'admin' }).data?.steps;
+  const screenProps = {
+    title: `${greeting}, ${firstName}`,
+    subtitle: `${parseDate(today).format('dddd D MMMM')} · ${tenant.name}`,
+    onRefresh: refetchVisibleQueries,
+  };
+
+  if (setupSteps && !setupSteps.worker && !setupSteps.grant) {
+    return (
+      <Screen {...screenProps}>
+        <CardRow>
+          <SetupCard steps={setupSteps} />
+          <UnreadCard />
+        </CardRow>
+      </Screen>
+    );
+  }
+
+  function renderHighlight(): ReactElement {
+    if (role === 'employee') return <NextTimeOffCard />;
+    const isSetupNext = setupSteps && Object.values(setupSteps).includes(false) && approvalCount === 0;
+    return isSetupNext ? <SetupCard steps={setupSteps} /> : <PendingApprovalsCard />;
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      actions={
+        <WriteButton
+          icon="add"
+          label="Request time off"
+          onPress={() => navigation.navigate('TimeOffRequest')}
+        />
+      }
+    >
+      <CardRow firstFlexGrow={6}>
+        <BalanceCard />
+        {renderHighlight()}
+      </CardRow>
+      <CardRow>
+        <UnreadCard />
+        {role === 'employee' ? <UpcomingCard /> : <TeamCard />}
+      </CardRow>
+    </Screen>
+  );
 }

@@ -4,6 +4,7 @@ import type { ColorName } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 const VARIANT_CLASSES = {
+  hero: 'font-heading-bold text-[3.5rem] leading-[4rem]',
   display: 'font-heading-bold text-4xl leading-[2.75rem]',
   figure: 'font-heading-bold text-2xl',
   title: 'font-heading-bold text-2xl',

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type { Route, RouteInput, RouteOutput } from '@/domain/api/route';
 import { callRoute } from '@/lib/httpClient';
-import { buildQueryKey } from '@/lib/queryClient';
+import { invalidateRoutes } from '@/lib/queryClient';
 
 export type RouteMutation<R extends Route> = UseMutationResult<RouteOutput<R>, Error, RouteInput<R>>;
 
@@ -26,8 +26,8 @@ export function useRouteMutation<R extends Route>(
   const queryClient = useQueryClient();
 
   function invalidateReads(): void {
-    const queryKeys = invalidates === 'all' ? [undefined] : invalidates.map((read) => buildQueryKey(read));
-    for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+    if (invalidates === 'all') void queryClient.invalidateQueries();
+    else invalidateRoutes(queryClient, invalidates);
   }
 
   return useMutation({

@@ -14,8 +14,13 @@ function subscribeToClock(listener: () => void): () => void {
   };
 }
 
+/** Text derived from the current time. The component renders again when the text changes. */
+export function useClockValue(deriveText: (now: Date) => string): string {
+  return useSyncExternalStore(subscribeToClock, () => deriveText(new Date()));
+}
+
 /** Today as `YYYY-MM-DD` in the tenant's time zone. The component renders again when the date changes. */
 export function useToday(): string {
   const { timeZone } = useSignedInWorker().tenant;
-  return useSyncExternalStore(subscribeToClock, () => getDateInTimeZone(new Date(), timeZone));
+  return useClockValue((now) => getDateInTimeZone(now, timeZone));
 }

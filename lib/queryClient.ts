@@ -1,4 +1,5 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type { Page } from '@/domain/api/pagination';
 import type { Route } from '@/domain/api/route';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { hasErrorStatus } from './apiError';
@@ -6,6 +7,25 @@ import { hasErrorStatus } from './apiError';
 /** Without `input`, the key matches every query of the route. */
 export function buildQueryKey(route: Route, input?: object): unknown[] {
   return input ? [route.path, input] : [route.path];
+}
+
+export function invalidateRoutes(queryClient: QueryClient, routes: readonly Route[]): void {
+  for (const route of routes) void queryClient.invalidateQueries({ queryKey: buildQueryKey(route) });
+}
+
+/** Removes items from the route's paged queries, ahead of their refetch. */
+export function removeCachedItems(queryClient: QueryClient, route: Route, itemIds: string[]): void {
+  queryClient.setQueriesData<InfiniteData<Page<{ id: string }>>>(
+    { queryKey: [...buildQueryKey(route, {}), 'pages'] },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter(({ id }) => !itemIds.includes(id)),
+        })),
+      },
+  );
 }
 
 export function createQueryClient(): QueryClient {

@@ -24,8 +24,8 @@ export type StackParamList = {
   WorkerProfile: { workerId: string; tab?: string };
   TimeOffRequest: undefined;
   TeamCalendar: undefined;
+  Attention: { rule?: string } | undefined;
   Notes: { tab?: string } | undefined;
-  Attention: undefined;
   NotFound: undefined;
 };
 

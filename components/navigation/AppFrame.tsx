@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navig
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxSync } from '@/components/inbox/InboxSync';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
 import { useLayout } from '@/hooks/useLayout';
@@ -24,6 +25,7 @@ export function AppFrame({ state, children }: AppFrameProps): ReactElement {
 
   return (
     <View className="flex-1 flex-row">
+      {worker && <InboxSync key={worker.id} />}
       {worker && tabsRoute && isTablet && !isSettingPassword && (
         // The rail overlaps the screen by the inset that both of them add.
         <View className="z-20 flex-row" style={{ marginRight: -insets.left }}>

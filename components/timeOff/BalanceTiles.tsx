@@ -8,6 +8,7 @@ import { BalanceTile } from './BalanceTile';
 
 interface BalanceTilesProps {
   query: BalancesQuery;
+  maxCount?: number;
   onPress?: () => void;
 }
 
@@ -22,7 +23,7 @@ export function NoGrantState(): ReactElement {
 }
 
 /** A tile for each balance of `query`, or its loading, error or empty state. */
-export function BalanceTiles({ query, onPress }: BalanceTilesProps): ReactElement {
+export function BalanceTiles({ query, maxCount, onPress }: BalanceTilesProps): ReactElement {
   return (
     <QueryContent query={query} skeleton={<Skeleton className="h-[140px]" />}>
       {({ items }) =>
@@ -30,7 +31,7 @@ export function BalanceTiles({ query, onPress }: BalanceTilesProps): ReactElemen
           <NoGrantState />
         ) : (
           <View className="flex-row flex-wrap gap-3">
-            {items.map((balance) => (
+            {items.slice(0, maxCount).map((balance) => (
               <BalanceTile key={balance.typeId} balance={balance} onPress={onPress} />
             ))}
           </View>

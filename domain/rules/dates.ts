@@ -79,13 +79,18 @@ export function formatLongDate(date: string): string {
 }
 
 /** For example "14–18 June". The year is shown when it differs from the year of `today`. */
-export function formatDateRange(startDate: string, endDate: string, today: string): string {
+export function formatDateRange(
+  startDate: string,
+  endDate: string,
+  today: string,
+  monthFormat: 'MMMM' | 'MMM' = 'MMMM',
+): string {
   const start = parseDate(startDate);
   const end = parseDate(endDate);
   if (start.year() !== end.year()) return `${formatLongDate(startDate)} – ${formatLongDate(endDate)}`;
-  const endText = end.format(end.year() === getYear(today) ? 'D MMMM' : 'D MMMM YYYY');
+  const endText = end.format(end.year() === getYear(today) ? `D ${monthFormat}` : `D ${monthFormat} YYYY`);
   if (startDate === endDate) return endText;
   return start.month() === end.month()
     ? `${start.date()}–${endText}`
-    : `${start.format('D MMMM')} – ${endText}`;
+    : `${start.format(`D ${monthFormat}`)} – ${endText}`;
 }

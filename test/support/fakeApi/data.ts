@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { AttentionEntry, MidpointCost } from '@/domain/api/attention';
 import type { Feedback } from '@/domain/api/feedback';
 import type { Holiday } from '@/domain/api/holidays';
+import type { InboxItem, NotificationPreference } from '@/domain/api/inbox';
 import type { Note } from '@/domain/api/notes';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import type { TimeOffType } from '@/domain/api/timeOffTypes';
@@ -72,6 +74,11 @@ export function createFakeData() {
     timeOffRequests: [] as TimeOffRequest[],
     requestsBySubmissionId: new Map<string, TimeOffRequest[]>(),
     holidays: [] as Holiday[],
+    /** Oldest first. */
+    inboxItems: [] as InboxItem[],
+    preferencesByWorkerId: new Map<string, NotificationPreference[]>(),
+    /** By rule. */
+    attentionLists: {} as Record<string, { items: AttentionEntry[]; costsToMidpoint?: MidpointCost[] }>,
     sessions: [] as { id: string; workerId: string; accessToken: string | null; refreshToken: string }[],
   };
 }

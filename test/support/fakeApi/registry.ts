@@ -1,5 +1,8 @@
 import { accountHandlers } from './handlers/accounts';
+import { approvalHandlers } from './handlers/approvals';
+import { attentionHandlers } from './handlers/attention';
 import { feedbackHandlers } from './handlers/feedback';
+import { inboxHandlers } from './handlers/inbox';
 import { noteHandlers } from './handlers/notes';
 import { secondFactorHandlers } from './handlers/secondFactor';
 import { sessionHandlers } from './handlers/sessions';
@@ -11,7 +14,10 @@ import { workerHandlers } from './handlers/workers';
 // prettier-ignore
 export const featureHandlers = [
   ...accountHandlers,
+  ...approvalHandlers,
+  ...attentionHandlers,
   ...feedbackHandlers,
+  ...inboxHandlers,
   ...noteHandlers,
   ...secondFactorHandlers,
   ...sessionHandlers,

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { InlineMessage } from '@/components/InlineMessage';
+import { FeedbackEditor } from '@/components/profile/FeedbackEditor';
+import { NoteEditor } from '@/components/profile/NoteEditor';
+import { QueryList } from '@/components/QueryList';
+import { SectionHeader } from '@/components/SectionHeader';
+import { attentionRoutes, type AttentionEntry } from '@/domain/api/attention';
+import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';
+import { formatCount } from '@/domain/rules/text';
+import { useOfflineReason } from '@/hooks/useIsOnline';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
+import { EntryRow, type EditorName } from './EntryRow';
+import { MidpointCosts } from './MidpointCosts';
+
+/** The workers whom one rule flags. */
+export function RulePane({ rule }: { rule: AttentionRule }): ReactElement {
+  const query = usePagedRouteQuery(attentionRoutes.listAttentionEntries, { params: { rule }, query: {} });
+  const offlineReason = useOfflineReason();
+  const refetchVisibleQueries = useRefetchVisibleQueries();
+  const [editor, setEditor] = useState<{ worker: AttentionEntry; name: EditorName | null }>();
+  const { title, noun, caption } = ATTENTION_TEXTS[rule];
+  const editorProps = editor && {
+    worker: editor.worker,
+    onClose: () => setEditor({ ...editor, name: null }),
+  };
+
+  return (
+    <Card padded={false} className="flex-1">
+      <View className="flex-1 gap-3 px-5 pt-5">
+        <SectionHeader title={query.data ? formatCount(query.data.total, noun) : title} subtitle={caption} />
+        <InlineMessage tone="warning" message={query.data && offlineReason} />
+        <QueryList
+          query={query}
+          getKey={({ id }) => id}
+          header={<MidpointCosts costs={query.data?.costsToMidpoint ?? []} />}
+          empty={<EmptyState icon="checkmark-done-outline" tone="success" title="This applies to nobody" />}
+          onRefresh={refetchVisibleQueries}
+          renderItem={(entry) => (
+            <EntryRow entry={entry} onOpenEditor={(name) => setEditor({ worker: entry, name })} />
+          )}
+        />
+      </View>
+      {editorProps && (
+        <>
+          <FeedbackEditor {...editorProps} visible={editor.name === 'feedback'} />
+          <NoteEditor {...editorProps} visible={editor.name === 'note'} />
+        </>
+      )}
+    </Card>
+  );
+}

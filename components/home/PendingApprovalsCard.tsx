@@ -1,0 +1,40 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/Avatar';
+import { QueryPlaceholder } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
+import { formatCount } from '@/domain/rules/text';
+import { useInboxSummary } from '@/hooks/inbox';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useClockValue } from '@/hooks/useToday';
+import { HighlightCard } from './HighlightCard';
+
+function describeWait(oldestCreatedAt: string | null | undefined, now: Date): string {
+  if (!oldestCreatedAt) return 'Nobody is waiting for you';
+  const wait = moment.duration(moment(now).diff(oldestCreatedAt));
+  if (wait.asHours() < 1) return 'Sent within the last hour';
+  const waitText =
+    wait.asDays() < 1 ? formatCount(wait.hours(), 'hour') : formatCount(Math.floor(wait.asDays()), 'day');
+  return `The oldest has waited ${waitText}`;
+}
+
+export function PendingApprovalsCard(): ReactElement {
+  const { openTab } = useAppNavigation();
+  const query = useInboxSummary();
+  const approvals = query.data?.pendingApprovals;
+  const caption = useClockValue((now) => describeWait(approvals?.oldestCreatedAt, now));
+  if (!approvals) return <QueryPlaceholder query={query} skeleton={<Skeleton className="min-h-52 grow" />} />;
+  return (
+    <HighlightCard
+      title="Pending approvals"
+      figure={approvals.count}
+      caption={caption}
+      actionLabel={approvals.count > 0 ? 'Review' : 'Open'}
+      onPress={() => openTab('Inbox', { segment: 'approval' })}
+    >
+      {approvals.requesters.map((requester) => (
+        <Avatar key={requester.id} person={requester} size={36} />
+      ))}
+    </HighlightCard>
+  );
+}
