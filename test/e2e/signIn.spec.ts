@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
-import { TEST_PASSWORD } from '@/test/support/tenant';
 import { expect, expectAccessible, test } from './support';
-
-async function submitTenantCode(page: Page, code: string) {
-  await page.getByLabel('Tenant code').fill(code);
-  await page.getByRole('button', { name: 'Continue' }).tap();
-}
-
-async function submitCredentials(page: Page, email: string, password = TEST_PASSWORD) {
-  await page.getByLabel('Work email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).tap();
-}
+import { submitCredentials, submitTenantCode } from './support/signInForms';
 
 test('acceptance 1: an unknown tenant code shows "Tenant not found" and stays on the screen', async ({
   page,
