@@ -4,6 +4,7 @@ import { CardRow } from '@/components/home/CardRow';
 import { NextTimeOffCard } from '@/components/home/NextTimeOffCard';
 import { PendingApprovalsCard } from '@/components/home/PendingApprovalsCard';
 import { SetupCard } from '@/components/home/SetupCard';
+import { SetupOutcomes } from '@/components/home/SetupOutcomes';
 import { TeamCard } from '@/components/home/TeamCard';
 import { UnreadCard } from '@/components/home/UnreadCard';
 import { UpcomingCard } from '@/components/home/UpcomingCard';
@@ -12,11 +13,15 @@ import { WriteButton } from '@/components/WriteButton';
 import { setupRoutes } from '@/domain/api/setup';
 import { parseDate } from '@/domain/rules/dates';
 import { useInboxCounts } from '@/hooks/inbox';
+import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { useClockValue, useToday } from '@/hooks/useToday';
 import type { TabScreenProps } from '@/types/navigation';
+
+// The set-up status scans every worker. The admin's own writes invalidate it sooner.
+const SETUP_STALE_TIME_MS = 10 * 60_000;
 
 function getGreeting(now: Date): string {
   if (now.getHours() < 12) return 'Good morning';
@@ -26,10 +31,15 @@ function getGreeting(now: Date): string {
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { firstName, role, tenant } = useSignedInWorker();
   const today = useToday();
+  const isPhone = useLayout() === 'phone';
   const greeting = useClockValue(getGreeting);
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const approvalCount = useInboxCounts().approval;
-  const setupSteps = useRouteQuery(setupRoutes.getSetupStatus, {}, { enabled: role === 'admin' }).data?.steps;
+  const setupSteps = useRouteQuery(
+    setupRoutes.getSetupStatus,
+    {},
+    { enabled: role === 'admin', staleTime: SETUP_STALE_TIME_MS },
+  ).data?.steps;
   const screenProps = {
     title: `${greeting}, ${firstName}`,
     subtitle: `${parseDate(today).format('dddd D MMMM')} · ${tenant.name}`,
@@ -43,6 +53,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <SetupCard steps={setupSteps} />
           <UnreadCard />
         </CardRow>
+        <SetupOutcomes />
       </Screen>
     );
   }
@@ -64,10 +75,17 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         />
       }
     >
-      <CardRow firstFlexGrow={6}>
-        <BalanceCard />
-        {renderHighlight()}
-      </CardRow>
+      {isPhone ? (
+        <>
+          {renderHighlight()}
+          <BalanceCard />
+        </>
+      ) : (
+        <CardRow firstFlexGrow={6}>
+          <BalanceCard />
+          {renderHighlight()}
+        </CardRow>
+      )}
       <CardRow>
         <UnreadCard />
         {role === 'employee' ? <UpcomingCard /> : <TeamCard />}

@@ -7,6 +7,7 @@ import { DenyDialog } from '@/components/inbox/DenyDialog';
 import { InboxItemList } from '@/components/inbox/InboxItemList';
 import { RequestPane } from '@/components/inbox/RequestPane';
 import { useInboxActions } from '@/components/inbox/useInboxActions';
+import { useOpenRequest } from '@/components/inbox/useOpenRequest';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
@@ -18,7 +19,6 @@ import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@/domain/api
 import { useDecisions, usePendingApprovals } from '@/hooks/approvals';
 import { useInboxCounts } from '@/hooks/inbox';
 import { useOfflineReason } from '@/hooks/useIsOnline';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { TabScreenProps } from '@/types/navigation';
@@ -31,21 +31,24 @@ const SEGMENT_LABELS: Record<NotificationCategory, string> = {
 
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
   const segment = NOTIFICATION_CATEGORIES.find((name) => name === route.params?.segment) ?? 'notification';
-  const chosenRequestId = idField.safeParse(route.params?.requestId).data;
-  const isPhone = useLayout() === 'phone';
-  const isVisible = useIsScreenVisible();
+  const layout = useLayout();
+  const isPhone = layout === 'phone';
+  const isListNarrow = layout === 'tabletPortrait';
   const offlineReason = useOfflineReason();
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const counts = useInboxCounts();
   const approvalsQuery = usePendingApprovals();
   const actions = useInboxActions();
   const [isSelecting, setIsSelecting] = useState(false);
-  const [denial, setDenial] = useState<{ approval: Approval; visible: boolean }>();
+  const [approvalToDeny, setApprovalToDeny] = useState<Approval | null>(null);
 
-  const approvals = approvalsQuery.data?.items ?? [];
-  const defaultRequestId = segment === 'approval' && !isPhone ? approvals[0]?.id : undefined;
-  const openRequestId = chosenRequestId ?? defaultRequestId;
-  const openApproval = approvals.find(({ id }) => id === openRequestId);
+  const { openRequestId, openApproval } = useOpenRequest({
+    addressedRequestId: idField.safeParse(route.params?.requestId).data,
+    opensFirstByDefault: segment === 'approval' && !isPhone,
+    approvalsQuery,
+    setAddressedRequestId: openRequest,
+    markRequestRead: actions.markRequestRead,
+  });
 
   function openRequest(requestId: string | undefined): void {
     navigation.setParams({ requestId });
@@ -54,36 +57,26 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const decisions = useDecisions((decidedIds) => {
     if (openRequestId && decidedIds.includes(openRequestId)) openRequest(undefined);
   });
-  const controls = {
-    ...decisions,
-    startDenial: (approval: Approval) => setDenial({ approval, visible: true }),
-  };
-
-  // Once pinned, a request that is settled elsewhere says so, and is not replaced while it is being read.
-  const requestIdToPin = isVisible && !chosenRequestId && !approvalsQuery.isFetching && defaultRequestId;
-  useEffect(() => {
-    if (requestIdToPin) navigation.setParams({ requestId: requestIdToPin });
-  }, [navigation, requestIdToPin]);
-
-  const unreadRequestId = isVisible && !offlineReason && openApproval?.read === false && chosenRequestId;
-  const markRequestRead = useEffectEvent(actions.markRequestRead);
-  useEffect(() => {
-    if (unreadRequestId) void markRequestRead(unreadRequestId);
-  }, [unreadRequestId]);
+  const controls = { ...decisions, startDenial: setApprovalToDeny };
 
   function clearErrors(): void {
     decisions.clearError();
     actions.clearError();
   }
 
-  function openSegment(nextSegment: NotificationCategory): void {
+  function resetList(): void {
     clearErrors();
     setIsSelecting(false);
+  }
+
+  function openSegment(nextSegment: NotificationCategory): void {
+    resetList();
     navigation.setParams({ segment: nextSegment, requestId: undefined });
   }
 
-  // Home's card must lead to the Approve buttons, not to a selection that was left open.
-  useEffect(() => navigation.addListener('blur', () => setIsSelecting(false)), [navigation]);
+  // Home's card must lead to the Approve buttons, not to a selection or an error from the last visit.
+  const handleBlur = useEffectEvent(resetList);
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   function renderList(): ReactElement {
     const listProps = { openRequestId, onOpenRequest: openRequest };
@@ -94,6 +87,18 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
     return <ApprovalList {...approvalProps} onMarkRead={actions.markRequestRead} />;
   }
 
+  const segments = (
+    <SegmentedControl
+      label="Inbox segments"
+      options={NOTIFICATION_CATEGORIES.map((value) => ({
+        value,
+        label: SEGMENT_LABELS[value],
+        count: counts[value],
+      }))}
+      value={segment}
+      onChange={openSegment}
+    />
+  );
   const listActions = (
     <>
       {segment === 'approval' && counts.approval > 1 && (
@@ -126,19 +131,11 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         message={decisions.errorMessage ?? actions.errorMessage}
         action={{ label: 'Close', onPress: clearErrors }}
       />
+      {isListNarrow && segments}
       <SplitView
         list={
           <>
-            <SegmentedControl
-              label="Inbox segments"
-              options={NOTIFICATION_CATEGORIES.map((value) => ({
-                value,
-                label: SEGMENT_LABELS[value],
-                count: counts[value],
-              }))}
-              value={segment}
-              onChange={openSegment}
-            />
+            {!isListNarrow && segments}
             {renderList()}
           </>
         }
@@ -163,11 +160,11 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         backLabel={`Back to ${SEGMENT_LABELS[segment]}`}
         onCloseDetail={() => openRequest(undefined)}
       />
-      {denial && (
+      {approvalToDeny && (
         <DenyDialog
-          {...denial}
+          approval={approvalToDeny}
           sendDecision={decisions.sendDecision}
-          onClose={() => setDenial({ ...denial, visible: false })}
+          onClose={() => setApprovalToDeny(null)}
         />
       )}
     </Screen>

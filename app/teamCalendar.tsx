@@ -17,6 +17,7 @@ import {
   formatDateRange,
   getFirstDayOf,
   getLastDayOf,
+  getWorkWeek,
   parseDate,
 } from '@/domain/rules/dates';
 import type { DateRange } from '@/domain/rules/timeOff';
@@ -46,9 +47,8 @@ function getPeriod(unit: PeriodUnit, date: string, today: string): DateRange & {
     const title = parseDate(date).format('MMMM YYYY');
     return { startDate: getFirstDayOf('month', date), endDate: getLastDayOf('month', date), title };
   }
-  const monday = getFirstDayOf('isoWeek', date);
-  const friday = addDays(monday, 4);
-  return { startDate: monday, endDate: friday, title: formatDateRange(monday, friday, today) };
+  const week = getWorkWeek(date);
+  return { ...week, title: formatDateRange(week.startDate, week.endDate, today) };
 }
 
 export function TeamCalendarScreen({ navigation }: StackScreenProps<'TeamCalendar'>): ReactElement {

@@ -41,8 +41,8 @@ export function EntryRow({ entry, onOpenEditor }: EntryRowProps): ReactElement {
           onPress={() => openWorkerProfile(entry.id)}
         />
       </View>
-      <View className="mb-2 max-w-full flex-row flex-wrap gap-2">
-        {!isViewer && (
+      {!isViewer && (
+        <View className="mb-2 max-w-full flex-row flex-wrap gap-2">
           <Pill
             icon="chatbubble-outline"
             label="Feedback"
@@ -50,15 +50,15 @@ export function EntryRow({ entry, onOpenEditor }: EntryRowProps): ReactElement {
             disabled={!isOnline}
             onPress={() => onOpenEditor('feedback')}
           />
-        )}
-        <Pill
-          icon="create-outline"
-          label="Note"
-          aria-label={`Add Note: ${name}`}
-          disabled={!isOnline}
-          onPress={() => onOpenEditor('note')}
-        />
-      </View>
+          <Pill
+            icon="create-outline"
+            label="Note"
+            aria-label={`Add Note: ${name}`}
+            disabled={!isOnline}
+            onPress={() => onOpenEditor('note')}
+          />
+        </View>
+      )}
     </View>
   );
 }

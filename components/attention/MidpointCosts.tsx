@@ -10,13 +10,13 @@ export function MidpointCosts({ costs }: { costs: MidpointCost[] }): ReactElemen
   if (costs.length === 0) return null;
   return (
     <Card variant="inset" className="mb-2 gap-2">
-      <AppText color="muted">Cost a year to reach the midpoint</AppText>
+      <AppText color="muted">Annual cost to reach the midpoint</AppText>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2">
         {costs.map(({ currency, amount, workerCount }) => (
           <View key={currency} accessible className="max-w-full">
             <AppText variant="figure">{formatMoney(amount, currency)}</AppText>
             <AppText variant="caption">
-              {formatCount(workerCount, 'worker')} paid in {currency}
+              {formatCount(workerCount, 'worker')} below it, paid in {currency}
             </AppText>
           </View>
         ))}

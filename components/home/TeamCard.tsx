@@ -5,21 +5,19 @@ import { QueryContent } from '@/components/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
 import { AbsenceTimeline } from '@/components/timeOff/AbsenceTimeline';
-import { addDays, getFirstDayOf } from '@/domain/rules/dates';
+import { getWorkWeek } from '@/domain/rules/dates';
 import { useTeamAbsences } from '@/hooks/timeOff';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { useToday } from '@/hooks/useToday';
 import { AttentionCounts } from './AttentionCounts';
 
 const MAX_WORKER_COUNT = 6;
-const DAYS_FROM_MONDAY_TO_FRIDAY = 4;
 
 /** Who is away this week, among a manager's direct reports or an admin's tenant, and what needs attention. */
 export function TeamCard(): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useSignedInWorker().role === 'admin';
-  const monday = getFirstDayOf('isoWeek', useToday());
-  const week = { startDate: monday, endDate: addDays(monday, DAYS_FROM_MONDAY_TO_FRIDAY) };
+  const week = getWorkWeek(useToday());
   const query = useTeamAbsences(week, isAdmin ? 'all' : 'direct', MAX_WORKER_COUNT);
   return (
     <SectionCard

@@ -4,17 +4,14 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { StatusChip } from '@/components/StatusChip';
 import { AbsenceTimeline } from '@/components/timeOff/AbsenceTimeline';
 import type { ApprovalDetail } from '@/domain/api/approvals';
-import { countWeekdays, getFirstDayOf } from '@/domain/rules/dates';
+import { getWorkWeek } from '@/domain/rules/dates';
 import type { DateRange } from '@/domain/rules/timeOff';
 import { formatNumber } from '@/utils/formatNumbers';
 
-const WEEKDAYS_PER_WEEK = 5;
-
 function describePeriod({ startDate, endDate }: DateRange): string {
-  const weekdayCount = countWeekdays(startDate, endDate);
-  if (weekdayCount === 1) return 'that day';
-  const isOneWeek = getFirstDayOf('isoWeek', startDate) === getFirstDayOf('isoWeek', endDate);
-  return isOneWeek && weekdayCount === WEEKDAYS_PER_WEEK ? 'that week' : 'on those days';
+  if (startDate === endDate) return 'that day';
+  const week = getWorkWeek(startDate);
+  return startDate === week.startDate && endDate === week.endDate ? 'that week' : 'on those days';
 }
 
 /** The request beside the time off of the requester's teammates. */

@@ -49,6 +49,12 @@ export function getLastDayOf(unit: CalendarUnit, date: string): string {
   return parseDate(date).endOf(unit).format(ISO_DATE);
 }
 
+/** Monday to Friday of the week that holds `date`. */
+export function getWorkWeek(date: string): { startDate: string; endDate: string } {
+  const startDate = getFirstDayOf('isoWeek', date);
+  return { startDate, endDate: addDays(startDate, LAST_ISO_WEEKDAY - 1) };
+}
+
 export function isWeekday(date: string): boolean {
   return parseDate(date).isoWeekday() <= LAST_ISO_WEEKDAY;
 }

@@ -50,8 +50,8 @@ test.each(['Give Feedback', 'Add Note'])('one tap on an entry opens "%s"', async
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
-test('an admin is not offered feedback to themselves', async () => {
+test('an admin is not offered feedback or a note on themselves', async () => {
   await renderApp({ as: 'admin', path: RULE_PATH });
   await screen.findByRole('button', { name: 'Give Feedback: Emil Example' });
-  expect(screen.queryByRole('button', { name: 'Give Feedback: Ada Admin' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /: Ada Admin$/ })).toBeNull();
 });

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { addDays, getFirstDayOf } from '@/domain/rules/dates';
+import { getWorkWeek } from '@/domain/rules/dates';
 import { toHundredths } from '@/domain/rules/decimals';
 import { HIGH_COMPA_RATIO, LOW_COMPA_RATIO, type DataLens } from '@/domain/rules/lenses';
 import type { Population, Selection } from '@/server/features/analytics/population';
@@ -37,8 +37,7 @@ function defineTalentLens(population: Population): LensDefinition {
 }
 
 function defineAwayLens({ context: { tenantId, today } }: Population): LensDefinition {
-  const monday = getFirstDayOf('isoWeek', today);
-  const friday = addDays(monday, 4);
+  const { startDate: monday, endDate: friday } = getWorkWeek(today);
   const week = sql`
     SELECT worker_id, bool_or(status = 'approved') AS is_approved,
            json_agg(json_build_object('startDate', start_date, 'endDate', end_date, 'status', status) ORDER BY start_date)
