@@ -81,7 +81,7 @@ test('after an offline restart Home is shown read-only', async () => {
   screen.unmount();
   await setConnected(false);
   await renderApp();
-  expect(await screen.findByText('40 h available')).toBeOnTheScreen();
+  expect(await screen.findByText('40 granted · 0 used · 0 pending')).toBeOnTheScreen();
   expect(screen.getByText('From Dora Example')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Request time off' })).toBeDisabled();
 });
