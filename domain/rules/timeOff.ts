@@ -1,13 +1,5 @@
 // The request form previews with these rules, and the server enforces them under its locks.
-import {
-  addDays,
-  countWeekdays,
-  formatDateRange,
-  formatLongDate,
-  getLastDayOf,
-  getYear,
-  isWeekday,
-} from './dates';
+import { addDays, countWeekdays, formatDateRange, getLastDayOf, getYear, isWeekday } from './dates';
 import { fromHundredths, toHundredths } from './decimals';
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'denied', 'cancelled'] as const;
