@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import type { WorkforcePanel } from '@/domain/api/analytics';
+import type { UnitBar, WorkforcePanel } from '@/domain/api/analytics';
 import { FIGURE_EXPLANATIONS } from '@/domain/rules/analytics';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
@@ -15,15 +15,13 @@ const TITLE = 'Headcount by org unit';
 const INITIAL_ROW_COUNT = 10;
 const ROW_COUNT_INCREMENT = 50;
 
-type UnitBar = WorkforcePanel['units'][number];
-
 export function UnitHeadcountCard({
   data,
   getSelectableProps,
   onChangeParams,
 }: PanelProps<WorkforcePanel>): ReactElement {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const units = data.units.filter(({ headcount }) => headcount > 0);
+  const units = (data.breakdown ?? data).units.filter(({ headcount }) => headcount > 0);
   const hiddenCount = units.length - rowCount;
 
   function formatUnitName({ name, direct, archived }: UnitBar): string {
@@ -52,7 +50,8 @@ export function UnitHeadcountCard({
     };
   }
 
-  const unitCount = formatCount(units.length, 'unit');
+  const unitCount =
+    formatCount(units.length, 'unit') + (data.breakdown ? ` in ${data.breakdown.parentName}` : '');
   const extent = hiddenCount > 0 ? `The largest ${rowCount} of ${unitCount}` : unitCount;
   return (
     <ChartCard

@@ -23,6 +23,17 @@ const panelSchema = z.object({
 });
 export type PanelHeader = Omit<z.output<typeof panelSchema>, 'headcount'>;
 
+const unitBarSchema = z.object({
+  orgUnitId: z.string(),
+  name: z.string(),
+  headcount: z.number(),
+  /** The bar of the parent unit's own members. */
+  direct: z.boolean(),
+  hasSubUnits: z.boolean(),
+  archived: z.boolean(),
+});
+export type UnitBar = z.output<typeof unitBarSchema>;
+
 const workforcePanelSchema = panelSchema.extend({
   openPositions: z.number(),
   hires: z.number(),
@@ -33,17 +44,9 @@ const workforcePanelSchema = panelSchema.extend({
   managerCount: z.number(),
   averageSpan: z.number().nullable(),
   /** Largest first. */
-  units: z.array(
-    z.object({
-      orgUnitId: z.string(),
-      name: z.string(),
-      headcount: z.number(),
-      /** The bar of the filtered unit's own members. */
-      direct: z.boolean(),
-      hasSubUnits: z.boolean(),
-      archived: z.boolean(),
-    }),
-  ),
+  units: z.array(unitBarSchema),
+  /** When one of `units` holds everyone, the first level below it that divides them. */
+  breakdown: z.object({ parentName: z.string(), units: z.array(unitBarSchema) }).nullable(),
   months: z.array(
     z.object({ month: z.string(), hires: z.number(), exits: z.number(), headcount: z.number() }),
   ),

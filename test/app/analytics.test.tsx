@@ -30,6 +30,7 @@ beforeEach(() => {
     turnover: 0,
     managerCount: 0,
     averageSpan: null,
+    breakdown: null,
     units: Array.from({ length: 200 }, (_, index) => ({
       orgUnitId: `unit-${index}`,
       name: `Unit ${index}`,

@@ -1,11 +1,10 @@
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import sql from 'sql-template-tag';
-import type { WorkforcePanel } from '@/domain/api/analytics';
+import type { UnitBar, WorkforcePanel } from '@/domain/api/analytics';
 import { selectUnitsWithAncestors } from './orgUnitFilter';
 import { buildFromClause, queryPopulation, selectEmployed, type Population } from './population';
-
-type UnitBar = WorkforcePanel['units'][number];
 
 interface UnitRow {
   id: string;
@@ -18,7 +17,7 @@ interface UnitRow {
 export async function loadUnitBars(
   population: Population,
   orgUnitId: string | undefined,
-): Promise<UnitBar[]> {
+): Promise<Pick<WorkforcePanel, 'units' | 'breakdown'>> {
   const { db, tenantId } = population.context;
   const memberCounts = await queryPopulation<{ orgUnitId: string; count: number }>(
     population,
@@ -40,18 +39,31 @@ export async function loadUnitBars(
   const countMembers = (unit: UnitRow): number => memberCountByUnit.get(unit.id) ?? 0;
   const countSubtree = (unit: UnitRow): number =>
     countMembers(unit) + sumBy(staffedChildren[unit.id], countSubtree);
-  return barUnits
-    .map((unit) => {
-      const direct = unit.id === orgUnitId;
-      return {
-        orgUnitId: unit.id,
-        name: unit.name,
-        archived: unit.archived,
-        direct,
-        headcount: direct ? countMembers(unit) : countSubtree(unit),
-        hasSubUnits: !direct && unit.id in staffedChildren,
-      };
-    })
-    .filter((bar) => !bar.archived || bar.headcount > 0)
-    .sort((first, second) => second.headcount - first.headcount);
+  const buildBars = (rows: UnitRow[], parentId: string | undefined): UnitBar[] =>
+    rows
+      .map((unit) => {
+        const direct = unit.id === parentId;
+        return {
+          orgUnitId: unit.id,
+          name: unit.name,
+          archived: unit.archived,
+          direct,
+          headcount: direct ? countMembers(unit) : countSubtree(unit),
+          hasSubUnits: !direct && unit.id in staffedChildren,
+        };
+      })
+      .filter((bar) => !bar.archived || bar.headcount > 0)
+      .sort((first, second) => second.headcount - first.headcount);
+
+  function findBreakdown(bars: UnitBar[]): WorkforcePanel['breakdown'] {
+    const [largestBar, ...otherBars] = bars.filter(({ headcount }) => headcount > 0);
+    if (!largestBar?.hasSubUnits || otherBars.length > 0) return null;
+    const parentId = largestBar.orgUnitId;
+    const rows = staffedUnits.filter((unit) => unit.id === parentId || unit.parentId === parentId);
+    const subUnitBars = buildBars(sortBy(rows, 'name', 'id'), parentId);
+    return findBreakdown(subUnitBars) ?? { parentName: largestBar.name, units: subUnitBars };
+  }
+
+  const units = buildBars(barUnits, orgUnitId);
+  return { units, breakdown: findBreakdown(units) };
 }

@@ -90,7 +90,7 @@ export async function loadWorkforcePanel(
   filters: PanelFilters,
 ): Promise<WorkforcePanel> {
   const population = await definePopulation(context, filters);
-  const [units, jobChanges, span, openPositions] = await Promise.all([
+  const [{ units, breakdown }, jobChanges, span, openPositions] = await Promise.all([
     loadUnitBars(population, filters.orgUnit),
     loadJobChanges(population),
     loadSpan(population),
@@ -110,6 +110,7 @@ export async function loadWorkforcePanel(
     netChange: hires - exits,
     turnover: calculateTurnover(months),
     units,
+    breakdown,
     months,
   };
 }

@@ -25,7 +25,7 @@ async function listFigures(viewer, period: string, orgUnitId?: string) {
     buildFigure(workforce.hires, 'workforce', 'hiredIn=all'),
     buildFigure(workforce.exits, 'workforce', 'exitedIn=all'),
     buildFigure(workforce.managerCount, 'workforce', 'managers=true'),
-    ...workforce.units.map((unit) => [
+    ...[...workforce.units, ...(workforce.breakdown?.units ?? [])].map((unit) => [
       unit.headcount,
       'workforce',
       `period=${period}&orgUnit=${unit.orgUnitId}&direct=${unit.direct}`,

@@ -100,6 +100,26 @@ test('a unit has a bar for each child with everything below it, and one for its 
   ]);
 });
 
+test('a unit that holds everyone is broken down at the first level that divides them', async () => {
+  const { admin, createWorker, product, design } = await createUnitTree();
+  for (const [name, unit] of Object.entries({ Pia: product, Dev: design, Dan: design }))
+    await createWorker(name, { orgUnitId: unit.id });
+  expect((await admin.get('/analytics/workforce')).breakdown).toMatchObject({
+    parentName: 'Product',
+    units: [
+      { name: 'Désign', headcount: 2, direct: false },
+      { name: 'Product', headcount: 1, direct: true },
+    ],
+  });
+});
+
+test('bars that already divide the workers have no breakdown', async () => {
+  const { admin, createWorker, company, design, sales } = await createUnitTree();
+  for (const [name, unit] of Object.entries({ Dev: design, Dan: design, Sam: sales }))
+    await createWorker(name, { orgUnitId: unit.id });
+  expect((await admin.get(`/analytics/workforce?orgUnit=${company.id}`)).breakdown).toBeNull();
+});
+
 test('a panel names the filtered unit after its ancestors', async () => {
   const { admin, design } = await createUnitTree();
   const { orgUnitPath } = await admin.get(`/analytics/workforce?orgUnit=${design.id}`);
