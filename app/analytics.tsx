@@ -39,7 +39,7 @@ export function AnalyticsScreen({ route, navigation }: TabScreenProps<'Analytics
   const { selectedList, getSelectableProps, clearSelection } = useAnalyticsSelection(params);
 
   const isPhone = layout === 'phone';
-  const hasGuidePane = layout === 'tabletLandscape';
+  const hasGuidePane = layout === 'tabletLandscape' && queries[params.panel].data?.headcount !== 0;
   const filterBar = <FilterBar params={params} queries={queries} onChangeParams={navigation.setParams} />;
 
   return (

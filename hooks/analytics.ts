@@ -49,6 +49,10 @@ export function usePanelQueries({ panel, currency, ...filters }: AnalyticsParams
   };
 }
 
+export function useTalentPanel(filters: PanelFilters): UseQueryResult<TalentPanel> {
+  return useRouteQuery(analyticsRoutes.getTalentPanel, { query: filters });
+}
+
 export function useWorkforceWorkers(filters: WorkforceListFilters): ListQuery<'listWorkforceWorkers'> {
   return usePagedRouteQuery(analyticsRoutes.listWorkforceWorkers, { query: filters });
 }

@@ -2,6 +2,7 @@ import type { SecondFactorRequirement } from '@/domain/rules/accounts';
 import type { Role } from '@/domain/rules/permissions';
 import type { PositionState } from '@/domain/rules/positions';
 import type { Choice } from '@/types/choice';
+import { SCORE_LABELS } from '@/utils/ratingLabels';
 
 export const ROLE_OPTIONS: Choice<Role>[] = [
   { value: 'employee', label: 'Employee' },
@@ -15,11 +16,10 @@ export const POSITION_STATE_OPTIONS: Choice<PositionState>[] = [
   { value: 'closed', label: 'Closed' },
 ];
 
-export const SCORE_OPTIONS: Choice<number>[] = [
-  { value: 1, label: 'Low' },
-  { value: 2, label: 'Medium' },
-  { value: 3, label: 'High' },
-];
+export const SCORE_OPTIONS: Choice<number>[] = Object.entries(SCORE_LABELS).map(([score, label]) => ({
+  value: Number(score),
+  label,
+}));
 
 export const SECOND_FACTOR_OPTIONS: Choice<SecondFactorRequirement>[] = [
   { value: 'optional', label: 'Optional' },

@@ -16,6 +16,14 @@ import { ResponsiveBars } from './charts/ResponsiveBars';
 import { NotEnoughData } from './NotEnoughData';
 import type { FigureProps } from './panelProps';
 
+const MAX_TILE_VALUE_LENGTH = 10;
+
+/** In whole units, or compact where that would wrap in the middle of the number. */
+function formatTileAmount(amount: number, currency: string): string {
+  const text = formatMoney(Math.round(amount), currency);
+  return text.length <= MAX_TILE_VALUE_LENGTH ? text : formatCompactMoney(amount, currency);
+}
+
 export function CompensationFigures({
   data,
   getSelectableProps,
@@ -74,7 +82,7 @@ export function CompensationFigures({
         />
         <StatTile
           label="Median salary"
-          value={formatMoney(medianSalary, currency)}
+          value={formatTileAmount(medianSalary, currency)}
           {...getSelectableProps({
             panel: 'compensation',
             label: `Salaries in ${currency}`,

@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { QueryContent } from '@/components/QueryContent';
+import { Skeleton } from '@/components/Skeleton';
 import type { TalentPanel } from '@/domain/api/analytics';
 import { FIGURE_EXPLANATIONS, TALENT_MOVEMENT_LABELS } from '@/domain/rules/analytics';
 import { getYear } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
+import { useTalentPanel } from '@/hooks/analytics';
 import type { ChartDatum } from '@/types/analytics';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BarRows } from './charts/BarRows';
 import { ChartCard } from './charts/ChartCard';
-import type { PanelProps } from './panelProps';
+import type { FigureProps } from './panelProps';
 
 const TITLE = 'Who moved';
 
-export function MovementCard({
-  data,
-  getSelectableProps,
-  onChangeParams,
-}: PanelProps<TalentPanel>): ReactElement {
-  const year = getYear(data.periodEnd);
+function MovementBars({ data, getSelectableProps }: FigureProps<TalentPanel>): ReactElement {
   const bars = data.movements.map(({ movement, count }): ChartDatum => {
     const label = TALENT_MOVEMENT_LABELS[movement];
     return {
@@ -27,28 +23,41 @@ export function MovementCard({
       valueLabel: formatNumber(count),
       axisLabel: label,
       description: `${label}: ${formatCount(count, 'worker')}`,
-      ...getSelectableProps({ panel: 'talent', label: `${label} in ${year}`, filters: { movement } }),
+      ...getSelectableProps({
+        panel: 'talent',
+        label: `${label} in ${getYear(data.periodEnd)}`,
+        filters: { movement, period: data.periodEnd },
+      }),
     };
   });
+  return <BarRows label={TITLE} data={bars} />;
+}
+
+function LatestRatedYearBars({ data, getSelectableProps }: FigureProps<TalentPanel>): ReactElement {
+  const query = useTalentPanel({
+    orgUnit: data.orgUnitPath.at(-1)?.id,
+    period: String(data.latestRatingYear),
+  });
+  return (
+    <QueryContent query={query} skeleton={<Skeleton className="h-[220px]" />}>
+      {(ratedYearData) => <MovementBars data={ratedYearData} getSelectableProps={getSelectableProps} />}
+    </QueryContent>
+  );
+}
+
+/** Ratings come once a year, so until the period's year has any, the card shows the latest year that does. */
+export function MovementCard(props: FigureProps<TalentPanel>): ReactElement {
+  const periodYear = getYear(props.data.periodEnd);
+  const ratedYear = props.data.latestRatingYear ?? periodYear;
+  const isPeriodRated = ratedYear === periodYear;
+  const comparison = `${ratedYear} compared with ${ratedYear - 1}`;
   return (
     <ChartCard
       title={TITLE}
-      subtitle={`${year} compared with ${year - 1}`}
+      subtitle={isPeriodRated ? comparison : `The end of ${comparison}, since ${periodYear} has no ratings`}
       explanation={FIGURE_EXPLANATIONS.movements}
     >
-      {data.latestRatingYear === year ? (
-        <BarRows label={TITLE} data={bars} />
-      ) : (
-        <>
-          <AppText color="muted">Nobody here has been rated for {year}.</AppText>
-          <Button
-            variant="link"
-            label={`See who moved in ${data.latestRatingYear}`}
-            className="-mb-2 self-start"
-            onPress={() => onChangeParams({ period: String(data.latestRatingYear) })}
-          />
-        </>
-      )}
+      {isPeriodRated ? <MovementBars {...props} /> : <LatestRatedYearBars {...props} />}
     </ChartCard>
   );
 }

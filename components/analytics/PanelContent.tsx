@@ -24,7 +24,12 @@ interface PanelContentProps extends Omit<PanelProps<unknown>, 'data'> {
   queries: PanelQueries;
 }
 
-export function PanelContent({ params: { panel }, queries, ...panelProps }: PanelContentProps): ReactElement {
+export function PanelContent({
+  params: { panel },
+  queries,
+  getSelectableProps,
+  onChangeParams,
+}: PanelContentProps): ReactElement {
   const { data: header, isPlaceholderData } = queries[panel];
   return (
     // The previous filters' figures stay in place, dimmed and inert, until the new ones arrive.
@@ -37,17 +42,23 @@ export function PanelContent({ params: { panel }, queries, ...panelProps }: Pane
       )}
       {panel === 'workforce' && (
         <QueryContent query={queries.workforce} skeleton={SKELETON}>
-          {(data) => <WorkforceFigures data={data} {...panelProps} />}
+          {(data) => (
+            <WorkforceFigures
+              data={data}
+              getSelectableProps={getSelectableProps}
+              onChangeParams={onChangeParams}
+            />
+          )}
         </QueryContent>
       )}
       {panel === 'compensation' && (
         <QueryContent query={queries.compensation} skeleton={SKELETON}>
-          {(data) => <CompensationFigures data={data} {...panelProps} />}
+          {(data) => <CompensationFigures data={data} getSelectableProps={getSelectableProps} />}
         </QueryContent>
       )}
       {panel === 'talent' && (
         <QueryContent query={queries.talent} skeleton={SKELETON}>
-          {(data) => <TalentFigures data={data} {...panelProps} />}
+          {(data) => <TalentFigures data={data} getSelectableProps={getSelectableProps} />}
         </QueryContent>
       )}
     </View>

@@ -9,10 +9,10 @@ import { formatNumber, formatPercent } from '@/utils/formatNumbers';
 import { ChartCard } from './charts/ChartCard';
 import { MovementCard } from './MovementCard';
 import { NotEnoughData } from './NotEnoughData';
-import type { PanelProps } from './panelProps';
+import type { FigureProps } from './panelProps';
 import { TalentGrid } from './TalentGrid';
 
-export function TalentFigures(props: PanelProps<TalentPanel>): ReactElement {
+export function TalentFigures(props: FigureProps<TalentPanel>): ReactElement {
   const { data, getSelectableProps } = props;
   const { headcount, ratedCount, unratedCount } = data;
   const unratedProps = getSelectableProps({

@@ -7,16 +7,16 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { TalentPanel } from '@/domain/api/analytics';
 import { formatCount } from '@/domain/rules/text';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 import type { SelectableProps } from '@/types/analytics';
 import { formatNumber, formatPercent } from '@/utils/formatNumbers';
-import { useMeasuredSize } from './charts/useMeasuredSize';
+import { describeScores, getCellName, SCORE_LABELS, SCORES } from '@/utils/ratingLabels';
 import type { FigureProps } from './panelProps';
-import { describeScores, getCellName, SCORE_LABELS } from './ratingLabels';
 
-const SCORE_COUNT = 3;
-const GRID_HEIGHT = 348;
+const SCORE_COUNT = SCORES.length;
+const GRID_HEIGHT = 372;
 const MIN_WIDTH = 280;
 const AXIS_THICKNESS = 42;
 const CELL_INSET = 3;
@@ -85,7 +85,7 @@ function Axis({ title, className = '' }: { title: string; className?: string }):
   return (
     <View aria-hidden className={`gap-0.5 ${className}`}>
       <View className="flex-row">
-        {SCORE_LABELS.map((label) => (
+        {Object.values(SCORE_LABELS).map((label) => (
           <AppText key={label} variant="caption" className="flex-1 text-center">
             {label}
           </AppText>

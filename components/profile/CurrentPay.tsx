@@ -1,19 +1,14 @@
-import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { QueryContent } from '@/components/QueryContent';
+import { SalaryRangeBar } from '@/components/SalaryRangeBar';
 import { Skeleton } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
 import { compensationRoutes, type CompensationRecord } from '@/domain/api/compensation';
 import { formatLongDate } from '@/domain/rules/dates';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { formatCompactMoney, formatMoney, formatRatio } from '@/utils/formatNumbers';
-
-function getRangeOffset(amount: number, { rangeMin, rangeMax }: CompensationRecord): DimensionValue {
-  if (rangeMin === rangeMax) return '50%';
-  return `${clamp((amount - rangeMin) / (rangeMax - rangeMin), 0, 1) * 100}%`;
-}
 
 function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
   const { baseSalary, currency, rangeMin, rangeMid, rangeMax } = record;
@@ -24,17 +19,7 @@ function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
         <AppText variant="caption">{`A year, since ${formatLongDate(record.effectiveDate)}`}</AppText>
       </View>
       <View className="gap-1">
-        <View aria-hidden className="mx-2 h-4 justify-center">
-          <View className="-mx-2 h-2 rounded-full bg-primary-tint" />
-          <View
-            className="absolute -ml-px h-4 w-0.5 bg-control-off"
-            style={{ left: getRangeOffset(rangeMid, record) }}
-          />
-          <View
-            className="absolute -ml-2 h-4 w-4 rounded-full border-2 border-card bg-primary"
-            style={{ left: getRangeOffset(baseSalary, record) }}
-          />
-        </View>
+        <SalaryRangeBar pay={record} />
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <AppText variant="caption">{`Min ${formatCompactMoney(rangeMin, currency)}`}</AppText>
           <AppText variant="caption">{`Max ${formatCompactMoney(rangeMax, currency)}`}</AppText>

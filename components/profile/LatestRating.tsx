@@ -5,9 +5,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { ratingRoutes, type Rating } from '@/domain/api/ratings';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-
-const SCORES = [1, 2, 3];
-const SCORE_LABELS: Record<number, string> = { 1: 'Low', 2: 'Medium', 3: 'High' };
+import { SCORE_LABELS, SCORES } from '@/utils/ratingLabels';
 
 /** The talent grid in miniature: performance runs to the right, and potential upwards. */
 function RatingGrid({ rating }: { rating: Rating }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/hooks/usePalette';
 import { BARE_PLOT_PROPS, type ScaledDatum } from './geometry';
-import { useMeasuredSize } from './useMeasuredSize';
 
 const MAX_THICKNESS = 80;
 const CORNER_RADIUS = 6;
@@ -66,6 +66,10 @@ export function BarPlot({
             barBorderTopRightRadius={CORNER_RADIUS}
             noOfSections={4}
             hideRules={!hasRules}
+            rulesLength={width - spacing}
+            rulesType="dashed"
+            dashWidth={4}
+            dashGap={4}
             rulesColor={palette.border}
             disablePress
           />

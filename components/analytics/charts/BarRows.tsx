@@ -8,6 +8,8 @@ import { BarPlot } from './BarPlot';
 import { estimateLabelWidth, MIN_TARGET_SIZE, scaleBars } from './geometry';
 
 const LABEL_GAP = 8;
+// Capitals and CJK characters are this much wider than the digits that `estimateLabelWidth` assumes.
+const NAME_WIDTH_FACTOR = 1.6;
 
 export interface BarRow extends ChartDatum {
   /** An IconButton after the row. */
@@ -24,8 +26,8 @@ interface BarRowsProps {
 export function BarRows({ label, data }: BarRowsProps): ReactElement {
   const rowHeight = useTextScaledLength(MIN_TARGET_SIZE);
   const valueWidth = useTextScaledLength(estimateLabelWidth(data, 'valueLabel') + LABEL_GAP);
-  const nameWidth = useTextScaledLength(estimateLabelWidth(data, 'axisLabel') + 2 * LABEL_GAP);
-  const nameStyle = { width: nameWidth, maxWidth: '46%' } as const;
+  const nameWidth = useTextScaledLength(estimateLabelWidth(data, 'axisLabel') * NAME_WIDTH_FACTOR);
+  const nameStyle = { width: nameWidth, maxWidth: '42%' } as const;
   const actionWidth = data.some(({ action }) => action) ? MIN_TARGET_SIZE : 0;
   return (
     <View role="group" aria-label={label} className="-mx-2">

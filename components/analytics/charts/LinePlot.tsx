@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/hooks/usePalette';
 import { BARE_PLOT_PROPS, type ScaledDatum } from './geometry';
-import { useMeasuredSize } from './useMeasuredSize';
 
 const POINT_RADIUS = 3.5;
 const SELECTED_POINT_RADIUS = 6;
@@ -26,8 +26,7 @@ export function LinePlot({ points }: { points: ScaledDatum[] }): ReactElement {
           height={height}
           spacing={spacing}
           initialSpacing={spacing / 2}
-          noOfSections={2}
-          rulesColor={palette.border}
+          hideRules
           color={palette.primary}
           dataPointsColor={palette.primary}
           thickness={2}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout, type Layout } from '@/hooks/useLayout';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { ChartDatum } from '@/types/analytics';
 import { BarPlot } from './BarPlot';
 import { BarRows } from './BarRows';
 import { ColumnFrame } from './ColumnFrame';
 import { ColumnSeries } from './ColumnSeries';
 import { estimateLabelWidth, scaleBars } from './geometry';
-import { useMeasuredSize } from './useMeasuredSize';
 
 const PLOT_HEIGHTS: Record<Layout, number> = { phone: 140, tabletPortrait: 188, tabletLandscape: 140 };
 

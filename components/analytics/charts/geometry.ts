@@ -16,9 +16,6 @@ export const BARE_PLOT_PROPS = {
   xAxisThickness: 0,
   endSpacing: 0,
   disableScroll: true,
-  rulesType: 'dashed',
-  dashWidth: 4,
-  dashGap: 4,
 };
 
 /** A datum with its distance from the baseline, as a fraction of the plot. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TalentWorker } from '@/domain/api/analytics';
 import { useTalentWorkers } from '@/hooks/analytics';
-import { getCellName } from '../ratingLabels';
+import { getCellName } from '@/utils/ratingLabels';
 import { ListPane, type ListProps } from './ListPane';
 import { WorkerRow } from './WorkerRow';
 

@@ -1,4 +1,5 @@
-export const SCORE_LABELS = ['Low', 'Medium', 'High'];
+export const SCORES = [1, 2, 3];
+export const SCORE_LABELS: Record<number, string> = { 1: 'Low', 2: 'Medium', 3: 'High' };
 
 // Indexed by potential, then by performance, each from low to high.
 const CELL_NAMES = [
@@ -13,5 +14,5 @@ export function getCellName(performance: number, potential: number): string {
 
 /** For example "High performance, medium potential". */
 export function describeScores(performance: number, potential: number): string {
-  return `${SCORE_LABELS[performance - 1]} performance, ${SCORE_LABELS[potential - 1]?.toLowerCase()} potential`;
+  return `${SCORE_LABELS[performance]} performance, ${SCORE_LABELS[potential]?.toLowerCase()} potential`;
 }
