@@ -1,11 +1,10 @@
 -- lower() runs under ICU so that it folds every script, whatever the database's own locale is.
+CREATE FUNCTION fold_text(source_text text) RETURNS text LANGUAGE sql STABLE
+RETURN replace(lower(unaccent('unaccent', normalize(source_text, NFKC)) COLLATE "und-x-icu"), 'ς', 'σ');
+
 CREATE FUNCTION split_search_words(source_text text) RETURNS SETOF text LANGUAGE sql STABLE ROWS 2
 BEGIN ATOMIC
-  SELECT DISTINCT word
-  FROM regexp_split_to_table(
-    replace(lower(unaccent('unaccent', normalize(source_text, NFKC)) COLLATE "und-x-icu"), 'ς', 'σ'),
-    '[\s-]+'
-  ) AS word
+  SELECT DISTINCT word FROM regexp_split_to_table(fold_text(source_text) COLLATE "und-x-icu", '[\s-]+') AS word
   WHERE word <> '';
 END;
 
@@ -62,25 +61,18 @@ CREATE TRIGGER index_name_on_insert AFTER INSERT ON workers
 CREATE TRIGGER index_name_on_rename AFTER UPDATE OF first_name, last_name ON workers
   FOR EACH ROW WHEN (OLD.full_name <> NEW.full_name) EXECUTE FUNCTION index_worker_name();
 
--- A tenant has few enough org units to scan their folded names.
-ALTER TABLE org_units ADD COLUMN search_text text COLLATE "C" NOT NULL DEFAULT '';
-
-CREATE FUNCTION index_org_unit_name() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Sets search_text from the column that the trigger's argument names.
+CREATE FUNCTION set_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  NEW.search_text := build_search_text(NEW.name);
+  NEW.search_text := build_search_text(to_jsonb(NEW) ->> TG_ARGV[0]);
   RETURN NEW;
 END $$;
 
+-- A tenant has few enough org units and positions to scan their folded names.
+ALTER TABLE org_units ADD COLUMN search_text text COLLATE "C" NOT NULL DEFAULT '';
 CREATE TRIGGER index_name BEFORE INSERT OR UPDATE OF name ON org_units
-  FOR EACH ROW EXECUTE FUNCTION index_org_unit_name();
+  FOR EACH ROW EXECUTE FUNCTION set_search_text('name');
 
 ALTER TABLE positions ADD COLUMN search_text text COLLATE "C" NOT NULL DEFAULT '';
-
-CREATE FUNCTION index_position_title() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  NEW.search_text := build_search_text(NEW.title);
-  RETURN NEW;
-END $$;
-
 CREATE TRIGGER index_title BEFORE INSERT OR UPDATE OF title ON positions
-  FOR EACH ROW EXECUTE FUNCTION index_position_title();
+  FOR EACH ROW EXECUTE FUNCTION set_search_text('title');

@@ -1,8 +1,6 @@
 -- Folds a typed name for comparison, ignoring case, accents, and the spaces and punctuation between words.
 CREATE FUNCTION fold_label(label text) RETURNS text LANGUAGE sql STABLE
-RETURN btrim(
-  regexp_replace(lower(unaccent('unaccent', normalize(label, NFKC)) COLLATE "und-x-icu"), '[\s,.-]+', ' ', 'g')
-);
+RETURN btrim(regexp_replace(fold_text(label), '[\s,.-]+', ' ', 'g'));
 
 CREATE TABLE time_off_types (
   tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,

@@ -21,12 +21,8 @@ function selectOwnNotes(context: ViewerContext): Sql {
     WHERE ${isOwnNote(context)}`;
 }
 
-function foldText(text: Sql): Sql {
-  return sql`lower(unaccent(${text}) COLLATE "und-x-icu")`;
-}
-
 function matchesNote(query: string): Sql {
-  return sql`(${matchesName('worker', query)} OR strpos(${foldText(sql`note.body`)}, ${foldText(sql`${query}`)}) > 0)`;
+  return sql`(${matchesName('worker', query)} OR strpos(fold_text(note.body), fold_text(${query})) > 0)`;
 }
 
 export async function loadNoteForUpdate(context: ViewerContext, id: string): Promise<Note> {

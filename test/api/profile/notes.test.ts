@@ -67,3 +67,8 @@ test.each([
   const notes = await manager.listAll(`/notes?q=${query}`, 1);
   expect(notes.map(({ worker }) => worker.firstName)).toEqual(expected);
 });
+
+test('the start of a Greek word in capitals finds a note, although it lowercases to a final sigma', async () => {
+  const greekNote = await manager.post(path, { body: 'Πρόσληψη' });
+  expect(await manager.listAll('/notes?q=ΠΡΟΣ')).toEqual([greekNote]);
+});
