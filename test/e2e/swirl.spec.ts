@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import range from 'lodash/range';
 import { getDateInTimeZone } from '@/domain/rules/dates';
-import { buildPay } from '@/test/support/records';
+import { buildPay, buildRating } from '@/test/support/records';
 import { createTestTeam } from '@/test/support/tenant';
 import { convertPolarToPoint, getPointAngle, normalizeAngle } from '@/utils/dial';
 import {
@@ -204,3 +204,26 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(page.getByRole('button', { name: /Emil Example.*0\.80/ })).toBeVisible();
   });
 }
+
+test('"Show in swirl" leads from a talent cell along the highlighted branch to a profile', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const team = await createTestTeam(server);
+  await team.createWorker('Pia', { managerId: team.director.id });
+  await team.admin.post(`/workers/${team.employee.id}/ratings`, buildRating('2024'));
+  await openApp(team.director, '/analytics?panel=talent');
+  await page.getByRole('group', { name: 'Performance and potential' }).getByLabel(': 1 worker').tap();
+  await page.getByRole('button', { name: 'Show in swirl' }).tap();
+
+  const highlightedNode = getNodes(page).and(page.getByLabel('highlighted'));
+  await expect(highlightedNode).toHaveAccessibleName(/^Mona Example.*1 highlighted below$/);
+  await waitForRing(page);
+  await expectAccessible(page);
+  await highlightedNode.tap();
+  await expect(highlightedNode).toHaveAccessibleName(/^Emil Example/);
+  await longPress(page, highlightedNode);
+
+  await expect(page).toHaveURL(new RegExp(`/workers/${team.employee.id}`));
+});
