@@ -19,19 +19,30 @@ export function buildRouteUrl(apiUrl: string, route: Route, { params, query }: R
 }
 
 /** A null `user` sends the request signed out. */
-export async function sendRouteRequest(
-  apiUrl: string,
+export async function buildRequestInit(
   user: SignedInUser | null,
   route: Route,
   input: RequestInput,
-): Promise<RouteReply> {
-  const response = await fetch(buildRouteUrl(apiUrl, route, input), {
+): Promise<RequestInit> {
+  return {
     method: route.method,
     headers: {
       'content-type': 'application/json',
       ...(user && { authorization: `Bearer ${await user.getAccessToken()}` }),
     },
     body: JSON.stringify(input.body),
-  });
+  };
+}
+
+export async function sendRouteRequest(
+  apiUrl: string,
+  user: SignedInUser | null,
+  route: Route,
+  input: RequestInput,
+): Promise<RouteReply> {
+  const response = await fetch(
+    buildRouteUrl(apiUrl, route, input),
+    await buildRequestInit(user, route, input),
+  );
   return { status: response.status, text: await response.text() };
 }

@@ -22,7 +22,7 @@ export interface SampleContext extends SampleTenant {
   subject: SignedInUser;
 }
 
-type Caller = 'admin' | 'manager' | 'subject' | 'anonymous';
+export type Caller = 'admin' | 'manager' | 'subject' | 'anonymous';
 
 /** Finds or creates the record whose id goes into the path. */
 type RecordSource = (context: SampleContext) => { id: string } | Promise<{ id: string }>;

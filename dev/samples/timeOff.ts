@@ -18,7 +18,7 @@ import {
 } from './sample';
 
 /** A Monday and Tuesday around June of next year. */
-function getFutureRange(
+export function getFutureRange(
   { today }: SampleContext,
   weekOffset: number,
 ): { startDate: string; endDate: string } {
