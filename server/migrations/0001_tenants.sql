@@ -8,7 +8,12 @@ RETURN nullif(current_setting('orrery.tenant_id', true), '')::uuid;
 CREATE PROCEDURE isolate_by_tenant(target_table regclass) LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', target_table);
-  EXECUTE format('CREATE POLICY tenant_isolation ON %s USING (tenant_id = get_current_tenant_id())', target_table);
+  -- The subquery runs once per statement, and hides the tenant from a plan that all tenants share.
+  EXECUTE format(
+    'CREATE POLICY tenant_isolation ON %s USING (tenant_id = (SELECT get_current_tenant_id()))', target_table
+  );
+  -- A generic plan then expects the rows of the largest tenant instead of the average.
+  EXECUTE format('ALTER TABLE %s ALTER tenant_id SET (n_distinct = 1)', target_table);
 END $$;
 
 CREATE TABLE tenants (
@@ -23,7 +28,7 @@ CREATE TABLE tenants (
   created_at timestamptz(3) NOT NULL
 );
 ALTER TABLE tenants ENABLE ROW LEVEL SECURITY;
-CREATE POLICY tenant_isolation ON tenants USING (id = get_current_tenant_id());
+CREATE POLICY tenant_isolation ON tenants USING (id = (SELECT get_current_tenant_id()));
 
 -- One row per create that carried a client id, so that a repeat is recognized.
 CREATE TABLE idempotency_keys (

@@ -11,20 +11,28 @@ import {
 } from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
+import { MINUTE_MS } from './durations';
 import { UnavailableError } from './errors';
+import { buildPlanModeStatements, type PlanMode } from './planner';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection has to plan each statement again.
+const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 
-const SESSION_SETTINGS = [
-  'DateStyle=ISO',
+const SESSION_SETTINGS = {
+  DateStyle: 'ISO',
   // JIT compilation takes longer than the analytics queries that would trigger it.
-  'jit=off',
+  jit: 'off',
   // PostgreSQL releases the locks of a host that vanished after 40 s instead of two hours.
-  'tcp_keepalives_idle=20',
-  'tcp_keepalives_interval=5',
-  'tcp_keepalives_count=4',
-];
+  tcp_keepalives_idle: '20',
+  tcp_keepalives_interval: '5',
+  tcp_keepalives_count: '4',
+};
+
+interface PoolOverrides extends PoolConfig {
+  sessionSettings?: Record<string, string>;
+}
 
 export const DATABASE_UNAVAILABLE_MESSAGE = 'Orrery cannot reach its database. Try again in a moment.';
 
@@ -38,16 +46,23 @@ function createTypeParsers(): TypeOverrides {
   return parsers;
 }
 
-export function createPool(connectionString: string, log: Logger, overrides: PoolConfig = {}): Pool {
+export function createPool(
+  connectionString: string,
+  log: Logger,
+  { sessionSettings, ...overrides }: PoolOverrides = {},
+): Pool {
   const pool = new Pool({
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Queries that are started together share one round trip.
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    options: Object.entries({ ...SESSION_SETTINGS, ...sessionSettings })
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
     types: createTypeParsers(),
     ...overrides,
   });
@@ -81,24 +96,19 @@ export class Transaction {
 
   constructor(private readonly client: PoolClient) {}
 
-  /**
-   * Refuses further queries. When one branch of a `Promise.all` rejects, the others keep running, and their
-   * queries would reach the connection after the rollback: without row security, or in another request.
-   */
-  markEnded(): void {
-    this.hasEnded = true;
-  }
-
-  async queryRows<Row>(statement: Sql): Promise<Row[]> {
-    return mapRows<Row>(await this.send(statement));
+  async queryRows<Row>(statement: Sql, planMode?: PlanMode): Promise<Row[]> {
+    if (!planMode) return mapRows<Row>(await this.send(statement));
+    const { enter, leave } = buildPlanModeStatements(planMode);
+    const [, result] = await Promise.all([this.send(enter), this.send(statement), this.send(leave)]);
+    return mapRows<Row>(result);
   }
 
   async queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined> {
     return (await this.queryRows<Row>(statement))[0];
   }
 
-  async queryRow<Row>(statement: Sql): Promise<Row> {
-    const row = await this.queryOptionalRow<Row>(statement);
+  async queryRow<Row>(statement: Sql, planMode?: PlanMode): Promise<Row> {
+    const [row] = await this.queryRows<Row>(statement, planMode);
     if (row === undefined) throw new Error(`Expected one row, got none: ${statement.text}`);
     return row;
   }
@@ -108,18 +118,24 @@ export class Transaction {
     return (await this.send(statement)).rowCount ?? 0;
   }
 
+  /**
+   * Also refuses further queries. When one branch of a `Promise.all` rejects, the others keep running, and
+   * their queries would reach the connection after the rollback: without row security, or in another request.
+   */
+  async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
+    this.hasEnded = true;
+    await this.client.query(command);
+  }
+
   private send({ text, values }: Sql): Promise<QueryArrayResult<unknown[]>> {
     if (this.hasEnded) throw new Error(`Query started after the transaction has ended: ${text}`);
     return this.client.query({ name: getStatementName(text), text, values, rowMode: 'array' });
   }
 }
 
-/**
- * The right side of `id = ...` for a short list. The subquery hides the list's length from the planner,
- * which would otherwise plan the statement again on every call.
- */
+/** The right side of `id = ...` for a list. */
 export function matchAnyId(ids: string[] | Sql): Sql {
-  return sql`ANY((SELECT ${ids}::uuid[])::uuid[])`;
+  return sql`ANY(${ids}::uuid[])`;
 }
 
 export interface TransactionOptions {
@@ -150,21 +166,29 @@ export async function runInTransaction<Result>(
   const client = await pool.connect().catch((cause: unknown) => {
     throw Object.assign(new UnavailableError(DATABASE_UNAVAILABLE_MESSAGE), { cause });
   });
-  try {
-    // BEGIN waits for no lock, so a timeout means that the pooled connection died without a reset.
-    const begin = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
-    await client.query(begin);
-    const transaction = new Transaction(client);
-    const result = await work(transaction).finally(() => transaction.markEnded());
-    await client.query('COMMIT');
-    client.release();
-    return result;
-  } catch (error) {
-    const isConnectionLost = await client.query('ROLLBACK').then(
+  const db = new Transaction(client);
+  const endAndRelease = async (command: 'COMMIT' | 'ROLLBACK'): Promise<{ isConnectionLost: boolean }> => {
+    const isConnectionLost = await db.end(command).then(
       () => false,
       () => true,
     );
     client.release(isConnectionLost);
+    return { isConnectionLost };
+  };
+  try {
+    // BEGIN waits for no lock, so a timeout means that the pooled connection died without a reset.
+    const begin = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
+    const [, result] = await Promise.all([client.query(begin), work(db)]);
+    if (options.readOnly) {
+      // The result of a read does not depend on its commit.
+      void endAndRelease('COMMIT');
+    } else {
+      await db.end('COMMIT');
+      client.release();
+    }
+    return result;
+  } catch (error) {
+    const { isConnectionLost } = await endAndRelease('ROLLBACK');
     throw isConnectionLost ? new UnavailableError(DATABASE_UNAVAILABLE_MESSAGE) : error;
   }
 }

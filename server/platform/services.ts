@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createPool } from './database';
 import { createLog } from './log';
+import { DEFAULT_PLANNER_SETTINGS } from './planner';
 import type { Settings } from './settings';
 
 const SMTP_TIMEOUT_MS = 15_000;
@@ -26,7 +27,7 @@ export function createServices(settings: Settings, clock: Clock = () => new Date
     settings,
     clock,
     log,
-    pool: createPool(settings.DATABASE_URL, log),
+    pool: createPool(settings.DATABASE_URL, log, { sessionSettings: DEFAULT_PLANNER_SETTINGS }),
     mailTransport: createTransport({
       url: settings.SMTP_URL,
       connectionTimeout: SMTP_TIMEOUT_MS,

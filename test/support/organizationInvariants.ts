@@ -33,10 +33,22 @@ function expectValidJobPeriods(worker, periods, today) {
   if (latest.valid_to > today) expect(latest).toMatchObject(pick(worker, JOB_COLUMNS));
 }
 
+function expectValidTeamCounts(teamCounts, workers) {
+  const counted = workers.filter((worker) => worker.exit_date === null);
+  for (const { id, path } of [{ id: null, path: '' }, ...workers]) {
+    const stored = teamCounts.find((team) => team.path_segment === (path.split('.').at(-2) ?? ''));
+    expect(stored ?? { report_count: 0, team_size: 0 }).toMatchObject({
+      report_count: counted.filter((worker) => worker.manager_id === id).length,
+      team_size: counted.filter((worker) => worker.id !== id && worker.path.startsWith(path)).length,
+    });
+  }
+}
+
 export async function expectOrganizationInvariants(server: TestServer, tenantId: string, today: string) {
   const queryRows = async (text) => (await server.services.pool.query(text, [tenantId])).rows;
   const workers = await queryRows('SELECT * FROM workers WHERE tenant_id = $1 AND org_unit_id IS NOT NULL');
   const periods = await queryRows('SELECT * FROM job_periods WHERE tenant_id = $1 ORDER BY valid_from, id');
+  expectValidTeamCounts(await queryRows('SELECT * FROM team_counts WHERE tenant_id = $1'), workers);
   const workersById = keyBy(workers, 'id');
   const periodsByWorkerId = groupBy(periods, 'worker_id');
   for (const worker of workers) {

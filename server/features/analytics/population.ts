@@ -5,7 +5,7 @@ import type { ListFilters } from '@/domain/api/analyticsFilters';
 import { getPeriodEnd } from '@/domain/rules/periods';
 import { isBelowPath, isOverseenBy } from '@/server/features/workers/conditions';
 import type { Viewer, ViewerContext } from '@/server/platform/context';
-import { chooseAccessPath, PLANNER_SETTINGS, RESET_PLANNER_SETTINGS, type AccessPath } from './accessPath';
+import { chooseAccessPath, PLAN_MODES, type AccessPath } from './accessPath';
 import { loadCached } from './cache';
 import { loadOrgUnitPath, selectOrgUnitIds } from './orgUnitFilter';
 
@@ -61,14 +61,10 @@ export async function definePopulation(
 ): Promise<Population> {
   const { tenantId, viewer, today } = context;
   const orgUnitIds = selectOrgUnitIds(tenantId, { orgUnit, direct });
-  const coversAllPaths = viewer.role === 'admin' && teamPath === undefined;
+  const scopePath = teamPath ?? (viewer.role === 'admin' ? undefined : viewer.path);
   const resolved = await loadCached(context, ['population', orgUnit, direct, teamPath], async () => ({
     orgUnitPath: await loadOrgUnitPath(context, orgUnit),
-    accessPath: await chooseAccessPath(
-      context,
-      coversAllPaths ? undefined : isInScope(viewer, teamPath),
-      orgUnitIds,
-    ),
+    accessPath: await chooseAccessPath(context, scopePath, orgUnitIds),
   }));
   return {
     ...resolved,
@@ -146,23 +142,13 @@ export function buildFromClause(selection: Selection): Sql {
 }
 
 /** Runs a statement with the planner settings that the population's access path needs. */
-export async function queryPopulation<Row>(
-  { context: { db }, accessPath }: Population,
-  statement: Sql,
-): Promise<Row[]> {
-  const [, rows] = await Promise.all([
-    db.execute(PLANNER_SETTINGS[accessPath]),
-    db.queryRows<Row>(statement),
-    db.execute(RESET_PLANNER_SETTINGS),
-  ]);
-  return rows;
+export function queryPopulation<Row>({ context, accessPath }: Population, statement: Sql): Promise<Row[]> {
+  return context.db.queryRows<Row>(statement, PLAN_MODES[accessPath]);
 }
 
 /** `queryPopulation` for an aggregate statement, which returns exactly one row. */
-export async function queryAggregates<Row>(population: Population, statement: Sql): Promise<Row> {
-  const [row] = await queryPopulation<Row>(population, statement);
-  if (row === undefined) throw new Error(`Expected one row of aggregates, got none: ${statement.text}`);
-  return row;
+export function queryAggregates<Row>({ context, accessPath }: Population, statement: Sql): Promise<Row> {
+  return context.db.queryRow<Row>(statement, PLAN_MODES[accessPath]);
 }
 
 export function countSelection(selection: Selection): Promise<{ total: number }> {

@@ -1,34 +1,22 @@
-// Today's rings. A team size is an index-only count over a range of `workers.path`.
-import sumBy from 'lodash/sumBy';
 import sql, { type Sql } from 'sql-template-tag';
-import { isActiveInOrgUnit, isBelowPath } from '@/server/features/workers/conditions';
+import { isActiveInOrgUnit } from '@/server/features/workers/conditions';
+import { selectPathPrefix } from '@/server/features/workers/reportingLines';
+import { selectTeamCounts } from '@/server/features/workers/teamCounts';
 import type { TenantContext } from '@/server/platform/context';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
-/** The active workers who have an org unit, aliased as `report`. */
-function fromOrgChart({ tenantId, today }: TenantContext): Sql {
-  return sql`
-    FROM workers report
-    WHERE report.tenant_id = ${tenantId} AND ${isActiveInOrgUnit('report', today)}`;
-}
-
-function selectTeamSize(context: TenantContext, path: Sql): Sql {
-  return sql`SELECT count(*) AS team_size ${fromOrgChart(context)} AND ${isBelowPath('report', path)}`;
-}
-
-export async function countCurrentTeam(context: TenantContext, centerId?: string): Promise<number> {
-  const path = centerId
-    ? sql`(SELECT path FROM workers WHERE tenant_id = ${context.tenantId} AND id = ${centerId})`
-    : sql`''`;
-  const { teamSize } = await context.db.queryRow<{ teamSize: number }>(selectTeamSize(context, path));
-  return teamSize;
-}
-
 function selectCurrentRingPage(context: TenantContext, query: RingQuery, selectItem: Sql): Sql {
+  const { tenantId, today } = context;
+  const { centerId = null } = query;
   return sql`
     WITH member AS NOT MATERIALIZED (
-      SELECT id, full_name, manager_id ${fromOrgChart(context)}
-        AND ${query.centerId ? sql`manager_id = ${query.centerId}` : sql`manager_id IS NULL`}
+      SELECT id, full_name, manager_id FROM workers report
+      WHERE tenant_id = ${tenantId} AND ${isActiveInOrgUnit('report', today)}
+        AND ${centerId ? sql`manager_id = ${centerId}` : sql`manager_id IS NULL`}
+    ), ring AS (
+      SELECT report_count AS total, team_size
+      FROM (SELECT ${selectPathPrefix(tenantId, centerId)} AS path OFFSET 0) center,
+           LATERAL (${selectTeamCounts(context, sql`center.path`)}) team
     )
     ${selectRingPage(query, selectItem)}`;
 }
@@ -38,7 +26,7 @@ export interface RingNode {
   path: string;
 }
 
-/** The workers of the page that `loadCurrentRing` returns, without the cost of their team sizes. */
+/** The workers of the page that `loadCurrentRing` returns. */
 export async function loadCurrentRingNodes(context: TenantContext, query: RingQuery): Promise<RingNode[]> {
   const selectItem = sql`SELECT id, path FROM workers WHERE tenant_id = ${context.tenantId} AND id = member.id`;
   const { items } = await context.db.queryRow<{ items: RingNode[] }>(
@@ -47,23 +35,15 @@ export async function loadCurrentRingNodes(context: TenantContext, query: RingQu
   return items;
 }
 
-export async function loadCurrentRing(context: TenantContext, query: RingQuery): Promise<Ring> {
+export function loadCurrentRing(context: TenantContext, query: RingQuery): Promise<Ring> {
   const selectItem = sql`
     SELECT id, first_name AS "firstName", last_name AS "lastName", job_title AS "jobTitle",
            org_unit_id AS "orgUnitId",
            (SELECT name FROM org_units WHERE tenant_id = worker.tenant_id AND id = worker.org_unit_id)
              AS "orgUnitName",
            CASE WHEN hire_date > ${context.today} THEN 'notStarted' ELSE 'employed' END AS employment,
-           (SELECT count(*) ${fromOrgChart(context)} AND report.manager_id = worker.id) AS "reportCount",
-           (${selectTeamSize(context, sql`worker.path`)}) AS "teamSize"
-    FROM workers worker WHERE tenant_id = ${context.tenantId} AND id = member.id`;
-  const ring = await context.db.queryRow<Omit<Ring, 'teamSize'>>(
-    selectCurrentRingPage(context, query, selectItem),
-  );
-  // A ring of one page has already counted the whole team.
-  const teamSize =
-    ring.items.length === ring.total
-      ? ring.total + sumBy(ring.items, 'teamSize')
-      : await countCurrentTeam(context, query.centerId);
-  return { ...ring, teamSize };
+           team.report_count AS "reportCount", team.team_size AS "teamSize"
+    FROM workers worker, LATERAL (${selectTeamCounts(context, sql`worker.path`)}) team
+    WHERE tenant_id = ${context.tenantId} AND id = member.id`;
+  return context.db.queryRow<Ring>(selectCurrentRingPage(context, query, selectItem));
 }

@@ -2,8 +2,9 @@
 // as when a company is entered with today's reporting lines. Their reports then count under the next
 // manager up who was, so that everyone employed is on exactly one ring.
 import sql, { empty, type Sql } from 'sql-template-tag';
+import { selectPathPrefix } from '@/server/features/workers/reportingLines';
+import { selectTeamCounts } from '@/server/features/workers/teamCounts';
 import type { TenantContext } from '@/server/platform/context';
-import { countCurrentTeam } from './currentRing';
 import { coversDate } from './managerChain';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
@@ -46,7 +47,10 @@ function selectTeam(tenantId: string, date: string, centerId: string | undefined
 
 export async function loadPastRing(context: TenantContext, query: RingQuery, date: string): Promise<Ring> {
   const { db, tenantId } = context;
-  const isLargeTeam = (await countCurrentTeam(context, query.centerId)) >= LARGE_TEAM_SIZE;
+  const currentTeam = await db.queryRow<{ teamSize: number }>(
+    selectTeamCounts(context, selectPathPrefix(tenantId, query.centerId ?? null)),
+  );
+  const isLargeTeam = currentTeam.teamSize >= LARGE_TEAM_SIZE;
   const selectItem = sql`
     SELECT worker.id, first_name AS "firstName", last_name AS "lastName", period.job_title AS "jobTitle",
            period.org_unit_id AS "orgUnitId",
@@ -62,7 +66,8 @@ export async function loadPastRing(context: TenantContext, query: RingQuery, dat
              count(*) FILTER (WHERE depth = 2) AS report_count,
              (SELECT full_name FROM workers WHERE tenant_id = ${tenantId} AND id = member_id)
       FROM (${selectTeam(tenantId, date, query.centerId, isLargeTeam)}) team GROUP BY member_id
+    ), ring AS (
+      SELECT count(*) AS total, coalesce(sum(team_size + 1), 0) AS team_size FROM member
     )
-    SELECT *, (SELECT coalesce(sum(team_size + 1), 0) FROM member) AS team_size
-    FROM (${selectRingPage(query, selectItem)}) ring_page`);
+    ${selectRingPage(query, selectItem)}`);
 }

@@ -26,7 +26,9 @@ test('every tenant table has row security with the tenant policy and no other', 
     tables.map(({ name }) => ({
       name,
       hasRowSecurity: true,
-      policies: [`ALL (${name === 'tenants' ? 'id' : 'tenant_id'} = get_current_tenant_id())`],
+      policies: [
+        `ALL (${name === 'tenants' ? 'id' : 'tenant_id'} = ( SELECT get_current_tenant_id() AS get_current_tenant_id))`,
+      ],
     })),
   );
 });
