@@ -45,6 +45,8 @@ export function addPayHistory(
 ): void {
   const { currency, baseMidpoint } = OFFICES[worker.location];
   const compaRatio = pickCompaRatio(random);
+  let previousSalary = 0;
+  let lastRaiseDate: string | undefined;
   listPayChanges(random, worker).forEach(({ day, jobLevel }, index, changes) => {
     const id = random.getUuid();
     const effectiveDate = calendar.getDate(day);
@@ -54,11 +56,14 @@ export function addPayHistory(
     const rangeMin = rangeMid - rangeMid / 5;
     const rangeMax = rangeMid + rangeMid / 5;
     const baseSalary = roundToMultiple(rangeMid * compaRatio, 100);
+    if (baseSalary > previousSalary) lastRaiseDate = effectiveDate;
+    previousSalary = baseSalary;
     batch.addRow('compensation_records', {
       id,
       worker_id: worker.id,
       effective_date: effectiveDate,
       valid_to: nextChange ? calendar.getDate(nextChange.day) : 'infinity',
+      last_raise_date: lastRaiseDate,
       currency,
       base_salary_hundredths: baseSalary * 100,
       range_min_hundredths: rangeMin * 100,

@@ -4,8 +4,10 @@ import { createIntegerField, createQueryNumberField } from './fields';
 export const MAX_PAGE_SIZE = 200;
 const DEFAULT_PAGE_SIZE = 50;
 
+export const pageSizeField = createQueryNumberField(createIntegerField(1, MAX_PAGE_SIZE));
+
 export const pageQuery = z.object({
-  limit: createQueryNumberField(createIntegerField(1, MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
+  limit: pageSizeField.default(DEFAULT_PAGE_SIZE),
   cursor: z.string().optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ROLES } from '@/domain/rules/permissions';
 import { idParams, lineField } from './fields';
-import { createPageSchema, pageQuery } from './pagination';
+import { createPageSchema, pageQuery, pageSizeField } from './pagination';
 import { defineRoute } from './route';
 
 /** The fields that identify a worker in a list row or beside another record. */
@@ -37,13 +37,16 @@ const workerProfileSchema = workerSchema.extend({
 });
 export type WorkerProfile = z.output<typeof workerProfileSchema>;
 
+// A search runs on each keystroke, and its user types on sooner than scrolls.
+const SEARCH_PAGE_SIZE = 20;
+
 export const workerRoutes = {
   searchWorkers: defineRoute({
     method: 'GET',
     path: '/workers',
     summary: 'Find active workers with a name word that starts with each word of q',
     access: 'manager',
-    query: pageQuery.extend({ q: lineField.default('') }),
+    query: pageQuery.extend({ q: lineField.default(''), limit: pageSizeField.default(SEARCH_PAGE_SIZE) }),
     response: createPageSchema(workerSchema),
   }),
   getWorker: defineRoute({

@@ -42,7 +42,7 @@ CREATE TABLE workers (
   FOREIGN KEY (tenant_id, org_unit_id) REFERENCES org_units,
   FOREIGN KEY (tenant_id, manager_id) REFERENCES workers
 );
-CREATE UNIQUE INDEX workers_by_path ON workers (tenant_id, path) INCLUDE (id, exit_date, org_unit_id);
+CREATE UNIQUE INDEX workers_by_path ON workers (tenant_id, path) INCLUDE (id, hire_date, exit_date, org_unit_id);
 CREATE INDEX workers_by_manager ON workers (tenant_id, manager_id, full_name, id) INCLUDE (hire_date, exit_date, org_unit_id);
 CREATE INDEX workers_by_org_unit ON workers (tenant_id, org_unit_id) INCLUDE (exit_date);
 CREATE INDEX workers_by_name ON workers (tenant_id, full_name, id);
@@ -128,4 +128,5 @@ CREATE TABLE positions (
 CREATE INDEX positions_by_org_unit ON positions (tenant_id, org_unit_id, state);
 CREATE INDEX positions_by_worker ON positions (tenant_id, worker_id);
 CREATE INDEX positions_by_title ON positions (tenant_id, title, id);
+CREATE INDEX positions_by_state ON positions (tenant_id, state, title, id) INCLUDE (org_unit_id);
 CALL isolate_by_tenant('positions');

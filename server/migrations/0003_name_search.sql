@@ -8,10 +8,10 @@ BEGIN ATOMIC
   WHERE word <> '';
 END;
 
--- Each folded word after a space, such as ' emile lefevre'.
+-- Each folded word after a space, in code point order, such as ' emile lefevre'.
 CREATE FUNCTION build_search_text(source_text text) RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  RETURN (SELECT coalesce(string_agg(' ' || word, ''), '') FROM split_search_words(source_text) AS word);
+  RETURN (SELECT coalesce(string_agg(' ' || word, '' ORDER BY word COLLATE "C"), '') FROM split_search_words(source_text) AS word);
 END $$;
 
 -- `search_text LIKE ALL (patterns)` holds when each word of the query starts a word of the text.

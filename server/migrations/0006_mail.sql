@@ -16,4 +16,6 @@ CREATE TABLE mail_messages (
 CREATE INDEX mail_messages_by_worker ON mail_messages (tenant_id, worker_id, created_at);
 CREATE INDEX mail_messages_undelivered ON mail_messages (tenant_id, created_at, id)
   WHERE status IN ('retrying', 'failed');
+CREATE INDEX mail_messages_by_mention ON mail_messages (tenant_id, mentioned_worker_id)
+  WHERE mentioned_worker_id IS NOT NULL;
 CALL isolate_by_tenant('mail_messages');

@@ -6,6 +6,8 @@ CREATE TABLE compensation_records (
   effective_date date NOT NULL,
   -- The next record's effective_date. The record applies on day D when effective_date <= D < valid_to.
   valid_to date NOT NULL DEFAULT 'infinity',
+  -- The effective_date of the latest record up to this one that raised the salary.
+  last_raise_date date NOT NULL DEFAULT 'infinity',
   base_salary_hundredths bigint NOT NULL CHECK (base_salary_hundredths > 0),
   range_min_hundredths bigint NOT NULL CHECK (range_min_hundredths > 0),
   range_mid_hundredths bigint NOT NULL CHECK (range_mid_hundredths >= range_min_hundredths),
@@ -20,7 +22,7 @@ CREATE TABLE compensation_records (
   UNIQUE (tenant_id, worker_id, effective_date),
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE
 );
-CREATE INDEX compensation_records_by_date ON compensation_records (tenant_id, effective_date);
+CREATE INDEX compensation_records_by_date ON compensation_records (tenant_id, effective_date, worker_id);
 CALL isolate_by_tenant('compensation_records');
 
 CREATE TABLE talent_ratings (
@@ -39,6 +41,6 @@ CREATE TABLE talent_ratings (
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
   FOREIGN KEY (tenant_id, rated_by) REFERENCES workers ON DELETE SET NULL (rated_by)
 );
-CREATE INDEX talent_ratings_by_year ON talent_ratings (tenant_id, year);
+CREATE INDEX talent_ratings_by_year ON talent_ratings (tenant_id, year, worker_id);
 CREATE INDEX talent_ratings_by_rater ON talent_ratings (tenant_id, rated_by);
 CALL isolate_by_tenant('talent_ratings');

@@ -29,6 +29,7 @@ CREATE TABLE time_off_grants (
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE,
   FOREIGN KEY (tenant_id, type_id) REFERENCES time_off_types
 );
+CREATE INDEX time_off_grants_by_type ON time_off_grants (tenant_id, type_id, year, worker_id);
 CALL isolate_by_tenant('time_off_grants');
 
 -- The reply to each bulk action, which a repeat with the same client id gets again.
@@ -72,15 +73,17 @@ CREATE TABLE time_off_requests (
 );
 CREATE INDEX time_off_requests_by_worker ON time_off_requests (tenant_id, worker_id, year, start_date)
   INCLUDE (end_date, total_hours_hundredths, type_id, status);
+CREATE INDEX time_off_requests_by_type ON time_off_requests (tenant_id, type_id, worker_id, year)
+  INCLUDE (total_hours_hundredths, status);
 CREATE INDEX time_off_requests_by_approver ON time_off_requests (tenant_id, approver_id);
 CREATE INDEX time_off_requests_by_date ON time_off_requests (tenant_id, end_date, start_date)
-  INCLUDE (worker_id) WHERE status IN ('pending', 'approved');
+  INCLUDE (worker_id, status) WHERE status IN ('pending', 'approved');
 CREATE INDEX time_off_requests_pending ON time_off_requests (tenant_id, assignee_id, created_at, start_date, id)
   INCLUDE (worker_id) WHERE status = 'pending';
 CALL isolate_by_tenant('time_off_requests');
 
 -- Finds the admins, who decide the requests that no manager holds.
-CREATE INDEX workers_admins ON workers (tenant_id) WHERE role = 'admin';
+CREATE INDEX workers_admins ON workers (tenant_id, full_name, id) WHERE role = 'admin';
 
 CREATE TABLE public_holidays (
   tenant_id uuid NOT NULL REFERENCES tenants ON DELETE CASCADE,

@@ -20,6 +20,8 @@ CREATE INDEX notifications_by_recipient ON notifications (tenant_id, recipient_i
 CREATE INDEX notifications_unread ON notifications (tenant_id, recipient_id, category, created_at, id)
   WHERE NOT read AND NOT dismissed;
 CREATE INDEX notifications_by_target ON notifications (tenant_id, target_id);
+CREATE INDEX notifications_by_mention ON notifications (tenant_id, mentioned_worker_id)
+  WHERE mentioned_worker_id IS NOT NULL;
 CALL isolate_by_tenant('notifications');
 
 -- A missing row means that both channels are enabled.

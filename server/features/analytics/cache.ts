@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import type { ParsedRouteInput, Route, RouteOutput } from '@/domain/api/route';
 import type { ViewerContext } from '@/server/platform/context';
@@ -14,7 +15,7 @@ const results = new LRUCache<string, object>({
 /**
  * Reuses the result for `keyParts` until the tenant's data version or the date changes. The version
  * comes from the request's own snapshot, so no server returns a stale result. Time off and feedback
- * do not increment it: never cache what depends on them. Callers must not mutate the result.
+ * do not increment it: see `loadCachedByActivity`. Callers must not mutate the result.
  */
 export async function loadCached<Result extends object>(
   { tenantId, dataVersion, today, viewer }: ViewerContext,
@@ -28,6 +29,19 @@ export async function loadCached<Result extends object>(
   const result = await loadResult();
   results.set(key, result);
   return result;
+}
+
+/** `loadCached` for a result that also depends on time off requests or feedback. */
+export async function loadCachedByActivity<Result extends object>(
+  context: ViewerContext,
+  keyParts: unknown[],
+  loadResult: () => Promise<Result>,
+): Promise<Result> {
+  const activityVersion = await context.db.queryOptionalRow(
+    sql`SELECT transaction_id FROM activity_versions WHERE tenant_id = ${context.tenantId}`,
+  );
+  // Admins share a scope, but none of them may read all feedback about themselves.
+  return loadCached(context, [activityVersion, context.viewer.id, context.timeZone, keyParts], loadResult);
 }
 
 /** Implements a route whose whole response is cached by its query string. */

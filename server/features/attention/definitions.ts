@@ -10,7 +10,6 @@ import { toHundredths } from '@/domain/rules/decimals';
 import { LOW_COMPA_RATIO } from '@/domain/rules/lenses';
 import { selectEmployed, type Population, type Selection } from '@/server/features/analytics/population';
 import { selectPay, selectRating } from '@/server/features/analytics/records';
-import type { TenantContext } from '@/server/platform/context';
 
 interface RuleDefinition {
   selection: Selection;
@@ -34,30 +33,12 @@ function defineOutsideRange(population: Population): RuleDefinition {
   return { selection: selectEmployed(population, { pay: selectPay(population) }, condition) };
 }
 
-/** A first record and a change of currency cannot be compared with earlier pay, so they count as a raise. */
-function selectLastRaises({ tenantId, today }: TenantContext, recordCondition: Sql): Sql {
-  return sql`
-    SELECT worker_id, max(effective_date) AS last_date FROM (
-      SELECT worker_id, effective_date,
-             currency IS DISTINCT FROM lag(currency) OVER by_date
-               OR base_salary_hundredths > lag(base_salary_hundredths) OVER by_date AS is_raise
-      FROM compensation_records WHERE tenant_id = ${tenantId} AND effective_date <= ${today} AND ${recordCondition}
-      WINDOW by_date AS (PARTITION BY worker_id ORDER BY effective_date)
-    ) pay_change WHERE is_raise GROUP BY worker_id`;
-}
-
 function defineNoRaise(population: Population): RuleDefinition {
-  const { context } = population;
-  const cutoff = addMonths(context.today, -MONTHS_WITHOUT_RAISE);
-  // The rule needs only the records in force since the cutoff. An entry's reason needs all of them.
-  const raise = selectLastRaises(context, sql`valid_to > ${cutoff}`);
+  const cutoff = addMonths(population.context.today, -MONTHS_WITHOUT_RAISE);
+  const condition = sql`${isEmployedSince(cutoff)} AND pay.last_raise_date <= ${cutoff}`;
   return {
-    selection: selectEmployed(
-      population,
-      { raise },
-      sql`${isEmployedSince(cutoff)} AND raise.last_date <= ${cutoff}`,
-    ),
-    lastEventDate: sql`(SELECT last_date FROM (${selectLastRaises(context, sql`worker_id = worker.id`)}) last_raise)`,
+    selection: selectEmployed(population, { pay: selectPay(population) }, condition),
+    lastEventDate: sql`pay.last_raise_date`,
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type AttentionFacts,
   type AttentionRule,
 } from '@/domain/rules/attention';
-import { loadCached } from '@/server/features/analytics/cache';
+import { loadCached, loadCachedByActivity } from '@/server/features/analytics/cache';
 import {
   buildFromClause,
   countSelection,
@@ -56,10 +56,10 @@ function loadMidpointCosts({ population, records, condition }: Selection): Promi
 export async function loadAttentionCounts(context: ViewerContext): Promise<AttentionCounts> {
   const population = await definePopulation(context);
   const [payRules, otherRules] = partition(ATTENTION_RULES, isPayRule);
-  // Time off and feedback do not increment the data version, so only the pay rules are cached.
+  // Time off and feedback change far more often than pay, so the two groups are cached separately.
   const counts = await Promise.all([
     loadCached(context, ['payRuleCounts'], () => countEntries(population, payRules)),
-    countEntries(population, otherRules),
+    loadCachedByActivity(context, ['activityRuleCounts'], () => countEntries(population, otherRules)),
   ]);
   return { rules: counts.flat() };
 }
@@ -76,7 +76,7 @@ export async function listAttentionEntries(
     ? await loadCached(context, ['payRuleTotals', rule], () =>
         Promise.all([countSelection(selection), loadMidpointCosts(selection)]),
       )
-    : [await countSelection(selection), []];
+    : [await loadCachedByActivity(context, ['activityRuleTotal', rule], () => countSelection(selection)), []];
   const page = await listSelection<Omit<AttentionEntry, 'reason'> & AttentionFacts>(selection, {
     ...query,
     total,

@@ -10,7 +10,7 @@ import { dateField, idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
 import { toHundredths } from '@/domain/rules/decimals';
 import { formatFullName } from '@/domain/rules/names';
-import { selectPageByWorker } from '@/server/features/workers/recordPaging';
+import { queryDatedRecords } from '@/server/features/workers/recordPaging';
 import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
@@ -29,27 +29,25 @@ function hasStatus(status: CompensationStatus, today: string): Sql {
   }
 }
 
-function selectRecords({ tenantId, today }: TenantContext): Sql {
+function selectRecordColumns(today: string): Sql {
   return sql`
-    SELECT record.id, record.worker_id, record.effective_date, record.currency, record.version,
-           record.base_salary_hundredths / 100.0 AS base_salary, record.range_min_hundredths / 100.0 AS range_min,
-           record.range_mid_hundredths / 100.0 AS range_mid, record.range_max_hundredths / 100.0 AS range_max,
-           record.compa_ratio_hundredths / 100.0 AS compa_ratio, ${buildWorkerSummary('worker')} AS worker,
-           CASE WHEN ${hasStatus('scheduled', today)} THEN 'scheduled'
-                WHEN ${hasStatus('past', today)} THEN 'past'
-                ELSE 'current' END AS status
-    FROM compensation_records record
-    JOIN workers worker ON worker.tenant_id = record.tenant_id AND worker.id = record.worker_id
-    WHERE record.tenant_id = ${tenantId}`;
+    record.id, record.worker_id, record.effective_date, record.currency, record.version,
+    record.base_salary_hundredths / 100.0 AS base_salary, record.range_min_hundredths / 100.0 AS range_min,
+    record.range_mid_hundredths / 100.0 AS range_mid, record.range_max_hundredths / 100.0 AS range_max,
+    record.compa_ratio_hundredths / 100.0 AS compa_ratio, ${buildWorkerSummary('worker')} AS worker,
+    CASE WHEN ${hasStatus('scheduled', today)} THEN 'scheduled'
+         WHEN ${hasStatus('past', today)} THEN 'past'
+         ELSE 'current' END AS status`;
 }
 
 export async function loadCompensationRecord(
   context: TenantContext,
   id: string,
 ): Promise<CompensationRecord> {
-  const record = await context.db.queryOptionalRow<CompensationRecord>(
-    sql`${selectRecords(context)} AND record.id = ${id}`,
-  );
+  const record = await context.db.queryOptionalRow<CompensationRecord>(sql`
+    SELECT ${selectRecordColumns(context.today)} FROM compensation_records record
+    JOIN workers worker ON worker.tenant_id = record.tenant_id AND worker.id = record.worker_id
+    WHERE record.tenant_id = ${context.tenantId} AND record.id = ${id}`);
   if (!record) throw new NotFoundError('This pay record does not exist, or was deleted.');
   return record;
 }
@@ -58,17 +56,19 @@ export async function listCompensationRecords(
   context: TenantContext,
   { q, workerId, status, cursor, limit }: CompensationListQuery,
 ): Promise<Page<CompensationRecord>> {
-  const page = {
+  const selectRecords = sql`
+    SELECT * FROM compensation_records record
+    WHERE tenant_id = ${context.tenantId} ${status ? sql`AND ${hasStatus(status, context.today)}` : empty}`;
+  const rows = await queryDatedRecords<CompensationRecord>(context, {
+    columns: selectRecordColumns(context.today),
+    selectRecords,
+    selectCandidates: status === 'scheduled' ? sql`${selectRecords} ORDER BY effective_date` : undefined,
     dateColumn: sql`record.effective_date`,
     q,
     workerId,
     limit,
     after: decodeCursor(cursor, cursorSchema),
-  };
-  const filter = status ? sql`AND ${hasStatus(status, context.today)}` : empty;
-  const rows = await context.db.queryRows<CompensationRecord>(
-    selectPageByWorker(context.tenantId, sql`${selectRecords(context)} ${filter}`, page),
-  );
+  });
   return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.effectiveDate]);
 }
 
@@ -116,17 +116,27 @@ export async function deleteCompensationRow({ db, tenantId }: TenantContext, id:
   await db.execute(sql`DELETE FROM compensation_records WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
-/** Sets `valid_to` of each of the worker's records to the effective date of the next one. */
-export async function recomputeCompensationValidity(
+/**
+ * Derives `valid_to` and `last_raise_date` of each of the worker's records from the others. A first record
+ * and a change of currency cannot be compared with earlier pay, so they count as a raise.
+ */
+export async function recomputeCompensationDates(
   { db, tenantId }: TenantContext,
   workerId: string,
 ): Promise<void> {
   await db.execute(sql`
-    UPDATE compensation_records record SET valid_to = expected.valid_to
-    FROM (
-      SELECT id, lead(effective_date, 1, 'infinity') OVER (ORDER BY effective_date) AS valid_to
+    WITH pay_change AS (
+      SELECT id, effective_date, lead(effective_date, 1, 'infinity') OVER by_date AS valid_to,
+             currency IS DISTINCT FROM lag(currency) OVER by_date
+               OR base_salary_hundredths > lag(base_salary_hundredths) OVER by_date AS is_raise
       FROM compensation_records WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}
-    ) expected
+      WINDOW by_date AS (ORDER BY effective_date)
+    ), expected AS (
+      SELECT id, valid_to, max(effective_date) FILTER (WHERE is_raise) OVER (ORDER BY effective_date) AS last_raise_date
+      FROM pay_change
+    )
+    UPDATE compensation_records record SET valid_to = expected.valid_to, last_raise_date = expected.last_raise_date
+    FROM expected
     WHERE record.tenant_id = ${tenantId} AND record.worker_id = ${workerId} AND record.id = expected.id
-      AND record.valid_to <> expected.valid_to`);
+      AND (record.valid_to, record.last_raise_date) <> (expected.valid_to, expected.last_raise_date)`);
 }

@@ -19,7 +19,7 @@ import {
   hasRecordOnDate,
   insertCompensationRow,
   loadCompensationRecord,
-  recomputeCompensationValidity,
+  recomputeCompensationDates,
   updateCompensationRow,
 } from './queries';
 
@@ -47,7 +47,7 @@ async function applySideEffects(
   change: Omit<AuditEntry, 'entityType' | 'workerId'>,
 ): Promise<void> {
   await Promise.all([
-    recomputeCompensationValidity(context, workerId),
+    recomputeCompensationDates(context, workerId),
     writeAuditEntry(context, { ...change, entityType: 'compensation', workerId }),
   ]);
   await alertOtherAdmins(context, workerId, 'pay');

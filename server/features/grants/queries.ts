@@ -5,7 +5,7 @@ import type { Grant, GrantListQuery } from '@/domain/api/grants';
 import type { Page } from '@/domain/api/pagination';
 import { formatFullName } from '@/domain/rules/names';
 import { BALANCE_COLUMNS, joinDrawnHours, joinWorkerAndType } from '@/server/features/timeOff/conditions';
-import { matchesName } from '@/server/features/workers/search';
+import { selectWorkersInNameOrder } from '@/server/features/workers/recordPaging';
 import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
@@ -28,26 +28,25 @@ export async function loadGrant({ db, tenantId }: TenantContext, id: string): Pr
 }
 
 export async function listGrants(
-  { db, tenantId }: TenantContext,
+  context: TenantContext,
   { q, workerId, typeId, year, cursor, limit }: GrantListQuery,
 ): Promise<Page<Grant>> {
+  const { db, tenantId } = context;
   const after = decodeCursor(cursor, cursorSchema);
   const sortKey = sql`worker.full_name, worker.id, time_off_grant.year, type_name`;
-  // Workers are read in name order and probed for grants, whatever the statistics say after a bulk write.
+  const isListedYear = year ? sql`year = ${year}` : sql`true`;
+  const selectCandidates = sql`
+    SELECT worker_id FROM time_off_types type, LATERAL (
+      SELECT worker_id FROM time_off_grants WHERE tenant_id = ${tenantId} AND type_id = type.id AND ${isListedYear} OFFSET 0
+    ) time_off_grant
+    WHERE type.tenant_id = ${tenantId} ${typeId ? sql`AND type.id = ${typeId}` : empty}`;
+  const workers = await selectWorkersInNameOrder(context, { q, workerId, after, selectCandidates });
   const grants = await db.queryRows<Grant>(sql`
-    SELECT ${GRANT_COLUMNS}, type_name
-    FROM (
-      SELECT * FROM workers worker
-      WHERE tenant_id = ${tenantId} AND ${matchesName('worker', q)}
-        ${workerId ? sql`AND id = ${workerId}` : empty}
-        ${after ? sql`AND (full_name, id) >= (${after[0]}, ${after[1]})` : empty}
-      ORDER BY full_name, id
-    ) worker
+    SELECT ${GRANT_COLUMNS}, type_name FROM ${workers} worker
     CROSS JOIN LATERAL (
       SELECT *, (SELECT name FROM time_off_types WHERE tenant_id = ${tenantId} AND id = type_id) AS type_name
       FROM time_off_grants
-      WHERE tenant_id = worker.tenant_id AND worker_id = worker.id
-        ${year ? sql`AND year = ${year}` : empty}
+      WHERE tenant_id = ${tenantId} AND worker_id = worker.id AND ${isListedYear}
         ${typeId ? sql`AND type_id = ${typeId}` : empty}
       OFFSET 0
     ) time_off_grant

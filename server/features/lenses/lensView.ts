@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import sql, { empty } from 'sql-template-tag';
 import type { BandCounts, LensView, LensWorker, LensWorkersQuery, RingPageQuery } from '@/domain/api/lenses';
 import { LENS_BANDS, type DataLens, type LensBand } from '@/domain/rules/lenses';
-import { loadCached } from '@/server/features/analytics/cache';
+import { loadCached, loadCachedByActivity } from '@/server/features/analytics/cache';
 import {
   buildFromClause,
   countSelection,
@@ -27,14 +27,14 @@ interface BandGroup extends PathGroup {
   medianCompaRatio?: number | null;
 }
 
-/** Time off does not increment the data version, so the Away lens is always read afresh. */
-export function loadCachedUnlessAway<Result extends object>(
+export function loadCachedLens<Result extends object>(
   context: ViewerContext,
   lens: DataLens,
   keyParts: unknown[],
   loadResult: () => Promise<Result>,
 ): Promise<Result> {
-  return lens === 'away' ? loadResult() : loadCached(context, [...keyParts, lens], loadResult);
+  const load = lens === 'away' ? loadCachedByActivity : loadCached;
+  return load(context, [...keyParts, lens], loadResult);
 }
 
 /** A viewer oversees either every node of a ring or none. */
@@ -92,7 +92,7 @@ export async function listLensWorkers(
   const population = await definePopulation(context, { teamPath });
   const { records, band, listColumns } = LENS_DEFINITIONS[lens](population);
   const selection = selectEmployed(population, records, sql`${band} = ${listedBand}`);
-  const { total } = await loadCachedUnlessAway(context, lens, ['lensTotal', teamPath, listedBand], () =>
+  const { total } = await loadCachedLens(context, lens, ['lensTotal', teamPath, listedBand], () =>
     countSelection(selection),
   );
   const sort = lens === 'pay' && listedBand !== 'noRecord' ? 'compaRatio' : 'name';

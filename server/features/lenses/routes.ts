@@ -5,14 +5,14 @@ import { defineTalentSelection } from '@/server/features/analytics/talent';
 import { defineWorkforceSelection } from '@/server/features/analytics/workforce';
 import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { loadBranchMatches } from './branchMatches';
-import { listLensWorkers, loadCachedUnlessAway, loadLensView } from './lensView';
+import { listLensWorkers, loadCachedLens, loadLensView } from './lensView';
 
 export const lensEndpoints: Endpoint[] = [
   defineEndpoint(lensRoutes.getLens, (context, { params: { lens }, query }) =>
-    loadCachedUnlessAway(context, lens, ['lensView', query], () => loadLensView(context, lens, query)),
+    loadCachedLens(context, lens, ['lensView', query], () => loadLensView(context, lens, query)),
   ),
   defineEndpoint(lensRoutes.listLensWorkers, (context, { params: { lens }, query }) =>
-    loadCachedUnlessAway(context, lens, ['lensWorkers', query], () => listLensWorkers(context, lens, query)),
+    loadCachedLens(context, lens, ['lensWorkers', query], () => listLensWorkers(context, lens, query)),
   ),
   defineCachedEndpoint(lensRoutes.getWorkforceBranches, async (context, query) =>
     loadBranchMatches(await defineWorkforceSelection(context, query), query),

@@ -1,4 +1,4 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { idField, storableString } from '@/domain/api/fields';
 import type { Page } from '@/domain/api/pagination';
@@ -9,7 +9,7 @@ import {
   type RatingListQuery,
 } from '@/domain/api/ratings';
 import { formatFullName } from '@/domain/rules/names';
-import { selectPageByWorker } from '@/server/features/workers/recordPaging';
+import { queryDatedRecords } from '@/server/features/workers/recordPaging';
 import { buildWorkerSummary } from '@/server/features/workers/summary';
 import type { TenantContext } from '@/server/platform/context';
 import { NotFoundError } from '@/server/platform/errors';
@@ -17,21 +17,16 @@ import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
 const cursorSchema = z.tuple([storableString, idField, ratingPeriodField]);
 
-function selectRatings({ tenantId }: TenantContext): Sql {
-  return sql`
-    SELECT rating.id, rating.worker_id, rating.year::text AS period, rating.performance, rating.potential,
-           rating.rated_by, rating.version, ${buildWorkerSummary('worker')} AS worker,
-           (SELECT full_name FROM workers WHERE tenant_id = rating.tenant_id AND id = rating.rated_by)
-             AS rated_by_name
-    FROM talent_ratings rating
-    JOIN workers worker ON worker.tenant_id = rating.tenant_id AND worker.id = rating.worker_id
-    WHERE rating.tenant_id = ${tenantId}`;
-}
+const RATING_COLUMNS = sql`
+  record.id, record.worker_id, record.year::text AS period, record.performance, record.potential,
+  record.rated_by, record.version, ${buildWorkerSummary('worker')} AS worker,
+  (SELECT full_name FROM workers WHERE tenant_id = record.tenant_id AND id = record.rated_by) AS rated_by_name`;
 
-export async function loadRating(context: TenantContext, id: string): Promise<Rating> {
-  const rating = await context.db.queryOptionalRow<Rating>(
-    sql`${selectRatings(context)} AND rating.id = ${id}`,
-  );
+export async function loadRating({ db, tenantId }: TenantContext, id: string): Promise<Rating> {
+  const rating = await db.queryOptionalRow<Rating>(sql`
+    SELECT ${RATING_COLUMNS} FROM talent_ratings record
+    JOIN workers worker ON worker.tenant_id = record.tenant_id AND worker.id = record.worker_id
+    WHERE record.tenant_id = ${tenantId} AND record.id = ${id}`);
   if (!rating) throw new NotFoundError('This rating does not exist, or was deleted.');
   return rating;
 }
@@ -40,17 +35,18 @@ export async function listRatings(
   context: TenantContext,
   { q, workerId, period, cursor, limit }: RatingListQuery,
 ): Promise<Page<Rating>> {
-  const page = {
-    dateColumn: sql`rating.year`,
+  const selectRecords = sql`
+    SELECT * FROM talent_ratings WHERE tenant_id = ${context.tenantId} ${period ? sql`AND year = ${period}` : empty}`;
+  const rows = await queryDatedRecords<Rating>(context, {
+    columns: RATING_COLUMNS,
+    selectRecords,
+    selectCandidates: period ? selectRecords : undefined,
+    dateColumn: sql`record.year`,
     q,
     workerId,
     limit,
     after: decodeCursor(cursor, cursorSchema),
-  };
-  const filter = period ? sql`AND rating.year = ${period}` : empty;
-  const rows = await context.db.queryRows<Rating>(
-    selectPageByWorker(context.tenantId, sql`${selectRatings(context)} ${filter}`, page),
-  );
+  });
   return buildPage(rows, limit, (row) => [formatFullName(row.worker), row.workerId, row.period]);
 }
 

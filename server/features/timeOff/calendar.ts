@@ -7,11 +7,10 @@ import { getLastDayOf, getYear } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
 import type { DateRange } from '@/domain/rules/timeOff';
 import { isOverseenBy } from '@/server/features/workers/conditions';
-import type { TenantContext, ViewerContext } from '@/server/platform/context';
+import { buildCandidateCondition } from '@/server/features/workers/lists';
+import type { ViewerContext } from '@/server/platform/context';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 import { isLiveRequest } from './conditions';
-
-const SPARSE_RANGE_REQUEST_COUNT = 500;
 
 export const NAME_ORDER = sql`worker.full_name, worker.id`;
 const nameSortKeySchema = z.tuple([storableString, z.guid()]);
@@ -56,24 +55,13 @@ export function listAbsentWorkers(
     ORDER BY ${order} LIMIT ${limit}`);
 }
 
-/**
- * Scanning a scope fills a page quickly only when many are away. When the tenant has few requests in the
- * range, this condition names their workers instead.
- */
-async function buildSparseRangeCondition(
-  { db, tenantId }: TenantContext,
-  { startDate, endDate }: DateRange,
-): Promise<Sql> {
+function selectAbsentWorkerIds(tenantId: string, { startDate, endDate }: DateRange): Sql {
   // No request crosses a year end, which bounds the index range.
-  const sparseRange = await db.queryOptionalRow<{ workerIds: string[] }>(sql`
-    SELECT coalesce(array_agg(worker_id), '{}') AS worker_ids FROM (
-      SELECT worker_id FROM time_off_requests request
-      WHERE tenant_id = ${tenantId} AND end_date BETWEEN ${startDate} AND ${getLastDayOf('year', endDate)}
-        AND start_date <= ${endDate} AND ${isLiveRequest('request')}
-      ORDER BY end_date LIMIT ${SPARSE_RANGE_REQUEST_COUNT}
-    ) overlapping
-    HAVING count(*) < ${SPARSE_RANGE_REQUEST_COUNT}`);
-  return sparseRange ? sql`worker.id = ANY(${sparseRange.workerIds}::uuid[])` : sql`true`;
+  return sql`
+    SELECT worker_id FROM time_off_requests request
+    WHERE tenant_id = ${tenantId} AND end_date BETWEEN ${startDate} AND ${getLastDayOf('year', endDate)}
+      AND start_date <= ${endDate} AND ${isLiveRequest('request')}
+    ORDER BY end_date`;
 }
 
 export async function listAbsentReports(
@@ -96,7 +84,7 @@ export async function listAbsentInScope(
   { cursor, limit }: PageQuery,
 ): Promise<Page<AbsentWorker>> {
   const after = decodeCursor(cursor, pathSortKeySchema);
-  const isCandidate = await buildSparseRangeCondition(context, range);
+  const isCandidate = await buildCandidateCondition(context, selectAbsentWorkerIds(context.tenantId, range));
   const workers = await listAbsentWorkers(context, range, {
     condition: sql`${isCandidate} ${after ? sql`AND worker.path > ${after[0]}` : empty}`,
     order: sql`worker.path`,

@@ -3,9 +3,12 @@ import { z } from 'zod';
 import { idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
+import { matchAnyId } from '@/server/platform/database';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 import type { WorkerRow } from './queries';
 import { matchesNameWord } from './search';
+
+const MAX_CANDIDATE_COUNT = 500;
 
 const nameCursorSchema = z.tuple([storableString, idField]);
 const wordCursorSchema = z.tuple([storableString, storableString, idField]);
@@ -14,6 +17,17 @@ const wordCursorSchema = z.tuple([storableString, storableString, idField]);
 interface WorkerSelection {
   columns: Sql;
   condition: Sql;
+}
+
+/**
+ * Reading workers in order fills a page quickly only when many of them match. When `selectWorkerIds` has
+ * few rows, this condition names their workers instead.
+ */
+export async function buildCandidateCondition({ db }: TenantContext, selectWorkerIds: Sql): Promise<Sql> {
+  const candidates = await db.queryOptionalRow<{ workerIds: string[] }>(sql`
+    SELECT coalesce(array_agg(worker_id), '{}') AS worker_ids
+    FROM (${selectWorkerIds} LIMIT ${MAX_CANDIDATE_COUNT}) candidate HAVING count(*) < ${MAX_CANDIDATE_COUNT}`);
+  return candidates ? sql`worker.id = ${matchAnyId(candidates.workerIds)}` : sql`true`;
 }
 
 /** `filterFirst` is for a condition that few workers meet: the name index would be read to its end to fill a page. */
@@ -50,10 +64,6 @@ export async function searchWorkersByName<Row extends WorkerRow>(
     FROM worker_name_words matched
     JOIN workers worker ON worker.tenant_id = matched.tenant_id AND worker.id = matched.worker_id
     WHERE matched.tenant_id = ${tenantId} AND ${matchesNameWord('matched', q)} AND ${condition}
-      AND NOT EXISTS (
-        SELECT FROM worker_name_words earlier
-        WHERE earlier.tenant_id = matched.tenant_id AND earlier.worker_id = matched.worker_id
-          AND earlier.word < matched.word AND ${matchesNameWord('earlier', q)})
       ${key ? sql`AND (matched.word, matched.full_name, matched.worker_id) > (${key[0]}, ${key[1]}, ${key[2]})` : empty}
     ORDER BY matched.word, matched.full_name, matched.worker_id LIMIT ${limit + 1}`);
   return buildPage(workers, limit, (worker) => [worker.word, worker.fullName, worker.id]);

@@ -1,40 +1,56 @@
+// Lists of records in the order of their workers' names. Workers are read in that order and probed for
+// records until the page is full. OFFSET 0 keeps each lateral subquery such a probe.
 import sql, { empty, type Sql } from 'sql-template-tag';
+import type { TenantContext } from '@/server/platform/context';
+import { buildCandidateCondition } from './lists';
 import { matchesNameWord } from './search';
 
-interface RecordPageOptions {
-  dateColumn: Sql;
+interface WorkerFilter {
   q?: string;
   workerId?: string;
-  after?: [fullName: string, workerId: string, date: string];
+  /** The sort key of the previous page's last record. Its worker may have more records. */
+  after?: [fullName: string, workerId: string, ...recordKey: unknown[]];
+  /** Selects `worker_id` of the listed records from an index. Give it when there may be few of them. */
+  selectCandidates?: Sql;
+}
+
+/** A subquery with `tenant_id`, `full_name` and the columns of `buildWorkerSummary`. */
+export async function selectWorkersInNameOrder(
+  context: TenantContext,
+  { q, workerId, after, selectCandidates }: WorkerFilter,
+): Promise<Sql> {
+  const { tenantId } = context;
+  const isCandidate =
+    selectCandidates && !workerId ? await buildCandidateCondition(context, selectCandidates) : sql`true`;
+  const condition = sql`
+    tenant_id = ${tenantId} AND ${isCandidate} ${workerId ? sql`AND id = ${workerId}` : empty}
+    ${after ? sql`AND (full_name, id) >= (${after[0]}, ${after[1]})` : empty}`;
+  if (!q) return sql`(SELECT * FROM workers worker WHERE ${condition})`;
+  return sql`(
+    SELECT matched.*, profile.* FROM (
+      SELECT id, full_name FROM (SELECT *, worker_id AS id FROM worker_name_words) worker
+      WHERE ${condition} AND ${matchesNameWord('worker', q)} ORDER BY full_name, id
+    ) matched, LATERAL (
+      SELECT tenant_id, first_name, last_name, job_title FROM workers
+      WHERE tenant_id = ${tenantId} AND id = matched.id OFFSET 0
+    ) profile)`;
+}
+
+interface DatedRecordList extends WorkerFilter {
+  /** Refers to `record` and `worker`. */
+  columns: Sql;
+  /** Selects the tenant's records that the list holds, and ends in a WHERE clause. */
+  selectRecords: Sql;
+  dateColumn: Sql;
   limit: number;
 }
 
-/**
- * Selects one page of dated records, by worker name and then newest first. `selectRecords` joins the
- * records to `workers` under the alias `worker`, and ends in a WHERE clause.
- */
-export function selectPageByWorker(
-  tenantId: string,
-  selectRecords: Sql,
-  { dateColumn, q, workerId, after, limit }: RecordPageOptions,
-): Sql {
-  const workerConditions = sql`
-    ${workerId ? sql`AND worker.id = ${workerId}` : empty}
-    ${after ? sql`AND (worker.full_name, worker.id) >= (${after[0]}, ${after[1]})` : empty}`;
-  // A one-letter search matches thousands, so only enough workers to fill the page are joined. The
-  // cursor's own worker may have no record left. OFFSET 0 keeps the EXISTS check after the sort.
-  const searchCondition = q
-    ? sql`AND worker.id = ANY(ARRAY(
-        SELECT id FROM (
-          SELECT DISTINCT full_name, id FROM (SELECT *, worker_id AS id FROM worker_name_words) worker
-          WHERE tenant_id = ${tenantId} AND ${matchesNameWord('worker', q)} ${workerConditions}
-          ORDER BY full_name, id OFFSET 0
-        ) matched
-        WHERE EXISTS (${selectRecords} AND worker.id = matched.id OFFSET 0)
-        ORDER BY full_name, id LIMIT ${limit + 2}))`
-    : empty;
-  return sql`
-    ${selectRecords} ${workerConditions} ${searchCondition}
-      ${after ? sql`AND (worker.id <> ${after[1]} OR ${dateColumn} < ${after[2]})` : empty}
-    ORDER BY worker.full_name, worker.id, ${dateColumn} DESC LIMIT ${limit + 1}`;
+/** Returns the rows for `buildPage`, by worker name and then newest first. */
+export async function queryDatedRecords<Row>(context: TenantContext, list: DatedRecordList): Promise<Row[]> {
+  const { columns, selectRecords, dateColumn, after, limit } = list;
+  return context.db.queryRows<Row>(sql`
+    SELECT ${columns} FROM ${await selectWorkersInNameOrder(context, list)} worker,
+      LATERAL (${selectRecords} AND worker_id = worker.id OFFSET 0) record
+    ${after ? sql`WHERE worker.id <> ${after[1]} OR ${dateColumn} < ${after[2]}` : empty}
+    ORDER BY worker.full_name, worker.id, ${dateColumn} DESC LIMIT ${limit + 1}`);
 }

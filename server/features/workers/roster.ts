@@ -49,7 +49,8 @@ function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
   const conditions = compact([
     status === 'active' && isActive('worker', today),
     status === 'inactive' && sql`NOT ${isActive('worker', today)}`,
-    role && sql`worker.role = ${role}`,
+    // Only a literal matches the partial index of admins.
+    role && (role === 'admin' ? sql`worker.role = 'admin'` : sql`worker.role = ${role}`),
     orgUnitId && isInOrgUnit(tenantId, orgUnitId, direct),
     managerId && sql`worker.manager_id = ${managerId}`,
     problem && buildProblemConditions(context)[problem],

@@ -12,10 +12,16 @@ export function matchesSearchText(alias: string, query: string): Sql {
   return sql`${raw(alias)}.search_text LIKE ALL ((SELECT build_search_patterns(${query}))::text[])`;
 }
 
-/** Selects rows of `worker_name_words`: one or more for each worker whose name matches `query`. */
+function selectLongestWord(query: string): Sql {
+  return sql`(SELECT get_longest_search_word(${query}))`;
+}
+
+/** Selects one row of `worker_name_words` for each worker whose name matches `query`: the first matching word. */
 export function matchesNameWord(alias: string, query: string): Sql {
-  const longestWord = sql`(SELECT get_longest_search_word(${query}))`;
-  return sql`(${startsWith(raw(`${alias}.word`), longestWord)} AND ${matchesSearchText(alias, query)})`;
+  const word = raw(`${alias}.word`);
+  const searchText = raw(`${alias}.search_text`);
+  return sql`(${startsWith(word, selectLongestWord(query))} AND ${matchesSearchText(alias, query)}
+    AND strpos(${searchText}, ' ' || ${word}) = strpos(${searchText}, ' ' || ${selectLongestWord(query)}))`;
 }
 
 /** Each word of `query` starts a word of this worker's name. An empty query matches everyone. */
