@@ -1,18 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { accountRoutes } from '@/domain/api/accounts';
-import { FAKE_PASSWORD } from '@/test/support/fakeApi/data';
 import { fakeApi, listRequests, setConnected } from './support/network';
 import { fillField, findActiveTab, pressControl, renderApp } from './support/renderApp';
 import { secureItems } from './support/secureStoreMock';
 import { storeSession, storeTenant } from './support/session';
+import { submitCredentials } from './support/signInForm';
 
 const NEW_PASSWORD = 'a new and long password';
-
-async function submitCredentials(password = FAKE_PASSWORD) {
-  await fillField('Work email', fakeApi.data.team.employee.email);
-  await fillField('Password', password);
-  await pressControl('Sign in');
-}
 
 describe('Tenant entry', () => {
   test.each([
@@ -124,5 +118,27 @@ describe('Set password', () => {
     await fillField('Setup code', ' valid-code ');
     await submitNewPassword();
     expect(await screen.findByText('Your password is saved. Sign in with it now.')).toBeVisible();
+  });
+});
+
+describe('a tenant that was connected to a directory after it was stored', () => {
+  beforeEach(async () => {
+    await storeTenant();
+    fakeApi.data.tenant.usesDirectory = true;
+  });
+
+  test.each(['/sign-in', '/forgot-password', '/set-password'])(
+    '%s refers to the work account',
+    async (path) => {
+      await renderApp({ path });
+      expect(await screen.findByText(/your usual work account/)).toBeVisible();
+      expect(screen.queryByRole('button', { name: /Forgot password|Send link|Save password/ })).toBeNull();
+    },
+  );
+
+  test("an emergency admin's link still opens the password form", async () => {
+    await storeTenant();
+    await renderApp({ path: '/set-password?tenant=example&code=abc' });
+    expect(await screen.findByLabelText('New password')).toBeVisible();
   });
 });
