@@ -25,9 +25,9 @@ export function SettingsScreen(): ReactElement {
           <DeviceCard />
           <SecurityCard />
           <SessionsCard />
-          <BuildInfo />
         </View>
       </Columns>
+      <BuildInfo />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { startConnectivityMonitoring } from '@/lib/connectivity';
 import { revokePendingSession } from '@/lib/sessionRevocation';
 import { readStoredValue, STORAGE_KEYS } from '@/lib/storage';
 import { restoreSession, useSessionStore } from '@/store/session';
+import { restoreSharedDeviceSetting } from '@/store/sharedDevice';
 import { useIsOnline } from './useIsOnline';
 
 /** Browser tabs share one cookie, so a tab follows a sign-out or a change of user in another. */
@@ -31,7 +32,11 @@ export function useSessionRestoration(): boolean {
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     window.addEventListener('storage', reloadIfWorkerChanged);
-    return () => window.removeEventListener('storage', reloadIfWorkerChanged);
+    window.addEventListener('storage', restoreSharedDeviceSetting);
+    return () => {
+      window.removeEventListener('storage', reloadIfWorkerChanged);
+      window.removeEventListener('storage', restoreSharedDeviceSetting);
+    };
   }, []);
 
   return isRestored;

@@ -21,7 +21,8 @@ export function AppFrame({ state, children }: AppFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isTablet = useLayout() !== 'phone';
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs');
-  const isSettingPassword = state.routes[state.index]?.name === 'SetPassword';
+  const topRouteName = state.routes[state.index]?.name;
+  const isSettingPassword = topRouteName === 'SetPassword';
 
   return (
     <View className="flex-1 flex-row">
@@ -29,7 +30,13 @@ export function AppFrame({ state, children }: AppFrameProps): ReactElement {
       {worker && tabsRoute && isTablet && !isSettingPassword && (
         // The rail overlaps the screen by the inset that both of them add.
         <View className="z-20 flex-row" style={{ marginRight: -insets.left }}>
-          <NavigationRail activeTab={(getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home') as TabName} />
+          <NavigationRail
+            activeTab={
+              topRouteName === 'Notes'
+                ? 'Notes'
+                : ((getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home') as TabName)
+            }
+          />
         </View>
       )}
       <View className="flex-1">

@@ -12,7 +12,7 @@ import { TabButton } from './TabButton';
 import { TabList } from './TabList';
 import { listTabsForRole } from './tabs';
 
-export function NavigationRail({ activeTab }: { activeTab: TabName }): ReactElement {
+export function NavigationRail({ activeTab }: { activeTab: TabName | 'Notes' }): ReactElement {
   const worker = useSignedInWorker();
   const insets = useSafeAreaInsets();
   const { openWorkerProfile, openNotes } = useAppNavigation();
@@ -39,8 +39,9 @@ export function NavigationRail({ activeTab }: { activeTab: TabName }): ReactElem
             label="My Notes"
             aria-label="My Notes"
             icon="document-text-outline"
-            isActive={false}
-            className="mb-1.5"
+            isActive={activeTab === 'Notes'}
+            selected={activeTab === 'Notes'}
+            className={`mb-1.5 ${activeTab === 'Notes' ? 'bg-primary-tint' : ''}`}
             onPress={openNotes}
           />
         )}

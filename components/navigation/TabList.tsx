@@ -3,7 +3,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { SPRING } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { TabName } from '@/types/navigation';
+import type { ScreenName, TabName } from '@/types/navigation';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
@@ -11,7 +11,7 @@ const COLUMN_GAP = 6;
 
 interface TabListProps {
   tabNames: TabName[];
-  activeTab: TabName;
+  activeTab: ScreenName;
   direction: 'row' | 'column';
 }
 
@@ -30,7 +30,7 @@ function TabIndicator({ x, y, width, height }: LayoutRectangle): ReactElement {
 export function TabList({ tabNames, activeTab, direction }: TabListProps): ReactElement {
   const { openTab } = useAppNavigation();
   const [tabSize, setTabSize] = useState<{ width: number; height: number }>();
-  const activeIndex = tabNames.indexOf(activeTab);
+  const activeIndex = tabNames.findIndex((name) => name === activeTab);
   const isRow = direction === 'row';
 
   return (

@@ -20,7 +20,7 @@ interface NoteTileProps {
 
 export function NoteTile({ note, showWorker = false, onSelect }: NoteTileProps): ReactElement {
   const isDark = useActiveColorScheme() === 'dark';
-  const pastel = pickPastel(note.id);
+  const pastel = pickPastel(showWorker ? note.workerId : note.id);
   const backgroundColor = isDark ? `${pastel.text}${DARK_SURFACE_ALPHA}` : pastel.background;
   return (
     <View className="gap-2 rounded-control p-4" style={{ backgroundColor }}>

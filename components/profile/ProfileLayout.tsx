@@ -12,7 +12,7 @@ import { PayAndRatingCard } from './PayAndRatingCard';
 import { ReportsCard } from './ReportsCard';
 
 const MAIN_COLUMN_WIDTH = 380;
-const SIDE_COLUMN_WIDTH = 260;
+const SIDE_COLUMN_WIDTH = 284;
 
 interface ProfileLayoutProps {
   worker: Worker;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import type { ColorName } from '@/constants/tokens';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOfflineReason } from '@/hooks/useIsOnline';
 import type { RecordAction } from './useRecordSelection';
 
 interface RecordFooterProps {
@@ -20,11 +20,12 @@ export function RecordFooter({
   color = 'muted',
   onAction,
 }: RecordFooterProps): ReactElement {
-  const buttonProps = { color, disabled: !useIsOnline() };
+  const offlineReason = useOfflineReason();
+  const buttonProps = { color, disabled: offlineReason !== null };
   return (
     <View className="-mb-3 -mr-2.5 -mt-1 flex-row items-center">
       <AppText variant="caption" color={color} className="flex-1">
-        {caption}
+        {offlineReason ? `${caption} · ${offlineReason}` : caption}
       </AppText>
       <IconButton
         {...buttonProps}

@@ -1,6 +1,8 @@
+import debounce from 'lodash/debounce';
 import { useEffect, type ReactElement } from 'react';
 import type { Credentials } from '@/domain/api/credentialFields';
 import type { Enrollment } from '@/domain/api/secondFactor';
+import { subscribeToUserActivity } from '@/lib/userActivity';
 import { showToast } from '@/utils/toast';
 import { CodeStep } from './CodeStep';
 import { EnrollmentStep } from './EnrollmentStep';
@@ -21,11 +23,16 @@ interface SecondFactorStepProps extends SecondFactorChallenge {
 
 export function SecondFactorStep({ credentials, enrollment, onCancel }: SecondFactorStepProps): ReactElement {
   useEffect(() => {
-    const timer = setTimeout(() => {
+    const restartTimeout = debounce(() => {
       onCancel();
       showToast('That took too long. Sign in again.', { tone: 'info' });
     }, CHALLENGE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    restartTimeout();
+    const unsubscribeFromActivity = subscribeToUserActivity(restartTimeout);
+    return () => {
+      unsubscribeFromActivity();
+      restartTimeout.cancel();
+    };
   }, [onCancel]);
 
   if (enrollment)
