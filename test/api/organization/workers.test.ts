@@ -5,7 +5,7 @@ import { savePasswordHash } from '@/server/features/accounts/queries';
 import { runInTenant } from '@/server/platform/context';
 import { setUpServer } from '@/test/support/apiFixture';
 import { expectRefusal } from '@/test/support/refusals';
-import { createTestTenant } from '@/test/support/tenant';
+import { createTestTeam, createTestTenant } from '@/test/support/tenant';
 
 const server = setUpServer();
 let tenant, admin, createWorker;
@@ -226,4 +226,12 @@ describe('the last admin who can sign in', () => {
     await admin.post(`/workers/${secondAdmin.id}/deactivation`, { exitDate: '2027-06-01' });
     await expectRefusal(sendEdit(admin, { role: 'employee' }), 'last_admin', 'role');
   });
+});
+
+test("a profile says whether the worker is in the viewer's scope", async () => {
+  const { director, manager, employee } = await createTestTeam(server);
+  const profiles = await Promise.all(
+    [employee, manager, director].map(({ id }) => manager.get(`/workers/${id}`)),
+  );
+  expect(map(profiles, 'isInScope')).toEqual([true, false, false]);
 });
