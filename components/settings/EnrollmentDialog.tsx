@@ -21,6 +21,8 @@ export function EnrollmentDialog({ onClose }: { onClose: () => void }): ReactEle
     <SecondFactorDialog
       title="Set up two-step verification"
       subtitle="Turning it on signs out your other devices."
+      // Starting again creates a new key, which invalidates one that was already scanned.
+      hasUnsavedChanges={start.isSuccess}
       recoveryCodes={confirmation.data?.recoveryCodes}
       onClose={onClose}
     >

@@ -8,7 +8,7 @@ import { BothFactorsForm } from './BothFactorsForm';
 
 const MOVE_WORDING = {
   title: 'Move to a new authenticator',
-  subtitle: 'You will be signed out, and set up the new one as you sign in.',
+  subtitle: 'You will sign in again and set up the new one.',
   submitButton: { label: 'Continue' },
 };
 

@@ -6,6 +6,7 @@ import { RecoveryCodes } from '@/components/signIn/RecoveryCodes';
 interface SecondFactorDialogProps {
   title: string;
   subtitle: string;
+  hasUnsavedChanges?: boolean;
   /** Once the server has issued them, they replace `children`. */
   recoveryCodes: string[] | undefined;
   onClose: () => void;
@@ -14,20 +15,12 @@ interface SecondFactorDialogProps {
 
 /** The dialog of a flow that ends with new recovery codes. It is open while mounted. */
 export function SecondFactorDialog({
-  title,
-  subtitle,
   recoveryCodes,
   onClose,
-  children,
+  ...stepProps
 }: SecondFactorDialogProps): ReactElement {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  if (!recoveryCodes) {
-    return (
-      <Dialog visible title={title} subtitle={subtitle} size="small" onClose={onClose}>
-        {children}
-      </Dialog>
-    );
-  }
+  if (!recoveryCodes) return <Dialog {...stepProps} visible size="small" onClose={onClose} />;
 
   const closeQuestion: Confirmation = {
     title: 'Have you saved the codes?',
