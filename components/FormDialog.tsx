@@ -6,6 +6,8 @@ import { SubmitButton } from '@/components/WriteButton';
 import type { FormSubmission } from '@/hooks/useFormSubmission';
 
 interface FormDialogProps {
+  /** Without it, the dialog is open while mounted. */
+  visible?: boolean;
   title: string;
   subtitle?: string;
   hasUnsavedChanges: boolean;
@@ -15,12 +17,17 @@ interface FormDialogProps {
   children: ReactNode;
 }
 
-/** A dialog around one form. It is open while mounted. */
-export function FormDialog({ submission, submitButton, ...dialogProps }: FormDialogProps): ReactElement {
+/** A dialog around one form. */
+export function FormDialog({
+  visible = true,
+  submission,
+  submitButton,
+  ...dialogProps
+}: FormDialogProps): ReactElement {
   const footer = (
     <FormFooter error={submission.errorMessage}>
       <SubmitButton {...submitButton} submission={submission} />
     </FormFooter>
   );
-  return <Dialog {...dialogProps} visible footer={footer} />;
+  return <Dialog {...dialogProps} visible={visible} footer={footer} />;
 }

@@ -16,7 +16,7 @@ function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
     <>
       <View>
         <AppText variant="figure">{formatMoney(baseSalary, currency)}</AppText>
-        <AppText variant="caption">{`A year, since ${formatLongDate(record.effectiveDate)}`}</AppText>
+        <AppText variant="caption">{`Per year, since ${formatLongDate(record.effectiveDate)}`}</AppText>
       </View>
       <View className="gap-1">
         <SalaryRangeBar pay={record} />

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Dialog } from '@/components/Dialog';
-import { FormFooter } from '@/components/form/FormFooter';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { FormDialog } from '@/components/FormDialog';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SubmitButton } from '@/components/WriteButton';
 import { feedbackFields, MAX_FEEDBACK_LENGTH, type Feedback } from '@/domain/api/feedback';
 import { FEEDBACK_EDIT_HOURS, FEEDBACK_VISIBILITIES, isVisibleToWorker } from '@/domain/rules/feedback';
 import { formatFullName, type PersonName } from '@/domain/rules/names';
@@ -56,17 +54,14 @@ function FeedbackDialog({ visible, worker, feedback, onClose, onSaved }: Feedbac
   });
 
   return (
-    <Dialog
+    <FormDialog
       visible={visible}
       title={feedback ? 'Edit Feedback' : 'Give Feedback'}
       subtitle={`For ${formatFullName(worker)}`}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <FormFooter error={submission.errorMessage}>
-          <SubmitButton label="Save" submission={submission} />
-        </FormFooter>
-      }
+      submission={submission}
+      submitButton={{ label: 'Save' }}
     >
       <FormTextField
         control={form.control}
@@ -94,7 +89,7 @@ function FeedbackDialog({ visible, worker, feedback, onClose, onSaved }: Feedbac
           message={describeFeedbackReaders(visibility, worker.firstName)}
         />
       </View>
-    </Dialog>
+    </FormDialog>
   );
 }
 

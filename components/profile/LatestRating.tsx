@@ -5,7 +5,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { ratingRoutes, type Rating } from '@/domain/api/ratings';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import { SCORE_LABELS, SCORES } from '@/utils/ratingLabels';
+import { describeScores, getCellName, SCORES } from '@/utils/ratingLabels';
 
 /** The talent grid in miniature: performance runs to the right, and potential upwards. */
 function RatingGrid({ rating }: { rating: Rating }): ReactElement {
@@ -41,8 +41,8 @@ export function LatestRating({ workerId }: { workerId: string }): ReactElement {
             <RatingGrid rating={rating} />
             <View className="flex-1">
               <AppText variant="caption">{`Talent rating ${rating.period}`}</AppText>
-              <AppText variant="rowTitle">{`${SCORE_LABELS[rating.performance]} performance`}</AppText>
-              <AppText variant="rowTitle">{`${SCORE_LABELS[rating.potential]} potential`}</AppText>
+              <AppText variant="rowTitle">{getCellName(rating.performance, rating.potential)}</AppText>
+              <AppText variant="caption">{describeScores(rating.performance, rating.potential)}</AppText>
             </View>
           </View>
         ) : (

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { Dialog } from '@/components/Dialog';
-import { FormFooter } from '@/components/form/FormFooter';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { FormDialog } from '@/components/FormDialog';
 import { InlineMessage } from '@/components/InlineMessage';
-import { SubmitButton } from '@/components/WriteButton';
 import { MAX_NOTE_LENGTH, noteFields, type Note } from '@/domain/api/notes';
 import { formatFullName, type PersonName } from '@/domain/rules/names';
 import { useCreateNote, useUpdateNote } from '@/hooks/notes';
@@ -41,17 +39,14 @@ function NoteDialog({ visible, worker, note, onClose, onSaved }: NoteEditorProps
   });
 
   return (
-    <Dialog
+    <FormDialog
       visible={visible}
       title={note ? 'Edit Note' : 'Add Note'}
       subtitle={`About ${formatFullName(worker)}`}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <FormFooter error={submission.errorMessage}>
-          <SubmitButton label="Save" submission={submission} />
-        </FormFooter>
-      }
+      submission={submission}
+      submitButton={{ label: 'Save' }}
     >
       <FormTextField
         control={form.control}
@@ -68,7 +63,7 @@ function NoteDialog({ visible, worker, note, onClose, onSaved }: NoteEditorProps
         icon="lock-closed-outline"
         message={`Only you can read this note. ${worker.firstName}, other managers and administrators cannot.`}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -53,7 +53,7 @@ test('pay and rating are behind one tap, and hide when the profile is left', asy
   await admin.post(`/workers/${employee.id}/ratings`, buildRating());
   await openApp(director, `/workers/${employee.id}`);
   const showButton = page.getByRole('button', { name: 'Show pay and rating' });
-  const values = page.getByText(/^(\$50,250|Compa-ratio 1\.01|High potential)$/);
+  const values = page.getByText(/^(\$50,250|Compa-ratio 1\.01|Medium performance, high potential)$/);
   await expect(page.getByText('No feedback yet')).toBeVisible();
   await expect(values).toHaveCount(0);
 
