@@ -21,7 +21,7 @@ function describeEntry(entry: AuditLogEntry): ListRowProps {
   const subject = entry.workerName ?? formatAuditRecordName(entry);
   return {
     title: formatAuditTitle(entry),
-    subtitle: compact([subject, `By ${formatAuditActor(entry)}`]).join(' · '),
+    subtitle: compact([subject !== entry.actorName && subject, `By ${formatAuditActor(entry)}`]).join(' · '),
     leading: <IconTile icon={icon} tone={tone} />,
     trailing: formatRelativeTime(entry.createdAt),
   };

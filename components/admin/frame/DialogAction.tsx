@@ -10,12 +10,15 @@ export interface ClosableProps {
   onClose: () => void;
 }
 
-interface DialogActionProps {
-  label: string;
-  icon: IconName;
+export interface ActionRowProps {
   /** With a description the action is a list row, and without one a pill. */
   description?: string;
   tone?: Tone;
+}
+
+interface DialogActionProps extends ActionRowProps {
+  label: string;
+  icon: IconName;
   renderDialog: (onClose: () => void) => ReactElement;
 }
 

@@ -20,9 +20,9 @@ interface RecordListProps<Item> {
 
 export function FirstRecordPrompt(): ReactElement {
   const { section, selectRecord } = useAdminLocation();
-  const { noun, icon, tone, description } = ADMIN_SECTIONS[section];
+  const { noun, icon, tone } = ADMIN_SECTIONS[section];
   return (
-    <EmptyState icon={icon} tone={tone} title={`No ${noun}s yet`} message={description}>
+    <EmptyState icon={icon} tone={tone} title={`No ${noun}s yet`}>
       <WriteButton
         variant="outlinePrimary"
         label={`Create your first ${noun}`}

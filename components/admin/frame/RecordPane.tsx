@@ -10,7 +10,7 @@ export function RecordPane({ label, children }: PropsWithChildren<{ label: strin
   const paneRef = useInitialFocus(useAdminLocation().selectedId !== NEW_RECORD_ID);
   useFocusReturn();
   return (
-    <View ref={paneRef} role="region" aria-label={label} tabIndex={-1} className="flex-1 rounded-card">
+    <View ref={paneRef} role="region" aria-label={label} tabIndex={-1} className="flex-1 web:outline-none">
       <Card padded={false} className="flex-1">
         {children}
       </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TimeOffTypePrerequisite } from '@/components/admin/fields/Prerequisites';
 import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
-import { DialogAction, type ClosableProps } from '@/components/admin/frame/DialogAction';
+import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
 import { FormDialog } from '@/components/FormDialog';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { Columns } from '@/components/Columns';
@@ -68,9 +68,10 @@ function BulkGrantDialog({ onClose }: ClosableProps): ReactElement {
   );
 }
 
-export function BulkGrantAction(): ReactElement {
+export function BulkGrantAction(rowProps: ActionRowProps): ReactElement {
   return (
     <DialogAction
+      {...rowProps}
       label="Grant to many"
       icon="people-outline"
       renderDialog={(onClose) => <BulkGrantDialog onClose={onClose} />}

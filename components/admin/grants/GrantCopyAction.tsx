@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
-import { DialogAction, type ClosableProps } from '@/components/admin/frame/DialogAction';
+import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
 import { FormDialog } from '@/components/FormDialog';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { Columns } from '@/components/Columns';
@@ -72,9 +72,10 @@ function GrantCopyDialog({ onClose }: ClosableProps): ReactElement {
   );
 }
 
-export function GrantCopyAction(): ReactElement {
+export function GrantCopyAction(rowProps: ActionRowProps): ReactElement {
   return (
     <DialogAction
+      {...rowProps}
       label="Copy to next year"
       icon="copy-outline"
       renderDialog={(onClose) => <GrantCopyDialog onClose={onClose} />}

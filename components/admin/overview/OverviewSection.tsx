@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormSkeleton } from '@/components/admin/frame/FormSkeleton';
+import { BulkGrantAction } from '@/components/admin/grants/BulkGrantAction';
+import { GrantCopyAction } from '@/components/admin/grants/GrantCopyAction';
+import { BulkInvitationAction } from '@/components/admin/workers/BulkInvitationAction';
 import { Columns } from '@/components/Columns';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { SectionCard } from '@/components/SectionCard';
 import { SETUP_STEPS, setupRoutes } from '@/domain/api/setup';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
@@ -12,30 +16,40 @@ import { ProblemCard } from './ProblemCard';
 import { SectionTiles } from './SectionTiles';
 import { SetupChecklist } from './SetupChecklist';
 
-const COLUMN_WIDTH = 420;
+const CARD_COLUMN_WIDTH = 420;
+const ACTION_COLUMN_WIDTH = 320;
+
+function BulkActionCard(): ReactElement {
+  return (
+    <SectionCard title="Many at once">
+      <Columns minWidth={ACTION_COLUMN_WIDTH}>
+        <BulkGrantAction tone="warning" description="To a unit, or to everyone" />
+        <GrantCopyAction tone="warning" description="Grants, with a capped carry-over" />
+        <BulkInvitationAction description="All who were never invited" />
+      </Columns>
+    </SectionCard>
+  );
+}
 
 export function OverviewSection(): ReactElement {
   const { tenant } = useSignedInWorker();
   const setupStatus = useRouteQuery(setupRoutes.getSetupStatus, {});
   const refetchVisibleQueries = useRefetchVisibleQueries();
+  const { data } = setupStatus;
+  const nextStep = SETUP_STEPS.find((step) => !data?.steps[step]);
+  const problemCard = data?.steps.worker && <ProblemCard problemCounts={data.problemCounts} />;
   return (
     <Screen title="Admin" subtitle={tenant.name} onRefresh={refetchVisibleQueries}>
-      <Columns minWidth={COLUMN_WIDTH}>
-        <View className="grow gap-3">
+      <Columns minWidth={CARD_COLUMN_WIDTH}>
+        <View className="grow">
           <QueryContent query={setupStatus} skeleton={<FormSkeleton />}>
-            {({ steps, problemCounts }) => {
-              const nextStep = SETUP_STEPS.find((step) => !steps[step]);
-              return (
-                <>
-                  {nextStep && <SetupChecklist steps={steps} nextStep={nextStep} />}
-                  {steps.worker && <ProblemCard problemCounts={problemCounts} />}
-                </>
-              );
-            }}
+            {({ steps }) => (nextStep ? <SetupChecklist steps={steps} nextStep={nextStep} /> : problemCard)}
           </QueryContent>
         </View>
         <SectionTiles />
       </Columns>
+      {nextStep && problemCard}
+      {data?.steps.worker && <BulkActionCard />}
     </Screen>
   );
 }

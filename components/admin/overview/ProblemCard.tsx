@@ -1,7 +1,5 @@
+import sortBy from 'lodash/sortBy';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { BulkGrantAction } from '@/components/admin/grants/BulkGrantAction';
-import { BulkInvitationAction } from '@/components/admin/workers/BulkInvitationAction';
 import { PROBLEM_DESCRIPTIONS } from '@/components/admin/workers/problems';
 import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
@@ -17,15 +15,9 @@ import { useRouteQuery } from '@/hooks/useRouteQuery';
 
 function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCount: number }): ReactElement {
   const { openSection } = useAdminLocation();
-  const { label, consequence, icon } = PROBLEM_DESCRIPTIONS[problem];
+  const { label, resolvedLabel, consequence, icon } = PROBLEM_DESCRIPTIONS[problem];
   if (workerCount === 0) {
-    return (
-      <ListRow
-        title={label}
-        leading={<IconTile icon="checkmark" tone="success" />}
-        trailing={<StatusChip label="Nobody" tone="success" />}
-      />
-    );
+    return <ListRow title={resolvedLabel} leading={<IconTile icon="checkmark" tone="success" />} />;
   }
   return (
     <ListRow
@@ -43,7 +35,7 @@ export function ProblemCard({ problemCounts }: Pick<SetupStatus, 'problemCounts'
   const { openSection } = useAdminLocation();
   const undeliveredMail = useRouteQuery(accountRoutes.listUndeliveredMail, { query: { limit: 1 } });
   return (
-    <SectionCard title="Needs fixing" subtitle="Each line opens the workers it is about." className="grow">
+    <SectionCard title="Needs fixing" className="grow">
       {undeliveredMail.data?.items.length ? (
         <InlineMessage
           tone="warning"
@@ -52,16 +44,12 @@ export function ProblemCard({ problemCounts }: Pick<SetupStatus, 'problemCounts'
           className="mb-2"
         />
       ) : null}
-      {WORKER_PROBLEMS.map((problem) => (
+      {sortBy(WORKER_PROBLEMS, (problem) => problemCounts[problem] === 0).map((problem, index) => (
         <Fragment key={problem}>
+          {index > 0 && <Divider />}
           <ProblemRow problem={problem} workerCount={problemCounts[problem]} />
-          <Divider />
         </Fragment>
       ))}
-      <View className="mt-4 flex-row flex-wrap gap-2">
-        <BulkGrantAction />
-        <BulkInvitationAction />
-      </View>
     </SectionCard>
   );
 }

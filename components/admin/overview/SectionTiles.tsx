@@ -13,7 +13,7 @@ export function SectionTiles(): ReactElement {
   const { openSection } = useAdminLocation();
   const flexBasis = useTextScaledLength(MIN_TILE_WIDTH);
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="grow flex-row flex-wrap content-stretch gap-3">
       {ADMIN_SECTION_NAMES.filter((name) => name !== 'overview').map((name) => {
         const { title, description, icon, tone } = ADMIN_SECTIONS[name];
         return (
@@ -21,8 +21,8 @@ export function SectionTiles(): ReactElement {
             key={name}
             role="link"
             onPress={() => openSection(name)}
-            style={{ flexBasis }}
-            className="shrink grow flex-row items-center gap-3 rounded-card border border-border bg-card p-4 sm:min-h-24"
+            style={{ flexBasis: name === 'workers' ? '100%' : flexBasis }}
+            className="shrink grow flex-row items-center gap-3 rounded-card border border-border bg-card p-4 "
           >
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1">

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DialogAction, type ClosableProps } from '@/components/admin/frame/DialogAction';
+import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
 import { SampleList } from '@/components/admin/frame/SampleList';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -77,9 +77,10 @@ function BulkInvitationDialog({ onClose }: ClosableProps): ReactElement {
   );
 }
 
-export function BulkInvitationAction(): ReactElement {
+export function BulkInvitationAction(rowProps: ActionRowProps): ReactElement {
   return (
     <DialogAction
+      {...rowProps}
       label="Invite everyone"
       icon="mail-outline"
       renderDialog={(onClose) => <BulkInvitationDialog onClose={onClose} />}
