@@ -4,6 +4,7 @@ import { FormSkeleton } from '@/components/admin/frame/FormSkeleton';
 import { BulkGrantAction } from '@/components/admin/grants/BulkGrantAction';
 import { GrantCopyAction } from '@/components/admin/grants/GrantCopyAction';
 import { BulkInvitationAction } from '@/components/admin/workers/BulkInvitationAction';
+import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
@@ -23,9 +24,15 @@ function BulkActionCard(): ReactElement {
   return (
     <SectionCard title="Many at once">
       <Columns minWidth={ACTION_COLUMN_WIDTH}>
-        <BulkGrantAction tone="warning" description="To a unit, or to everyone" />
-        <GrantCopyAction tone="warning" description="Grants, with a capped carry-over" />
-        <BulkInvitationAction description="All who were never invited" />
+        <Card variant="inset" padded={false} className="px-2.5">
+          <BulkGrantAction tone="warning" description="To a unit, or to everyone" />
+        </Card>
+        <Card variant="inset" padded={false} className="px-2.5">
+          <GrantCopyAction tone="warning" description="Grants, with a capped carry-over" />
+        </Card>
+        <Card variant="inset" padded={false} className="px-2.5">
+          <BulkInvitationAction description="All who were never invited" />
+        </Card>
       </Columns>
     </SectionCard>
   );

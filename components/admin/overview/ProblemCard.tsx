@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { PROBLEM_DESCRIPTIONS } from '@/components/admin/workers/problems';
 import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
@@ -11,10 +12,13 @@ import { accountRoutes } from '@/domain/api/accounts';
 import { WORKER_PROBLEMS, type SetupStatus, type WorkerProblem } from '@/domain/api/setup';
 import { formatCount } from '@/domain/rules/text';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useLayout } from '@/hooks/useLayout';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { formatNumber } from '@/utils/formatNumbers';
 
 function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCount: number }): ReactElement {
   const { openSection } = useAdminLocation();
+  const isPhone = useLayout() === 'phone';
   const { label, resolvedLabel, consequence, icon } = PROBLEM_DESCRIPTIONS[problem];
   if (workerCount === 0) {
     return <ListRow title={resolvedLabel} leading={<IconTile icon="checkmark" tone="success" />} />;
@@ -24,7 +28,12 @@ function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCo
       title={label}
       subtitle={consequence}
       leading={<IconTile icon={icon} tone="warning" />}
-      trailing={<StatusChip label={formatCount(workerCount, 'worker')} tone="warning" />}
+      trailing={
+        <StatusChip
+          label={isPhone ? formatNumber(workerCount) : formatCount(workerCount, 'worker')}
+          tone="warning"
+        />
+      }
       chevron
       onPress={() => openSection('workers', { problem })}
     />
@@ -47,7 +56,9 @@ export function ProblemCard({ problemCounts }: Pick<SetupStatus, 'problemCounts'
       {sortBy(WORKER_PROBLEMS, (problem) => problemCounts[problem] === 0).map((problem, index) => (
         <Fragment key={problem}>
           {index > 0 && <Divider />}
-          <ProblemRow problem={problem} workerCount={problemCounts[problem]} />
+          <View className="grow justify-center">
+            <ProblemRow problem={problem} workerCount={problemCounts[problem]} />
+          </View>
         </Fragment>
       ))}
     </SectionCard>

@@ -58,7 +58,7 @@ export function WorkerPane({ record: worker }: EditorProps<RosterDetail>): React
         label="Worker"
         options={WORKER_TABS}
         value={activeTab.value}
-        onChange={(tab) => setParams({ tab })}
+        onChange={(tab) => tab !== activeTab.value && setParams({ tab })}
       />
       <activeTab.Content worker={worker} />
     </>
