@@ -13,6 +13,12 @@ test('a type name that differs only in case, accents or spaces is a duplicate', 
   );
 });
 
+test('types are found by part of their name, without accents', async () => {
+  const { admin } = await createTestTenant(server);
+  for (const name of ['Congé payé', 'Vacation']) await admin.post('/time-off/types', { name });
+  expect(await admin.listAll('/time-off/types?q=PAYE')).toMatchObject([{ name: 'Congé payé' }]);
+});
+
 test('types are paged by name, without the deleted ones', async () => {
   const { admin } = await createTestTenant(server);
   const [deleted] = await Promise.all(

@@ -48,3 +48,10 @@ test('a deleted holiday is no longer listed', async () => {
   await admin.delete(`/holidays/${id}`);
   expect(await admin.listAll('/holidays?allLocations=true')).toEqual([]);
 });
+
+test.each(['city', 'sao paulo'])('the search for "%s" matches a name or location', async (searchText) => {
+  const { admin } = await createTestTenant(server);
+  await admin.post('/holidays', CITY_DAY);
+  await admin.post('/holidays', { date: '2027-01-01', name: 'New Year' });
+  expect(await admin.listAll(`/holidays?allLocations=true&q=${searchText}`)).toMatchObject([CITY_DAY]);
+});

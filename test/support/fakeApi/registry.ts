@@ -1,4 +1,5 @@
 import { accountHandlers } from './handlers/accounts';
+import { adminHandlers } from './handlers/admin';
 import { approvalHandlers } from './handlers/approvals';
 import { attentionHandlers } from './handlers/attention';
 import { feedbackHandlers } from './handlers/feedback';
@@ -14,6 +15,7 @@ import { workerHandlers } from './handlers/workers';
 // prettier-ignore
 export const featureHandlers = [
   ...accountHandlers,
+  ...adminHandlers,
   ...approvalHandlers,
   ...attentionHandlers,
   ...feedbackHandlers,
