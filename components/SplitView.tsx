@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 
 const TABLET_WIDTH_CLASSES = {
@@ -34,17 +34,7 @@ export function SplitView({
   const isPhone = useLayout() === 'phone';
   const isListCovered = isPhone && Boolean(detail);
   const widthClasses = TABLET_WIDTH_CLASSES[narrowSide];
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isListCovered || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCloseDetail();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isListCovered, onCloseDetail]),
-  );
+  useAndroidBack(isListCovered, onCloseDetail);
 
   return (
     <View className="flex-1 flex-row gap-4">

@@ -3,6 +3,7 @@ import { ADMIN_SECTION_NAMES, ADMIN_SECTIONS } from '@/components/admin/sections
 import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { AdminSectionName } from '@/types/admin';
@@ -22,6 +23,10 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
   const { section, openSection } = useAdminLocation();
   const isPhone = useLayout() === 'phone';
   const refetchVisibleQueries = useRefetchVisibleQueries();
+  // On a phone the open record needs the height, and has its own way back.
+  const showsHeader = !(isPhone && hasOpenRecord);
+  useAndroidBack(showsHeader, () => openSection('overview'));
+
   const sectionMenu = (
     <Select<AdminSectionName | null>
       variant="pill"
@@ -34,8 +39,7 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
   );
   return (
     <Screen
-      // On a phone the open record needs the height, and has its own way back.
-      title={isPhone && hasOpenRecord ? undefined : ADMIN_SECTIONS[section].title}
+      title={showsHeader ? ADMIN_SECTIONS[section].title : undefined}
       titleAccessory={!isPhone && sectionMenu}
       actions={actions}
       scroll={false}
