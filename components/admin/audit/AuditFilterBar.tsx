@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { WorkerFilter } from '@/components/admin/fields/AddressFilters';
 import { FilterSelect } from '@/components/admin/fields/FilterSelect';
 import { useWorkerOption, useWorkerPickerSearch } from '@/components/admin/fields/pickerOptions';
 import { Button } from '@/components/Button';
@@ -93,13 +94,15 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps): Reac
   const activeCount = compact(Object.values(filters)).length;
   return (
     <>
-      <Pill
-        icon="options-outline"
-        label={activeCount > 0 ? formatCount(activeCount, 'filter') : 'Filter'}
-        selected={activeCount > 0}
-        className="self-start"
-        onPress={() => setIsDialogOpen(true)}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Pill
+          icon="options-outline"
+          label={activeCount > 0 ? formatCount(activeCount, 'filter') : 'Filter'}
+          selected={activeCount > 0}
+          onPress={() => setIsDialogOpen(true)}
+        />
+        <WorkerFilter />
+      </View>
       <Dialog
         visible={isDialogOpen}
         title="Filter the audit log"

@@ -7,12 +7,13 @@ import type { EditorProps } from '@/components/admin/frame/RecordBrowser';
 import { RecordForm } from '@/components/admin/frame/RecordForm';
 import { useRecordEditor } from '@/components/admin/frame/useRecordEditor';
 import { FormDateField } from '@/components/form/FormDateField';
+import { Pill } from '@/components/Pill';
 import { StatTile } from '@/components/StatTile';
 import { compensationFields, compensationRoutes, type CompensationRecord } from '@/domain/api/compensation';
 import { idField } from '@/domain/api/fields';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useToday } from '@/hooks/useToday';
 import { formatMoney, formatRatio } from '@/utils/formatNumbers';
@@ -22,7 +23,7 @@ import { EMPTY_PAY, PayFields } from './PayFields';
 const compensationFormSchema = compensationFields.safeExtend({ workerId: idField });
 
 export function CompensationEditor({ record }: EditorProps<CompensationRecord>): ReactElement {
-  const { params } = useAdminLocation();
+  const { params, openSection } = useAdminLocation();
   const today = useToday();
   const createRecord = useAdminWrite(compensationRoutes.createCompensationRecord);
   const updateRecord = useAdminWrite(compensationRoutes.updateCompensationRecord);
@@ -74,10 +75,18 @@ export function CompensationEditor({ record }: EditorProps<CompensationRecord>):
         label="Effective date"
         hint={
           record
-            ? 'An edit rewrites this record. For a raise, add a new one.'
+            ? 'An edit rewrites this record, also in past figures.'
             : 'A future date schedules the change.'
         }
       />
+      {record && (
+        <Pill
+          icon="add"
+          label="Add a pay change"
+          className="self-start"
+          onPress={() => openSection('compensation', { workerId: record.workerId, recordId: NEW_RECORD_ID })}
+        />
+      )}
     </RecordForm>
   );
 }

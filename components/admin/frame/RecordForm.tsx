@@ -83,10 +83,17 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
         error={isStaleEditExplained ? null : submission.errorMessage}
         onCancel={selectedId && !isNew ? closeForm : undefined}
       >
-        {isNew && (
-          <WriteButton variant="outlinePrimary" label="Save and add another" onPress={saveAndAddAnother} />
-        )}
-        <SubmitButton label="Save" submission={submission} />
+        <View className="flex-row flex-wrap gap-3">
+          {isNew && (
+            <WriteButton
+              variant="outlinePrimary"
+              label="Save and add another"
+              onPress={saveAndAddAnother}
+              className="max-w-full grow"
+            />
+          )}
+          <SubmitButton label="Save" submission={submission} className="max-w-full grow" />
+        </View>
       </FormFooter>
     </View>
   );

@@ -26,7 +26,14 @@ export function BulkGrantSummary({ preview }: { preview: BulkGrantPreview }): Re
         <StatTile value={formatNumber(unchangedCount)} label="Unchanged" />
       </View>
       {examples.length === 0 && (
-        <InlineMessage tone="info" message="Nothing would change with these choices." />
+        <InlineMessage
+          tone="info"
+          message={
+            unchangedCount > 0
+              ? 'These grants already exist. To change their hours, use “Replace existing grants”.'
+              : 'These choices match nobody. Try another year, type or unit.'
+          }
+        />
       )}
       {limitedCount > 0 && (
         <InlineMessage

@@ -3,7 +3,6 @@ import { WorkerFilter } from '@/components/admin/fields/AddressFilters';
 import { YearFilter } from '@/components/admin/fields/FilterSelect';
 import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
-import { SCORE_OPTIONS } from '@/components/admin/options';
 import { Avatar } from '@/components/Avatar';
 import type { ListRowProps } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
@@ -12,12 +11,13 @@ import { formatFullName } from '@/domain/rules/names';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
+import { describeScores } from '@/utils/ratingLabels';
 import { RatingEditor } from './RatingEditor';
 
 function describeRating({ worker, period, performance, potential }: Rating): ListRowProps {
   return {
     title: formatFullName(worker),
-    subtitle: `${SCORE_OPTIONS[performance - 1]?.label} performance · ${SCORE_OPTIONS[potential - 1]?.label} potential`,
+    subtitle: describeScores(performance, potential),
     leading: <Avatar person={worker} />,
     trailing: <StatusChip label={period} />,
   };

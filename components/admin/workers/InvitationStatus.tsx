@@ -73,7 +73,7 @@ export function InvitationStatus({
       <ListRow {...text} leading={<IconTile icon={icon} tone={tone} />} />
       <InlineMessage tone="warning" message={formatDeliveryFailure(account.invitationMail)} />
       <Columns>
-        <Fact label="Invited on" value={invitedAt ? formatTimestamp(invitedAt) : 'Never'} />
+        {invitedAt ? <Fact label="Invited on" value={formatTimestamp(invitedAt)} /> : null}
         <Fact label="Last sign-in" value={lastSignInAt ? formatTimestamp(lastSignInAt) : 'Never'} />
       </Columns>
       {securityEmail !== worker.email && (
