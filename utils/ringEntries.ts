@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 import type { BandCounts, BranchMatches, LensView } from '@/domain/api/lenses';
 import type { RingWorker } from '@/domain/api/swirl';
@@ -7,6 +8,8 @@ import { formatNumber } from './formatNumbers';
 /** A worker on the ring, with what the active lens or highlight says about their branch. */
 export interface RingEntry {
   worker: RingWorker;
+  /** For a one-line label: the first name, or the last name when the first name repeats on the page. */
+  shortName: string;
   /** Under a lens, the bands with any workers. Empty outside the viewer's scope. */
   bands?: BandCounts;
   /** Under a lens, the bands of the worker's direct reports. */
@@ -19,11 +22,13 @@ export function buildRingEntries(
   workers: RingWorker[],
   { lensNodes, matchNodes }: { lensNodes?: LensView['nodes']; matchNodes?: BranchMatches['nodes'] },
 ): RingEntry[] {
+  const firstNameCounts = countBy(workers, 'firstName');
   return workers.map((worker) => {
     const lensNode = lensNodes?.find(({ workerId }) => workerId === worker.id);
     const matches = matchNodes?.find(({ workerId }) => workerId === worker.id);
     return {
       worker,
+      shortName: firstNameCounts[worker.firstName] === 1 ? worker.firstName : worker.lastName,
       bands: lensNodes && (lensNode?.bands.filter(({ count }) => count > 0) ?? []),
       reportBands: lensNode?.reportBands,
       matches: matchNodes && (matches ?? { count: 0, isMatch: false }),

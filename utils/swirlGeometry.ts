@@ -12,7 +12,7 @@ export interface Box extends Point, Size {
 }
 
 /** With `none`, a readout above the dial names the report under the pointer. */
-export type LabelContent = 'nameAndRole' | 'fullName' | 'firstName' | 'none';
+type LabelContent = 'nameAndRole' | 'fullName' | 'shortName' | 'none';
 
 /** The parts of a report's node, relative to the middle of its disc. */
 export interface NodeGeometry {
@@ -78,7 +78,7 @@ function createHub(
 function createNode(labelContent: LabelContent, discSize: number, labelWidth = 0): NodeGeometry {
   const disc = createCircle(0, discSize);
   if (labelContent === 'none') return { labelContent, disc };
-  const heights = { nameAndRole: 32, fullName: 2 * LABEL_LINE_HEIGHT, firstName: LABEL_LINE_HEIGHT };
+  const heights = { nameAndRole: 32, fullName: 2 * LABEL_LINE_HEIGHT, shortName: LABEL_LINE_HEIGHT };
   return { labelContent, disc, label: createLabelBelow(disc, labelWidth, heights[labelContent]) };
 }
 
@@ -104,10 +104,10 @@ const NODE_CANDIDATES = [
   addBadge(createNode('fullName', 44, 68)),
   addBadge(createNode('fullName', 42, 68)),
   createNode('fullName', 44, 68),
-  addBadge(createNode('firstName', 44, 60)),
-  createNode('firstName', 46, 64),
-  createNode('firstName', 40, 60),
-  createNode('firstName', 38, 48),
+  addBadge(createNode('shortName', 44, 60)),
+  createNode('shortName', 46, 64),
+  createNode('shortName', 40, 60),
+  createNode('shortName', 38, 48),
   createNode('none', 41),
 ];
 

@@ -29,7 +29,9 @@ export function CenterBar({
                 <AppText variant="caption" numberOfLines={1} className="shrink">
                   {LENS_BAND_LABELS[band]}
                 </AppText>
-                <AppText variant="captionStrong">{formatNumber(count)}</AppText>
+                <AppText variant="captionStrong" className="shrink-0">
+                  {formatNumber(count)}
+                </AppText>
               </View>
             ))}
           </View>

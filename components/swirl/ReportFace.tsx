@@ -28,15 +28,14 @@ function describeRole(worker: RingWorker, centerOrgUnitId: string | undefined): 
 }
 
 function ReportLabel({
-  entry: { worker, matches },
+  entry: { worker, shortName, matches },
   node,
   centerOrgUnitId,
 }: ReportFaceProps): ReactElement | null {
   const palette = usePalette();
   if (!node.label) return null;
   const color = matches?.count === 0 ? palette.placeholder : palette.foreground;
-  const nameLines =
-    node.labelContent === 'fullName' ? [worker.firstName, worker.lastName] : [worker.firstName];
+  const nameLines = node.labelContent === 'fullName' ? [worker.firstName, worker.lastName] : [shortName];
   return (
     <View className="items-center" style={getBoxStyle(node.label)}>
       {node.labelContent === 'nameAndRole' ? (

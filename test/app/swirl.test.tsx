@@ -98,6 +98,18 @@ describe('moving through the org chart', () => {
   });
 });
 
+test('a full ring labels workers who share a first name by last name', async () => {
+  for (const number of range(10, 33)) addReport('Katrin', { lastName: `Name${number}` });
+  await renderSwirl();
+  expect(await screen.findByText('Name10')).toBeOnTheScreen();
+});
+
+test("the pane's Add Note button opens the note editor for the center", async () => {
+  await renderSwirl({ path: `/swirl?center=${fakeApi.data.team.employee.id}` });
+  await pressControl('Add Note');
+  expect(await screen.findByRole('button', { name: /^Save/ })).toBeOnTheScreen();
+});
+
 test('turning the dial past a detent plays a haptic tick', async () => {
   await renderSwirl();
   const [top, right] = [
