@@ -1,6 +1,6 @@
 import { createTestTeam } from '@/test/support/tenant';
 import { expect, test } from '../support';
-import { fillFields, getField, searchAndChoose, tapButton } from './controls';
+import { fillFields, getField, tapButton } from './controls';
 
 test('the next worker of a team takes only a name, email and title, by keyboard', async ({
   page,
