@@ -35,7 +35,7 @@ export function RequestForm({ title, suggestion, currentBalances, onClose }: Req
   return (
     <Screen title={title} onBack={onClose} footer={<RequestFooter state={state} onCancel={onClose} />}>
       <View className={`gap-4 ${isWide ? 'flex-row' : ''}`}>
-        <View className={`gap-4 ${isWide ? 'flex-[2]' : ''}`}>
+        <View className={`gap-4 ${isWide ? 'flex-[2] flex-col-reverse justify-end' : ''}`}>
           <RangePicker range={range} initialDate={suggestion.startDate} onChange={setRange} />
           <RequestSummary typeName={typeName} range={range} preview={preview} />
         </View>

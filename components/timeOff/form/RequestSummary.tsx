@@ -12,6 +12,7 @@ import { BalanceBar } from '../BalanceBar';
 
 const FIGURE_COLUMN_WIDTH = 92;
 const UNKNOWN_VALUE = '–';
+const EMPTY_BALANCE = { granted: 0, used: 0, pending: 0, available: 0 };
 
 interface Figure {
   label: string;
@@ -27,22 +28,26 @@ function listFigures(preview: RequestPreview | undefined): Figure[] {
     isNegative: availableAfter < 0,
   }));
   return [
-    { label: 'Weekdays', value: preview ? formatNumber(preview.weekdayCount) : UNKNOWN_VALUE },
+    {
+      label: preview?.weekdayCount === 1 ? 'Weekday' : 'Weekdays',
+      value: preview ? formatNumber(preview.weekdayCount) : UNKNOWN_VALUE,
+    },
     { label: 'Total', value: preview ? formatHours(preview.totalHours) : UNKNOWN_VALUE },
     ...(charges.length > 0 ? balanceFigures : [{ label: 'Available after', value: UNKNOWN_VALUE }]),
   ];
 }
 
-/** Nothing renders unless the request fits into the balance of a single year. */
-function BalanceAfterBar({
-  preview: { charges, totalHours },
-}: {
-  preview: RequestPreview;
-}): ReactElement | null {
-  const [charge] = charges;
-  if (charges.length > 1 || !charge?.balance || charge.availableAfter < 0) return null;
-  const pending = sumHours([charge.balance.pending, totalHours]);
-  return <BalanceBar balance={{ ...charge.balance, pending }} requestHours={totalHours} />;
+/** A year's balance, with the request drawn in if it fits. */
+function BalanceAfterBar({ charge }: { charge: RequestPreview['charges'][number] }): ReactElement {
+  const { balance = EMPTY_BALANCE, availableAfter } = charge;
+  if (availableAfter < 0) return <BalanceBar balance={balance} />;
+  const requestHours = sumHours([balance.available, -availableAfter]);
+  return (
+    <BalanceBar
+      balance={{ ...balance, pending: sumHours([balance.pending, requestHours]) }}
+      requestHours={requestHours}
+    />
+  );
 }
 
 interface RequestSummaryProps {
@@ -68,7 +73,12 @@ export function RequestSummary({ typeName, range, preview }: RequestSummaryProps
           </View>
         ))}
       </Columns>
-      {preview && <BalanceAfterBar preview={preview} />}
+      {/* The minimum height keeps the calendar from moving between two taps. */}
+      <View className="min-h-[38px] gap-3">
+        {preview?.charges.map((charge) => (
+          <BalanceAfterBar key={charge.year} charge={charge} />
+        ))}
+      </View>
     </Card>
   );
 }
