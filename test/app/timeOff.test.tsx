@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { timeOffRoutes } from '@/domain/api/timeOff';
 import { addDays, getFirstDayOf } from '@/domain/rules/dates';
 import { RuleError } from '@/server/platform/errors';
@@ -6,7 +6,7 @@ import { addGrant, addHoliday, addRequest } from '@/test/support/fakeApi/timeOff
 import { FUTURE_MONDAY, FUTURE_YEAR, getUtcToday } from '@/test/support/futureDates';
 import { pickDate } from './support/datePicker';
 import { dropNextResponse, fakeApi, setConnected } from './support/network';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, returnToForeground } from './support/renderApp';
 import { dumpAsyncStorage } from './support/session';
 
 const FUTURE_FRIDAY = addDays(FUTURE_MONDAY, 4);
@@ -47,6 +47,17 @@ describe('the Time Off tab', () => {
     expect(screen.queryByText('Cancel request')).toBeNull();
   });
 
+  test('loads every page of requests', async () => {
+    const [first, second] = [addOwnRequest({ status: 'cancelled' }), addOwnRequest()];
+    fakeApi.setHandler(timeOffRoutes.listRequests, (_context, { query }) =>
+      query.cursor ? { items: [second], nextCursor: null } : { items: [first], nextCursor: 'second' },
+    );
+
+    await openTab(`?year=${FUTURE_YEAR}`);
+
+    expect(await screen.findByText(/Waiting for Mona Example/)).toBeOnTheScreen();
+  });
+
   test('shows balances and requests after an offline restart', async () => {
     grantHours();
     addOwnRequest();
@@ -60,6 +71,21 @@ describe('the Time Off tab', () => {
     expect(await screen.findByText('40 granted · 0 used · 8 pending')).toBeOnTheScreen();
     expect(screen.getByText(/Waiting for Mona Example/)).toBeOnTheScreen();
   });
+});
+
+test("a report's time off is not stored on the device", async () => {
+  const { employee } = fakeApi.data.team;
+  grantHours();
+  addOwnRequest({ startDate: getUtcToday() });
+  await renderApp({ as: 'manager', path: `/workers/${employee.id}?tab=time-off` });
+  await screen.findByText(/Waiting for Mona Example/);
+
+  // A later change to a stored query shows when the cache has been written again.
+  employee.jobTitle = 'Astronomer';
+  await returnToForeground();
+  await waitFor(async () => expect(await dumpAsyncStorage()).toContain('Astronomer'));
+
+  expect(await dumpAsyncStorage()).not.toContain('Vacation');
 });
 
 describe('the request form', () => {
@@ -154,5 +180,20 @@ describe('the team calendar', () => {
 
     expect(await screen.findByLabelText(/^Emil Example: Pending/)).toBeOnTheScreen();
     expect(screen.getByText(/Founders Day/)).toBeOnTheScreen();
+  });
+
+  test('shows the holidays of a later page', async () => {
+    const items = [{ ...fakeApi.data.team.employee, absences: [addOwnRequest({ startDate: getMonday() })] }];
+    const holidays = [addHoliday(fakeApi.data, getMonday())];
+    fakeApi.setHandler(timeOffRoutes.getTeamCalendar, (_context, { query }) =>
+      query.cursor
+        ? { items: [], holidays, nextCursor: null }
+        : { items, holidays: [], nextCursor: 'second' },
+    );
+    await renderApp({ as: 'manager', path: '/team-calendar' });
+
+    fireEvent(await screen.findByText('Emil Example'), 'endReached');
+
+    expect(await screen.findByText(/Founders Day/)).toBeOnTheScreen();
   });
 });
