@@ -7,3 +7,10 @@ export function useTextScaledLength(points: number): DimensionValue {
   const { fontScale } = useWindowDimensions();
   return Platform.OS === 'web' ? (`${points / POINTS_PER_REM}rem` as DimensionValue) : points * fontScale;
 }
+
+/** The user's text size as a multiple of the default, for layouts that are computed. */
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  if (Platform.OS !== 'web') return fontScale;
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / POINTS_PER_REM;
+}

@@ -12,7 +12,7 @@ export interface DayMark extends Marker {
 export const DAY_MARKS = {
   approved: { ...STATUS_MARKERS.approved, shapeClasses: 'rounded-full border' },
   pending: { ...STATUS_MARKERS.pending, shapeClasses: 'rounded-full border border-dashed' },
-  holiday: { ...HOLIDAY_MARKER, shapeClasses: 'rounded border' },
+  holiday: { ...HOLIDAY_MARKER, shapeClasses: 'rounded-[4px] border' },
 } satisfies Record<string, DayMark>;
 
 /** Maps each holiday, and each weekday of a pending or approved request, to its mark. */

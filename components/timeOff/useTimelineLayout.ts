@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import { getFirstDayOf, listWeekdays } from '@/domain/rules/dates';
 import type { DateRange } from '@/domain/rules/timeOff';
+import { useTextScale } from '@/hooks/useTextScaledLength';
 
 const WIDTH_BEFORE_MEASUREMENT = 480;
 const NAME_WIDTH_RATIO = 0.3;
@@ -21,17 +22,17 @@ export interface TimelineLayout {
 }
 
 export function useTimelineLayout({ startDate, endDate }: DateRange): TimelineLayout {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [width, setWidth] = useState(WIDTH_BEFORE_MEASUREMENT);
   const days = useMemo(() => listWeekdays(startDate, endDate), [startDate, endDate]);
   const mondays = useMemo(() => days.filter((day) => day === getFirstDayOf('isoWeek', day)), [days]);
   const nameWidth =
-    width < MIN_SIDE_BY_SIDE_WIDTH * fontScale ? 0 : Math.min(width * NAME_WIDTH_RATIO, MAX_NAME_WIDTH);
+    width < MIN_SIDE_BY_SIDE_WIDTH * textScale ? 0 : Math.min(width * NAME_WIDTH_RATIO, MAX_NAME_WIDTH);
   return {
     days,
     mondays,
     nameWidth,
-    dayWidth: (width - nameWidth) / days.length / fontScale,
+    dayWidth: (width - nameWidth) / days.length / textScale,
     // A browser reports a width of 0 for a hidden screen.
     onLayout: (event) => setWidth(event.nativeEvent.layout.width || width),
   };
