@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+import { addDays, formatLongDate, getFirstDayOf, parseDate } from '@/domain/rules/dates';
+import { FUTURE_MONDAY, FUTURE_YEAR, getUtcToday } from '@/test/support/futureDates';
+import { APPROVE, buildDecisionPath, createTimeOffTeam } from '@/test/support/timeOff';
+import { test as baseTest, expect, expectAccessible } from './support';
+
+const [TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = [1, 2, 3, 4].map((offset) => addDays(FUTURE_MONDAY, offset));
+const TAB_PATH = `/time-off?year=${FUTURE_YEAR}`;
+const FORM_PATH = '/time-off/new';
+
+/** The employee of `team` has 40 hours in this year and 40 in the next. */
+const test = baseTest.extend({
+  team: async ({ server }, provide) => {
+    const team = await createTimeOffTeam(server, { year: FUTURE_YEAR });
+    await team.grantHours(team.employee, { year: FUTURE_YEAR - 1 });
+    await provide(team);
+  },
+});
+
+const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const getDay = (page: Page, date: string) => getButton(page, parseDate(date).format('dddd D MMMM YYYY'));
+const listRequests = async (team) => (await team.employee.listAll('/time-off/requests')).reverse();
+
+async function fillDates(page: Page, startDate: string, endDate?: string) {
+  await page.getByLabel('Start date').fill(startDate);
+  if (endDate) await page.getByLabel('End date').fill(endDate);
+}
+
+async function submitForm(page: Page, buttonName = 'Submit') {
+  await getButton(page, buttonName).tap();
+  await expect(page.getByText(/^(Request|\d+ requests) submitted$/)).toBeVisible();
+}
+
+test('acceptance 5: a week against a 40 h grant leaves 0 h and is pending', async ({
+  page,
+  team,
+  openApp,
+}) => {
+  await openApp(team.employee, TAB_PATH);
+  await getButton(page, 'Request').tap();
+  await fillDates(page, FUTURE_MONDAY, FRIDAY);
+  await expect(page.getByLabel('Total: 40 h')).toBeVisible();
+  await expect(page.getByLabel('Available after: 0 h')).toBeVisible();
+
+  await submitForm(page);
+
+  await expect(getButton(page, /Vacation · 40 h Waiting for Mona Example Pending/)).toBeVisible();
+});
+
+test('acceptance 6: a further day is blocked for insufficient balance', async ({ page, team, openApp }) => {
+  await team.submitRequest(FUTURE_MONDAY, FRIDAY);
+  await openApp(team.employee, FORM_PATH);
+
+  await fillDates(page, addDays(FUTURE_MONDAY, 7));
+
+  await expect(page.getByText(/Insufficient balance: this needs 8 h and you have 0 h/)).toBeVisible();
+  await expect(getButton(page, 'Submit')).toBeDisabled();
+});
+
+test('acceptance 10: offline, the banner shows and Request is disabled', async ({
+  page,
+  context,
+  team,
+  openApp,
+}) => {
+  await openApp(team.employee, TAB_PATH);
+  await expect(page.getByText('40 granted')).toBeVisible();
+
+  await context.setOffline(true);
+
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+  await expect(getButton(page, 'Request')).toBeDisabled();
+  await expect(page.getByText('Connect to continue')).toBeVisible();
+  await expect(page.getByText('40 granted')).toBeVisible();
+});
+
+test('a chosen day takes three taps from Home', async ({ page, team, openApp }) => {
+  const date = getFirstDayOf('isoWeek', addDays(getUtcToday(), 14));
+  await openApp(team.employee);
+
+  await getButton(page, 'Request time off').tap();
+  await getDay(page, date).tap();
+  await submitForm(page);
+
+  expect(await listRequests(team)).toMatchObject([{ startDate: date, endDate: date, totalHours: 8 }]);
+});
+
+test('a second tap on the calendar extends the range', async ({ page, team, openApp }) => {
+  await openApp(team.employee, FORM_PATH);
+  await fillDates(page, FUTURE_MONDAY);
+
+  await getDay(page, TUESDAY).tap();
+  await getDay(page, THURSDAY).tap();
+
+  await expect(page.getByLabel('Start date')).toHaveValue(TUESDAY);
+  await expect(page.getByLabel('End date')).toHaveValue(THURSDAY);
+});
+
+test('7,5 hours on two weekdays are 15 h', async ({ page, team, openApp }) => {
+  await openApp(team.employee, FORM_PATH);
+  await fillDates(page, FUTURE_MONDAY, TUESDAY);
+  await page.getByLabel('Hours per day').fill('7,5');
+  await expect(page.getByLabel('Total: 15 h')).toBeVisible();
+
+  await submitForm(page);
+
+  expect(await listRequests(team)).toMatchObject([{ hoursPerDay: 7.5, totalHours: 15 }]);
+});
+
+test('one tap splits a week around a holiday', async ({ page, team, openApp }) => {
+  await team.admin.post('/holidays', { date: WEDNESDAY, name: 'Founders Day' });
+  await openApp(team.employee, FORM_PATH);
+  await fillDates(page, FUTURE_MONDAY, FRIDAY);
+  await expect(page.getByText(/Founders Day is a public holiday/)).toBeVisible();
+
+  await submitForm(page, 'Split and submit');
+
+  expect(await listRequests(team)).toMatchObject([
+    { startDate: FUTURE_MONDAY, endDate: TUESDAY },
+    { startDate: THURSDAY, endDate: FRIDAY },
+  ]);
+});
+
+test('one tap splits a range at year end', async ({ page, team, openApp }) => {
+  await openApp(team.employee, FORM_PATH);
+  await fillDates(page, `${FUTURE_YEAR - 1}-12-25`, `${FUTURE_YEAR}-01-07`);
+  await expect(page.getByText(/^Split at year end/)).toBeVisible();
+
+  await submitForm(page, 'Split and submit');
+
+  expect(await team.getBalance(FUTURE_YEAR - 1)).toMatchObject({ pending: 40 });
+  expect(await team.getBalance(FUTURE_YEAR)).toMatchObject({ pending: 40 });
+});
+
+test('cancelling approved time off restores the balance', async ({ page, team, openApp }) => {
+  await team.manager.post(buildDecisionPath(await team.submitRequest(FUTURE_MONDAY)), APPROVE);
+  await openApp(team.employee, TAB_PATH);
+
+  await getButton(page, /Approved by Mona Example/).tap();
+  await getButton(page, 'Cancel request').tap();
+  await getButton(page, 'Yes, cancel it').tap();
+
+  await expect(getButton(page, /Vacation · 8 h Cancelled/)).toBeVisible();
+  await expect(page.getByText('40 granted · 0 used · 0 pending')).toBeVisible();
+});
+
+test('a day requested in Toronto is the same day in Auckland', async ({ team, openApp, createPage }) => {
+  const toronto = await createPage({ timezoneId: 'America/Toronto' });
+  const auckland = await createPage({ timezoneId: 'Pacific/Auckland' });
+  await openApp(team.employee, FORM_PATH, toronto);
+  await fillDates(toronto, FRIDAY);
+  await getDay(toronto, FUTURE_MONDAY).tap();
+  await submitForm(toronto);
+
+  await openApp(team.manager, `/workers/${team.employee.id}?tab=time-off`, auckland);
+  await getButton(auckland, 'Next year').tap();
+
+  await expect(auckland.getByText(formatLongDate(FUTURE_MONDAY), { exact: true })).toBeVisible();
+  await expect(auckland.getByText('Vacation · 8 h')).toBeVisible();
+});
+
+test('the calendar library is not part of the first load', async ({ request }) => {
+  const html = await (await request.get('/')).text();
+  const scriptPaths = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+
+  expect(scriptPaths).not.toHaveLength(0);
+  for (const path of scriptPaths) {
+    const script = await (await request.get(path)).text();
+    expect(script.includes('stylesheet.calendar.main'), path).toBe(false);
+  }
+});
+
+test('Retry after a lost reply stores the request once', async ({
+  page,
+  team,
+  openApp,
+  expectedConsoleMessages,
+}) => {
+  expectedConsoleMessages.push(/ERR_FAILED/);
+  await openApp(team.employee, FORM_PATH);
+  await fillDates(page, FUTURE_MONDAY, FRIDAY);
+  await page.route('**/api/time-off/requests', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await getButton(page, 'Submit').tap();
+  // The refetched calendar already marks the stored request.
+  await expect(getButton(page, /, Pending$/)).toHaveCount(5);
+
+  await submitForm(page, 'Retry');
+
+  expect(await listRequests(team)).toHaveLength(1);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the time off screens pass axe in ${colorScheme}`, async ({ page, team, openApp }) => {
+    const monday = getFirstDayOf('isoWeek', getUtcToday());
+    await team.admin.post('/holidays', { date: WEDNESDAY, name: 'Founders Day' });
+    await team.admin.post('/holidays', { date: monday, name: 'Charter Day' });
+    await team.grantAndSubmit(team.manager, FRIDAY);
+    await page.emulateMedia({ colorScheme });
+
+    await openApp(team.manager, TAB_PATH);
+    await expect(page.getByLabel(/^June: .*Founders Day.*Pending/)).toBeVisible();
+    await expectAccessible(page);
+
+    await getButton(page, 'Team calendar').tap();
+    await expect(page.getByText(/Charter Day/)).toBeVisible();
+    await expectAccessible(page);
+
+    await page.goto(FORM_PATH);
+    await fillDates(page, FUTURE_MONDAY, THURSDAY);
+    await expect(getButton(page, 'Split and submit')).toBeVisible();
+    await expectAccessible(page);
+  });
+}
