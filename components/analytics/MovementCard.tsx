@@ -54,7 +54,7 @@ export function MovementCard(props: FigureProps<TalentPanel>): ReactElement {
   return (
     <ChartCard
       title={TITLE}
-      subtitle={isPeriodRated ? comparison : `The end of ${comparison}, since ${periodYear} has no ratings`}
+      subtitle={isPeriodRated ? comparison : `${comparison}. There are no ratings for ${periodYear}.`}
       explanation={FIGURE_EXPLANATIONS.movements}
     >
       {isPeriodRated ? <MovementBars {...props} /> : <LatestRatedYearBars {...props} />}

@@ -12,12 +12,16 @@ const COMPENSATION_PATH = '/analytics?panel=compensation';
 const SALARY_BIN = '$50,000 to $51,000: 1 worker';
 
 /** Jest has no layout engine, and a plot draws only once it has a size. */
-async function layOutPlots() {
+function layOutPlots() {
   const plots = screen.root.findAll(
     ({ type, props }) => type === 'View' && props['aria-hidden'] && props.onLayout,
   );
   const event = { nativeEvent: { layout: { x: 0, y: 0, width: 600, height: 120 } } };
-  await act(async () => plots.forEach((plot) => plot.props.onLayout(event)));
+  // gifted-charts does not clear its timers on unmount, so they would fire after the environment is torn down.
+  jest.useFakeTimers();
+  act(() => plots.forEach((plot) => plot.props.onLayout(event)));
+  act(() => jest.advanceTimersByTime(1000));
+  jest.useRealTimers();
 }
 
 beforeEach(() => {
@@ -123,7 +127,7 @@ test('200 org units start with the largest ten', async () => {
 test('a constant line and a series of zeros are plotted within bounds', async () => {
   await renderApp({ as: 'admin', path: '/analytics' });
   await screen.findByText('Hires and exits');
-  await layOutPlots();
+  layOutPlots();
   const getValues = (chart) => chart.props.data.map(({ value }) => value);
   const [, exitsChart] = screen.UNSAFE_getAllByType(BarChart);
   expect(getValues(exitsChart)).toEqual(Array(12).fill(0));

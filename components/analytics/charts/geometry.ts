@@ -16,6 +16,8 @@ export const BARE_PLOT_PROPS = {
   xAxisThickness: 0,
   endSpacing: 0,
   disableScroll: true,
+  // Without this, each chart runs invisible animations on the JavaScript thread for up to four seconds.
+  animationDuration: 0,
 };
 
 /** A datum with its distance from the baseline, as a fraction of the plot. */
