@@ -145,7 +145,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
               key={openRequestId}
               requestId={openRequestId}
               listedApproval={openApproval}
-              controls={controls}
+              controls={isSelecting ? null : controls}
             />
           ) : null
         }

@@ -29,9 +29,9 @@ export function RuleList({ openRule, onOpenRule }: RuleListProps): ReactElement 
               onPress={() => onOpenRule(rule)}
               className={`gap-2 rounded-control px-4 py-3.5 web:-outline-offset-2 ${rule === openRule ? 'bg-primary-tint' : 'bg-inset'}`}
             >
-              <View className="flex-row items-center gap-3">
+              <View className="flex-row flex-wrap items-center gap-x-3">
                 <RuleIcon rule={rule} />
-                <AppText variant="rowTitle" className="flex-1">
+                <AppText variant="rowTitle" className="shrink grow basis-[7rem]">
                   {ATTENTION_TEXTS[rule].title}
                 </AppText>
                 <AppText variant="figure" color={count > 0 ? 'foreground' : 'muted'}>

@@ -22,8 +22,8 @@ export function ApprovalSummary({ approval }: { approval: PendingApproval }): Re
     <View className="flex-row items-center gap-3">
       <Avatar person={requester} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="rowTitle" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="rowTitle" className="shrink grow basis-[6rem]">
             {formatFullName(requester)}
           </AppText>
           <ItemAge createdAt={approval.createdAt} unread={!approval.read} />

@@ -54,7 +54,7 @@ export function InboxSync(): null {
   );
 
   useItemArrivals((items) => {
-    invalidateRoutes(queryClient, SUBJECT_READ_ROUTES);
+    invalidateRoutes(queryClient, [...INBOX_READ_ROUTES, ...SUBJECT_READ_ROUTES]);
     const [newestItem, ...otherItems] = items.filter((item) =>
       preferences?.some(({ category, pushEnabled }) => category === item.category && pushEnabled),
     );

@@ -22,7 +22,8 @@ interface RequestPaneProps {
   requestId: string;
   /** The request's row in the list of pending approvals, shown while its detail is loading or offline. */
   listedApproval: Approval | undefined;
-  controls: DecisionControls;
+  /** Null hides the decision buttons, which could be mistaken for those of a selection. */
+  controls: DecisionControls | null;
 }
 
 function describeStatus(
@@ -68,7 +69,7 @@ export function RequestPane({ requestId, listedApproval, controls }: RequestPane
   const isOwnRequest = approval?.workerId === viewer.id;
 
   function renderFooter(): ReactElement | null {
-    if (approval && canDecide) return <DecisionButtons approval={approval} controls={controls} />;
+    if (approval && canDecide) return controls && <DecisionButtons approval={approval} controls={controls} />;
     if (!isOwnRequest) return null;
     return (
       <Button variant="outline" label="Open in Time Off" onPress={() => openTab('TimeOff', { requestId })} />

@@ -109,6 +109,14 @@ test('approving several names the one that was refused', async () => {
   expect(first.status).toBe('approved');
 });
 
+test('while selecting several, the open request has no buttons of its own', async () => {
+  for (const offset of [0, 1]) addApproval({ startDate: addDays(FUTURE_MONDAY, offset) });
+  await renderApprovals();
+  await screen.findByText('Nobody else away');
+  await pressControl('Select several');
+  expect(screen.queryByText(/^(Approve|Deny)$/)).toBeNull();
+});
+
 test('after an offline restart an approval is readable but cannot be decided', async () => {
   addApproval({ comment: 'Dentist' });
   await renderApprovals();
