@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { QueryContent } from '@/components/QueryContent';
 import { SalaryRangeBar } from '@/components/SalaryRangeBar';
-import { Skeleton } from '@/components/Skeleton';
 import { StatusChip } from '@/components/StatusChip';
-import { compensationRoutes, type CompensationRecord } from '@/domain/api/compensation';
+import type { CompensationRecord } from '@/domain/api/compensation';
 import { formatLongDate } from '@/domain/rules/dates';
-import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { formatCompactMoney, formatMoney, formatRatio } from '@/utils/formatNumbers';
 
 function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
@@ -35,7 +32,7 @@ function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
   );
 }
 
-function PaySummary({ records }: { records: CompensationRecord[] }): ReactElement {
+export function CurrentPay({ records }: { records: CompensationRecord[] }): ReactElement {
   const current = records.find(({ status }) => status === 'current');
   // Records are sorted newest first, so the last scheduled one takes effect next.
   const next = records.filter(({ status }) => status === 'scheduled').at(-1);
@@ -50,17 +47,5 @@ function PaySummary({ records }: { records: CompensationRecord[] }): ReactElemen
         />
       )}
     </View>
-  );
-}
-
-export function CurrentPay({ workerId }: { workerId: string }): ReactElement {
-  const records = useRouteQuery(compensationRoutes.listWorkerCompensation, {
-    params: { id: workerId },
-    query: {},
-  });
-  return (
-    <QueryContent query={records} skeleton={<Skeleton className="h-32" />}>
-      {({ items }) => <PaySummary records={items} />}
-    </QueryContent>
   );
 }

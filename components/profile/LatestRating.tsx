@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { QueryContent } from '@/components/QueryContent';
-import { Skeleton } from '@/components/Skeleton';
-import { ratingRoutes, type Rating } from '@/domain/api/ratings';
-import { useRouteQuery } from '@/hooks/useRouteQuery';
+import type { Rating } from '@/domain/api/ratings';
 import { describeScores, getCellName, SCORES } from '@/utils/ratingLabels';
 
 /** The talent grid in miniature: performance runs to the right, and potential upwards. */
@@ -28,27 +25,16 @@ function RatingGrid({ rating }: { rating: Rating }): ReactElement {
   );
 }
 
-export function LatestRating({ workerId }: { workerId: string }): ReactElement {
-  const ratings = useRouteQuery(ratingRoutes.listWorkerRatings, {
-    params: { id: workerId },
-    query: { limit: 1 },
-  });
+export function LatestRating({ rating }: { rating: Rating | undefined }): ReactElement {
+  if (!rating) return <AppText color="muted">Not rated yet</AppText>;
   return (
-    <QueryContent query={ratings} skeleton={<Skeleton className="h-16" />}>
-      {({ items: [rating] }) =>
-        rating ? (
-          <View className="flex-row items-center gap-4">
-            <RatingGrid rating={rating} />
-            <View className="flex-1">
-              <AppText variant="caption">{`Talent rating ${rating.period}`}</AppText>
-              <AppText variant="rowTitle">{getCellName(rating.performance, rating.potential)}</AppText>
-              <AppText variant="caption">{describeScores(rating.performance, rating.potential)}</AppText>
-            </View>
-          </View>
-        ) : (
-          <AppText color="muted">Not rated yet</AppText>
-        )
-      }
-    </QueryContent>
+    <View className="flex-row items-center gap-4">
+      <RatingGrid rating={rating} />
+      <View className="flex-1">
+        <AppText variant="caption">{`Talent rating ${rating.period}`}</AppText>
+        <AppText variant="rowTitle">{getCellName(rating.performance, rating.potential)}</AppText>
+        <AppText variant="caption">{describeScores(rating.performance, rating.potential)}</AppText>
+      </View>
+    </View>
   );
 }

@@ -4,9 +4,33 @@ import { AppState } from 'react-native';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Pill } from '@/components/Pill';
+import { QueryContent } from '@/components/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { compensationRoutes } from '@/domain/api/compensation';
+import { ratingRoutes } from '@/domain/api/ratings';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { CurrentPay } from './CurrentPay';
 import { LatestRating } from './LatestRating';
+
+function PayAndRating({ workerId }: { workerId: string }): ReactElement {
+  const params = { id: workerId };
+  const payRecords = useRouteQuery(compensationRoutes.listWorkerCompensation, { params, query: {} });
+  const ratings = useRouteQuery(ratingRoutes.listWorkerRatings, { params, query: { limit: 1 } });
+  return (
+    <QueryContent query={payRecords} skeleton={<Skeleton className="h-56" />}>
+      {(payPage) => (
+        <>
+          <CurrentPay records={payPage.items} />
+          <Divider />
+          <QueryContent query={ratings} skeleton={<Skeleton className="h-16" />}>
+            {(ratingPage) => <LatestRating rating={ratingPage.items[0]} />}
+          </QueryContent>
+        </>
+      )}
+    </QueryContent>
+  );
+}
 
 /** Fetches and shows nothing until asked, and hides again when the screen or the app is left. */
 export function PayAndRatingCard({ workerId }: { workerId: string }): ReactElement {
@@ -34,13 +58,7 @@ export function PayAndRatingCard({ workerId }: { workerId: string }): ReactEleme
   return (
     <Card className="gap-4">
       <SectionHeader title="Pay and rating" actions={toggle} />
-      {isRevealed && (
-        <>
-          <CurrentPay workerId={workerId} />
-          <Divider />
-          <LatestRating workerId={workerId} />
-        </>
-      )}
+      {isRevealed && <PayAndRating workerId={workerId} />}
     </Card>
   );
 }
