@@ -4,6 +4,7 @@ import type { PanelHeader } from '@/domain/api/analytics';
 import type { ListFilters } from '@/domain/api/analyticsFilters';
 import { getPeriodEnd } from '@/domain/rules/periods';
 import { isBelowPath, isOverseenBy } from '@/server/features/workers/conditions';
+import { coversDate } from '@/server/features/workers/jobHistory';
 import type { Viewer, ViewerContext } from '@/server/platform/context';
 import { chooseAccessPath, PLAN_MODES, type AccessPath } from './accessPath';
 import { loadCached } from './cache';
@@ -29,10 +30,6 @@ export interface Selection {
   /** Queries by alias, each with at most one row per `worker_id`. They are outer joined. */
   records?: Record<string, Sql>;
   condition: Sql;
-}
-
-export function isEmployedOn(day: string): Sql {
-  return sql`(job.valid_from <= ${day} AND job.valid_to > ${day})`;
 }
 
 /** `IS TRUE` keeps the subquery a hash table that is built once, where a bare `IN` becomes a join. */
@@ -86,7 +83,11 @@ export function selectEmployed(
   records?: Selection['records'],
   condition?: Sql,
 ): Selection {
-  return { population, records, condition: joinConditions([isEmployedOn(population.periodEnd), condition]) };
+  return {
+    population,
+    records,
+    condition: joinConditions([coversDate('job', population.periodEnd), condition]),
+  };
 }
 
 // OFFSET 0 stops the planner from flattening a lateral subquery, which makes it one lookup per row.

@@ -6,6 +6,7 @@ import type { PageQuery } from '@/domain/api/pagination';
 import { calculateTurnover } from '@/domain/rules/analytics';
 import { addDays, getLastDayOf } from '@/domain/rules/dates';
 import { getTrendStart, listTrendMonthStarts } from '@/domain/rules/periods';
+import { coversDate } from '@/server/features/workers/jobHistory';
 import type { ViewerContext } from '@/server/platform/context';
 import { RuleError } from '@/server/platform/errors';
 import { loadCached } from './cache';
@@ -16,7 +17,6 @@ import {
   countSelection,
   definePopulation,
   isAmong,
-  isEmployedOn,
   queryAggregates,
   queryPopulation,
   selectEmployed,
@@ -144,7 +144,10 @@ export async function defineWorkforceSelection(
   if (exitedIn)
     return { population, condition: sql`job.ends_with_exit AND ${isInMonth(sql`job.valid_to`, exitedIn)}` };
   if (employedIn)
-    return { population, condition: isEmployedOn(getCountedDays(employedIn, population.periodEnd).lastDay) };
+    return {
+      population,
+      condition: coversDate('job', getCountedDays(employedIn, population.periodEnd).lastDay),
+    };
   if (!managers) return selectEmployed(population);
   const managerIds = sql`SELECT job.manager_id ${buildFromClause(selectEmployed(population))}`;
   return selectEmployed(population, {}, isAmong(sql`job.worker_id`, managerIds));

@@ -1,11 +1,7 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { CenterWorker } from '@/domain/api/swirl';
+import { coversDate } from '@/server/features/workers/jobHistory';
 import type { TenantContext } from '@/server/platform/context';
-
-/** `alias` is a literal alias of `job_periods`. */
-export function coversDate(alias: string, date: string): Sql {
-  return sql`${raw(alias)}.valid_from <= ${date} AND ${raw(alias)}.valid_to > ${date}`;
-}
 
 /**
  * Returns a worker's managers on `date`, top-level first, and then the worker. Whoever was not employed

@@ -2,10 +2,10 @@
 // as when a company is entered with today's reporting lines. Their reports then count under the next
 // manager up who was, so that everyone employed is on exactly one ring.
 import sql, { empty, type Sql } from 'sql-template-tag';
+import { coversDate } from '@/server/features/workers/jobHistory';
 import { selectPathPrefix } from '@/server/features/workers/reportingLines';
 import { selectTeamCounts } from '@/server/features/workers/teamCounts';
 import type { TenantContext } from '@/server/platform/context';
-import { coversDate } from './managerChain';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
 // From this size on, one scan for all of the tenant's managers costs less than a lookup for each worker.

@@ -9,12 +9,11 @@ import type { DateRange } from '@/domain/rules/timeOff';
 import { isOverseenBy } from '@/server/features/workers/conditions';
 import { buildCandidateCondition } from '@/server/features/workers/lists';
 import type { ViewerContext } from '@/server/platform/context';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import { isLiveRequest } from './conditions';
 
 export const NAME_ORDER = sql`worker.full_name, worker.id`;
-const nameSortKeySchema = z.tuple([storableString, z.guid()]);
-const pathSortKeySchema = z.tuple([storableString]);
+const pathCursorSchema = z.tuple([storableString]);
 
 interface AbsentWorkerRow extends AbsentWorker {
   path: string;
@@ -69,7 +68,7 @@ export async function listAbsentReports(
   range: DateRange,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AbsentWorker>> {
-  const after = decodeCursor(cursor, nameSortKeySchema);
+  const after = decodeCursor(cursor, nameCursorSchema);
   const workers = await listAbsentWorkers(context, range, {
     condition: sql`worker.manager_id = ${context.viewer.id} ${after ? sql`AND (${NAME_ORDER}) > (${join(after)})` : empty}`,
     order: NAME_ORDER,
@@ -83,7 +82,7 @@ export async function listAbsentInScope(
   range: DateRange,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AbsentWorker>> {
-  const after = decodeCursor(cursor, pathSortKeySchema);
+  const after = decodeCursor(cursor, pathCursorSchema);
   const isCandidate = await buildCandidateCondition(context, selectAbsentWorkerIds(context.tenantId, range));
   const workers = await listAbsentWorkers(context, range, {
     condition: sql`${isCandidate} ${after ? sql`AND worker.path > ${after[0]}` : empty}`,

@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { JobPeriod } from '@/domain/api/roster';
@@ -6,6 +6,11 @@ import type { TenantContext } from '@/server/platform/context';
 import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
 const cursorSchema = z.tuple([z.int32()]);
+
+/** The worker is employed in this job on `date`. `alias` is a literal alias of `job_periods`. */
+export function coversDate(alias: string, date: string): Sql {
+  return sql`(${raw(alias)}.valid_from <= ${date} AND ${raw(alias)}.valid_to > ${date})`;
+}
 
 export async function listJobPeriods(
   { db, tenantId }: TenantContext,

@@ -4,13 +4,12 @@ import { idField, storableString } from '@/domain/api/fields';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
-import { buildPage, decodeCursor } from '@/server/platform/pagination';
+import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import type { WorkerRow } from './queries';
 import { matchesNameWord } from './search';
 
 const MAX_CANDIDATE_COUNT = 500;
 
-const nameCursorSchema = z.tuple([storableString, idField]);
 const wordCursorSchema = z.tuple([storableString, storableString, idField]);
 
 /** Both refer to a row of `workers` aliased as `worker`. */
