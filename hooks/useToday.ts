@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { getDateInTimeZone } from '@/domain/rules/dates';
+import { getDateAtUtcOffset } from '@/domain/rules/dates';
 import { useSignedInWorker } from './useSignedInWorker';
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -21,6 +21,6 @@ export function useClockValue(deriveText: (now: Date) => string): string {
 
 /** Today as `YYYY-MM-DD` in the tenant's time zone. The component renders again when the date changes. */
 export function useToday(): string {
-  const { timeZone } = useSignedInWorker().tenant;
-  return useClockValue((now) => getDateInTimeZone(now, timeZone));
+  const { utcOffsetMinutes } = useSignedInWorker().tenant;
+  return useClockValue((now) => getDateAtUtcOffset(now, utcOffsetMinutes));
 }

@@ -20,7 +20,7 @@ const tokensSchema = z.object({
 export type Tokens = z.output<typeof tokensSchema>;
 
 const signedInWorkerSchema = workerSchema.extend({
-  tenant: publicTenantSchema.extend({ timeZone: z.string() }),
+  tenant: publicTenantSchema.extend({ timeZone: z.string(), utcOffsetMinutes: z.number() }),
   /** False when the password belongs to the company directory. */
   canChangePassword: z.boolean(),
   hasSecondFactor: z.boolean(),

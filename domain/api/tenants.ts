@@ -5,7 +5,7 @@ import { defineRoute } from './route';
 
 export const TENANT_NOT_FOUND_MESSAGE = 'Tenant not found';
 
-const TIME_ZONE_MESSAGE = 'Choose a time zone such as Europe/Lisbon';
+export const TIME_ZONE_MESSAGE = 'Choose a time zone such as Europe/Lisbon';
 
 function resolveTimeZone(timeZone: string): string | undefined {
   try {

@@ -22,6 +22,20 @@ export function getDateInTimeZone(instant: Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+const getOffsetFormatter = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
+);
+
+export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
+  const [, offsetText] = getOffsetFormatter(timeZone).format(instant).split('GMT');
+  return moment.duration(offsetText).asMinutes();
+}
+
+/** For the app, in place of `getDateInTimeZone`: Hermes throws on valid zones such as Asia/Kolkata on iOS. */
+export function getDateAtUtcOffset(instant: Date, utcOffsetMinutes: number): string {
+  return moment.utc(instant).add(utcOffsetMinutes, 'minutes').format(ISO_DATE);
+}
+
 /** The first instant of `date` in `timeZone`. UTC offsets are multiples of 15 minutes, up to +14 hours. */
 export function getStartOfDayInTimeZone(date: string, timeZone: string): Date {
   const instant = parseDate(date).subtract(14, 'hours');

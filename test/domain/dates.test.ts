@@ -5,8 +5,10 @@ import {
   addDays,
   countWeekdays,
   formatDateRange,
+  getDateAtUtcOffset,
   getDateInTimeZone,
   getStartOfDayInTimeZone,
+  getUtcOffsetMinutes,
 } from '@/domain/rules/dates';
 
 test('countWeekdays equals a day-by-day count', () => {
@@ -29,6 +31,25 @@ test.each([
   ['America/Los_Angeles', '2027-06-07'],
 ])('at 20:00 UTC on 7 June the date in %s is %s', (timeZone, expected) => {
   expect(getDateInTimeZone(new Date('2027-06-07T20:00:00Z'), timeZone)).toBe(expected);
+});
+
+test.each([
+  ['UTC', 0],
+  ['Europe/Lisbon', 60],
+  ['Asia/Kolkata', 330],
+  ['America/St_Johns', -150],
+])('in June the UTC offset of %s is %i minutes', (timeZone, expected) => {
+  expect(getUtcOffsetMinutes(new Date('2027-06-07T20:00:00Z'), timeZone)).toBe(expected);
+});
+
+test("the date at a zone's current UTC offset is the date in that zone", () => {
+  const instants = fc.date({ min: new Date('2020-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
+  fc.assert(
+    fc.property(instants, fc.constantFrom(...Intl.supportedValuesOf('timeZone')), (instant, timeZone) => {
+      const date = getDateAtUtcOffset(instant, getUtcOffsetMinutes(instant, timeZone));
+      expect(date).toBe(getDateInTimeZone(instant, timeZone));
+    }),
+  );
 });
 
 test.each([

@@ -2,6 +2,7 @@ import identity from 'lodash/identity';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { FieldGroup } from '@/components/admin/fields/FieldGroup';
 import { FormSkeleton } from '@/components/admin/frame/FormSkeleton';
 import { RecordForm } from '@/components/admin/frame/RecordForm';
@@ -16,12 +17,17 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { FormTypeAheadField } from '@/components/form/FormTypeAheadField';
 import { InlineMessage } from '@/components/InlineMessage';
 import { QueryContent } from '@/components/QueryContent';
-import { tenantRoutes, type TenantSettings } from '@/domain/api/tenants';
+import { tenantRoutes, TIME_ZONE_MESSAGE, type TenantSettings } from '@/domain/api/tenants';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { buildTimeZoneOption, searchTimeZones } from './timeZones';
+
+// Only the server validates the zone, because Hermes rejects some valid names.
+const tenantFormSchema = tenantRoutes.updateTenantSettings.body.extend({
+  timeZone: z.string(TIME_ZONE_MESSAGE),
+});
 
 function RequirementWarning(): ReactElement {
   const { hasSecondFactor } = useSignedInWorker();
@@ -45,7 +51,7 @@ function TenantForm({ tenant }: { tenant: TenantSettings }): ReactElement {
   const updateSettings = useAdminWrite(tenantRoutes.updateTenantSettings);
   const editor = useRecordEditor({
     record: tenant,
-    schema: tenantRoutes.updateTenantSettings.body,
+    schema: tenantFormSchema,
     defaultValues: { name: '', timeZone: null, secondFactorRequirement: null },
     saveRecord: (body) => updateSettings({ body }),
   });

@@ -1,4 +1,5 @@
 import { sessionRoutes } from '@/domain/api/sessions';
+import { getUtcOffsetMinutes } from '@/domain/rules/dates';
 import { loadAccount } from '@/server/features/accounts/queries';
 import { loadTenant } from '@/server/features/tenants/queries';
 import { loadWorker, redactWorker } from '@/server/features/workers/queries';
@@ -47,7 +48,7 @@ export const sessionEndpoints: Endpoint[] = [
     ]);
     return {
       ...redactWorker(viewer, worker),
-      tenant,
+      tenant: { ...tenant, utcOffsetMinutes: getUtcOffsetMinutes(context.now, tenant.timeZone) },
       canChangePassword: account.canUseLocalPassword,
       hasSecondFactor: account.hasSecondFactor,
     };

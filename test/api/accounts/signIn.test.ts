@@ -18,7 +18,7 @@ describe('sign-in', () => {
       id: admin.id,
       canChangePassword: true,
       hasSecondFactor: false,
-      tenant: { code, timeZone: 'UTC', usesDirectory: false },
+      tenant: { code, timeZone: 'UTC', utcOffsetMinutes: 0, usesDirectory: false },
     });
   });
 

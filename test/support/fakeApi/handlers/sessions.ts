@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import remove from 'lodash/remove';
 import { sessionRoutes, UNAUTHORIZED_USER_MESSAGE } from '@/domain/api/sessions';
 import type { Worker } from '@/domain/api/workers';
+import { getUtcOffsetMinutes } from '@/domain/rules/dates';
 import { ForbiddenError, NotFoundError, UnauthenticatedError } from '@/server/platform/errors';
 import type { FakeData } from '../data';
 import { defineHandler } from '../handler';
@@ -56,7 +57,7 @@ export const sessionHandlers = [
   }),
   defineHandler(sessionRoutes.getSignedInWorker, ({ data, viewer }) => ({
     ...viewer,
-    tenant: data.tenant,
+    tenant: { ...data.tenant, utcOffsetMinutes: getUtcOffsetMinutes(new Date(), data.tenant.timeZone) },
     canChangePassword: !data.tenant.usesDirectory,
     hasSecondFactor: data.recoveryCodesByWorkerId.has(viewer.id),
   })),
