@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { expectAccessible } from './accessibility';
+export { expectAccessible, expectAccessibleInBothSchemes } from './accessibility';
 export { VIEWPORTS } from './browser';
 export { test } from './fixtures';
 export { drag, flick, getCenter, longPress, startTouch, swipe } from './touch';
