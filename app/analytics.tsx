@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SplitView } from '@/components/SplitView';
 import { compensationPanelFilters } from '@/domain/api/analyticsFilters';
 import { ANALYTICS_PANELS, type AnalyticsPanel } from '@/domain/rules/analytics';
-import { usePanelQueries } from '@/hooks/analytics';
+import { usePanelQueries } from '@/hooks/usePanelQueries';
 import { useAnalyticsSelection } from '@/hooks/useAnalyticsSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';

@@ -2,18 +2,26 @@ import type { ReactElement } from 'react';
 import { RuleList } from '@/components/attention/RuleList';
 import { RulePane } from '@/components/attention/RulePane';
 import { EmptyState } from '@/components/EmptyState';
+import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
 import { Screen } from '@/components/Screen';
 import { SplitView } from '@/components/SplitView';
-import { ATTENTION_RULES } from '@/domain/rules/attention';
+import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import { setOpenAttentionRule, useAttentionRuleStore } from '@/store/attentionRule';
 import type { StackScreenProps } from '@/types/navigation';
 
-export function AttentionScreen({ navigation, route }: StackScreenProps<'Attention'>): ReactElement {
+function closeRule(): void {
+  setOpenAttentionRule(undefined);
+}
+
+export function AttentionScreen({ navigation }: StackScreenProps<'Attention'>): ReactElement {
   const isAdmin = useSignedInWorker().role === 'admin';
   const refetchVisibleQueries = useRefetchVisibleQueries();
   // No rule opens by default, because the pay rules show named people's salaries.
-  const openRule = ATTENTION_RULES.find((rule) => rule === route.params?.rule);
+  const openRule = useAttentionRuleStore((state) => state.openRule);
+  useLeaveEffect(openRule !== undefined, closeRule);
+  const { openEditor, editorDialog } = useWorkerEditor();
   return (
     <Screen
       title="Needs attention"
@@ -23,8 +31,8 @@ export function AttentionScreen({ navigation, route }: StackScreenProps<'Attenti
       onRefresh={refetchVisibleQueries}
     >
       <SplitView
-        list={<RuleList openRule={openRule} onOpenRule={(rule) => navigation.setParams({ rule })} />}
-        detail={openRule ? <RulePane key={openRule} rule={openRule} /> : null}
+        list={<RuleList openRule={openRule} onOpenRule={setOpenAttentionRule} />}
+        detail={openRule ? <RulePane key={openRule} rule={openRule} onOpenEditor={openEditor} /> : null}
         placeholder={
           <EmptyState
             icon="eye-outline"
@@ -33,8 +41,9 @@ export function AttentionScreen({ navigation, route }: StackScreenProps<'Attenti
           />
         }
         backLabel="All rules"
-        onCloseDetail={() => navigation.setParams({ rule: undefined })}
+        onCloseDetail={closeRule}
       />
+      {editorDialog}
     </Screen>
   );
 }

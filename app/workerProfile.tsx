@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
 import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
-import { FeedbackEditor } from '@/components/profile/FeedbackEditor';
-import { NoteEditor } from '@/components/profile/NoteEditor';
 import { ProfileLayout, ProfileSkeleton } from '@/components/profile/ProfileLayout';
 import { ProfileTabs, type ProfileTab } from '@/components/profile/ProfileTabs';
+import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { WriteButton } from '@/components/WriteButton';
@@ -26,7 +26,6 @@ export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'Wor
     { params: { id: route.params.workerId } },
     { persist: true },
   );
-  const [editorName, setEditorName] = useState<'feedback' | 'note' | null>(null);
 
   function getRelation({ id, isInScope }: WorkerProfile): Relation {
     return { role: viewer.role, isSelf: id === viewer.id, isInScope };
@@ -36,15 +35,26 @@ export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'Wor
     navigation.setParams({ tab });
   }
 
-  const relation = profile.data && getRelation(profile.data);
-  const buttons = [
-    relation && canAddNote(relation) && (
-      <WriteButton key="note" variant="outline" label="Add Note" onPress={() => setEditorName('note')} />
-    ),
-    relation && canGiveFeedback(relation) && (
-      <WriteButton key="feedback" label="Give Feedback" onPress={() => setEditorName('feedback')} />
-    ),
-  ].filter(Boolean);
+  const { openEditor, editorDialog } = useWorkerEditor((name) => selectTab(name === 'note' ? 'notes' : name));
+
+  function renderButtons(worker: WorkerProfile): ReactElement[] {
+    const relation = getRelation(worker);
+    return compact([
+      canAddNote(relation) && (
+        <WriteButton
+          key="note"
+          variant="outline"
+          label="Add Note"
+          onPress={() => openEditor('note', worker)}
+        />
+      ),
+      canGiveFeedback(relation) && (
+        <WriteButton key="feedback" label="Give Feedback" onPress={() => openEditor('feedback', worker)} />
+      ),
+    ]);
+  }
+
+  const buttons = profile.data ? renderButtons(profile.data) : [];
   const hasButtons = buttons.length > 0;
 
   return (
@@ -58,30 +68,17 @@ export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'Wor
       {/* A link can change the worker of a mounted screen, which must not keep their pay revealed. */}
       <QueryContent key={route.params.workerId} query={profile} skeleton={<ProfileSkeleton />}>
         {(worker) => (
-          <>
-            <ProfileLayout worker={worker} relation={getRelation(worker)}>
-              <ProfileTabs
-                worker={worker}
-                relation={getRelation(worker)}
-                requestedTab={route.params.tab}
-                onSelectTab={selectTab}
-              />
-            </ProfileLayout>
-            <FeedbackEditor
-              visible={editorName === 'feedback'}
+          <ProfileLayout worker={worker} relation={getRelation(worker)}>
+            <ProfileTabs
               worker={worker}
-              onClose={() => setEditorName(null)}
-              onSaved={() => selectTab('feedback')}
+              relation={getRelation(worker)}
+              requestedTab={route.params.tab}
+              onSelectTab={selectTab}
             />
-            <NoteEditor
-              visible={editorName === 'note'}
-              worker={worker}
-              onClose={() => setEditorName(null)}
-              onSaved={() => selectTab('notes')}
-            />
-          </>
+          </ProfileLayout>
         )}
       </QueryContent>
+      {editorDialog}
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { ConfirmPanel, DISCARD_QUESTION, type Confirmation } from '@/components/ConfirmPanel';
 import { IconButton } from '@/components/IconButton';
 import { ModalFrame, type DialogSize } from '@/components/ModalFrame';
 import { PaneContent, type PaneContentProps } from '@/components/PaneContent';
 import { DialogCloseContext } from '@/context/DialogCloseContext';
+import { useUnloadPrompt } from '@/hooks/useUnloadPrompt';
 
 interface DialogProps extends Omit<PaneContentProps, 'actions'> {
   visible: boolean;
@@ -32,6 +34,18 @@ export function Dialog({
     setWasVisible(visible);
     if (visible) setIsAskingToDiscard(false);
   }
+
+  // A browser's Back button removes the screen under the dialog.
+  const navigation = useContext(NavigationContext);
+  const isGuarded = visible && hasUnsavedChanges;
+  useEffect(() => {
+    if (!isGuarded) return undefined;
+    return navigation?.addListener('beforeRemove', (event) => {
+      event.preventDefault();
+      setIsAskingToDiscard(true);
+    });
+  }, [navigation, isGuarded]);
+  useUnloadPrompt(isGuarded);
 
   function requestClose(): void {
     if (Platform.OS !== 'web') Keyboard.dismiss();

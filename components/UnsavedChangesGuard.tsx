@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useUnloadPrompt } from '@/hooks/useUnloadPrompt';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DISCARD_QUESTION } from './ConfirmPanel';
 
@@ -13,15 +13,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardPr
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasUnsavedChanges) return;
-    function askBeforeUnload(event: Event): void {
-      event.preventDefault();
-    }
-    window.addEventListener('beforeunload', askBeforeUnload);
-    return () => window.removeEventListener('beforeunload', askBeforeUnload);
-  }, [hasUnsavedChanges]);
+  useUnloadPrompt(hasUnsavedChanges);
 
   function discardChanges(): void {
     setBlockedAction(null);

@@ -100,6 +100,9 @@ export const FONT_FAMILIES = {
 } as const;
 
 /** For `withSpring`, which skips the animation when the system asks for reduced motion. */
+/** In points. The classes `min-h-target` and `min-w-target` have the same size. */
+export const MIN_TARGET_SIZE = 44;
+
 export const SPRING = { damping: 22, stiffness: 260, mass: 0.8 } as const;
 
 export function getColorVariable(colorName: string): `--${string}` {

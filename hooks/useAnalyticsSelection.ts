@@ -1,8 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
-import type { SwirlHighlight } from '@/store/swirlHighlight';
+import { useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
 import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
+import { useActiveTab } from './useActiveTab';
+import { useLeaveEffect } from './useLeaveEffect';
 
 /** The list behind a figure. */
 export type AnalyticsList =
@@ -20,12 +22,20 @@ interface AnalyticsSelection {
 }
 
 /**
- * The selection is not in the address and is cleared when `params` change, so that neither a link
- * nor a filter shows a named worker's pay or rating without a tap.
+ * The selection is not in the address, and is cleared when `params` change or the user leaves, so that a
+ * named worker's pay or rating never shows without a tap. A profile and "Show in swirl" keep it.
  */
 export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelection {
   const [selection, setSelection] = useState<{ list: AnalyticsList; params: AnalyticsParams } | null>(null);
   if (selection && !isEqual(selection.params, params)) setSelection(null);
+
+  function clearSelection(): void {
+    setSelection(null);
+  }
+
+  const activeTab = useActiveTab();
+  const isShownInSwirl = useSwirlHighlightStore((state) => state.highlight !== null);
+  useLeaveEffect(activeTab === 'Analytics' || isShownInSwirl, clearSelection);
 
   function getSelectableProps(figureList: AnalyticsList): SelectableProps {
     const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };
@@ -34,9 +44,5 @@ export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelecti
     return { selected, onPress: () => setSelection(selected ? null : { list, params }) };
   }
 
-  return {
-    selectedList: selection?.list ?? null,
-    getSelectableProps,
-    clearSelection: () => setSelection(null),
-  };
+  return { selectedList: selection?.list ?? null, getSelectableProps, clearSelection };
 }

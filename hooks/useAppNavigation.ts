@@ -1,27 +1,39 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import isMatch from 'lodash/isMatch';
+import { useContext, useMemo } from 'react';
 import type { TabName, TabParamList } from '@/types/navigation';
 
 interface AppNavigation {
   /** Closes any pushed screens. Without `params`, the tab keeps those that it had. */
   openTab: <Name extends TabName>(name: Name, params?: TabParamList[Name]) => void;
-  /** Pushes a profile, also on top of another one. */
+  /** Pushes a profile, also on top of another worker's. A double tap pushes it once. */
   openWorkerProfile: (workerId: string, tab?: string) => void;
   openNotes: () => void;
 }
 
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   return useMemo(
     () => ({
       openTab: (screen, params) =>
         navigation.dispatch(
           CommonActions.navigate('Tabs', { screen, params, merge: !params }, { pop: true }),
         ),
-      openWorkerProfile: (workerId, tab) =>
-        navigation.dispatch(StackActions.push('WorkerProfile', { workerId, tab })),
+      openWorkerProfile: (workerId, tab) => {
+        const isOpen = isMatch(container?.getCurrentRoute() ?? {}, {
+          name: 'WorkerProfile',
+          params: { workerId },
+        });
+        if (!isOpen) navigation.dispatch(StackActions.push('WorkerProfile', { workerId, tab }));
+      },
       openNotes: () => navigation.navigate('Notes'),
     }),
-    [navigation],
+    [navigation, container],
   );
 }

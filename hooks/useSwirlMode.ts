@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { DataLens } from '@/domain/rules/lenses';
 import { setSwirlHighlight, useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
-import type { TabScreenProps } from '@/types/navigation';
+import { useActiveTab } from './useActiveTab';
+import { useLeaveEffect } from './useLeaveEffect';
 
 /** The empty selection is the People lens, today. */
 interface ModeSelection {
@@ -15,29 +16,17 @@ export interface SwirlMode extends ModeSelection {
   selectMode: (selection: ModeSelection) => void;
 }
 
-/** A lens, time travel and a highlight exclude each other. Each ends when the user opens another tab. */
-export function useSwirlMode({ navigation, route }: TabScreenProps<'Swirl'>): SwirlMode {
+/** A lens, time travel and a highlight exclude each other. Each ends when the user leaves the tab or the app. */
+export function useSwirlMode(): SwirlMode {
   const [selection, setSelection] = useState<ModeSelection>({});
   const highlight = useSwirlHighlightStore((state) => state.highlight);
 
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        const { routes, index } = navigation.getState();
-        const isCoveredByPushedScreen = routes[index]?.key === route.key;
-        if (isCoveredByPushedScreen) return;
-        setSelection({});
-        setSwirlHighlight(null);
-      }),
-    [navigation, route.key],
-  );
+  function selectMode(nextSelection: ModeSelection): void {
+    setSelection(nextSelection);
+    setSwirlHighlight(null);
+  }
 
-  return {
-    ...(highlight ? {} : selection),
-    highlight,
-    selectMode: (nextSelection) => {
-      setSelection(nextSelection);
-      setSwirlHighlight(null);
-    },
-  };
+  useLeaveEffect(useActiveTab() === 'Swirl', () => selectMode({}));
+
+  return { ...(highlight ? {} : selection), highlight, selectMode };
 }

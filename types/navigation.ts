@@ -24,7 +24,7 @@ export type StackParamList = {
   WorkerProfile: { workerId: string; tab?: string };
   TimeOffRequest: undefined;
   TeamCalendar: undefined;
-  Attention: { rule?: string } | undefined;
+  Attention: undefined;
   Notes: { tab?: string } | undefined;
   NotFound: undefined;
 };

@@ -11,7 +11,7 @@ export interface Box extends Point, Size {
   cornerRadius: number;
 }
 
-/** With `none`, a readout above the dial names the report under the pointer. */
+/** With `none`, the short name is inside the disc, and a readout above the dial has the top report's full name. */
 type LabelContent = 'nameAndRole' | 'fullName' | 'shortName' | 'none';
 
 /** The parts of a report's node, relative to the middle of its disc. */
@@ -108,7 +108,9 @@ const NODE_CANDIDATES = [
   createNode('shortName', 46, 64),
   createNode('shortName', 40, 60),
   createNode('shortName', 38, 48),
-  createNode('none', 41),
+  createNode('none', 54),
+  createNode('none', 48),
+  createNode('none', 43),
 ];
 
 /** The distance between two origins from which their boxes cannot touch, in whichever direction they lie. */

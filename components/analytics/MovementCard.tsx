@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
-import type { TalentPanel } from '@/domain/api/analytics';
+import { analyticsRoutes, type TalentPanel } from '@/domain/api/analytics';
 import { FIGURE_EXPLANATIONS, TALENT_MOVEMENT_LABELS } from '@/domain/rules/analytics';
 import { getYear } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
-import { useTalentPanel } from '@/hooks/analytics';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { ChartDatum } from '@/types/analytics';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BarRows } from './charts/BarRows';
@@ -34,9 +34,8 @@ function MovementBars({ data, getSelectableProps }: FigureProps<TalentPanel>): R
 }
 
 function LatestRatedYearBars({ data, getSelectableProps }: FigureProps<TalentPanel>): ReactElement {
-  const query = useTalentPanel({
-    orgUnit: data.orgUnitPath.at(-1)?.id,
-    period: String(data.latestRatingYear),
+  const query = useRouteQuery(analyticsRoutes.getTalentPanel, {
+    query: { orgUnit: data.orgUnitPath.at(-1)?.id, period: String(data.latestRatingYear) },
   });
   return (
     <QueryContent query={query} skeleton={<Skeleton className="h-[220px]" />}>

@@ -4,7 +4,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { FIGURE_EXPLANATIONS } from '@/domain/rules/analytics';
-import type { PanelQueries } from '@/hooks/analytics';
+import type { PanelQueries } from '@/hooks/usePanelQueries';
 import type { AnalyticsParams } from '@/types/analytics';
 import { CompensationFigures } from './CompensationFigures';
 import type { PanelProps } from './panelProps';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Breadcrumbs } from '@/components/Breadcrumbs';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { UnitBar, WorkforcePanel } from '@/domain/api/analytics';
@@ -8,7 +9,7 @@ import { formatCount } from '@/domain/rules/text';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BarRows, type BarRow } from './charts/BarRows';
 import { ChartCard } from './charts/ChartCard';
-import { OrgUnitBreadcrumbs } from './filters/OrgUnitBreadcrumbs';
+import { ALL_UNITS_LABEL } from './filters/OrgUnitPicker';
 import type { PanelProps } from './panelProps';
 
 const TITLE = 'Headcount by org unit';
@@ -60,7 +61,12 @@ export function UnitHeadcountCard({
       explanation={FIGURE_EXPLANATIONS.units}
     >
       {data.orgUnitPath.length > 0 && (
-        <OrgUnitBreadcrumbs path={data.orgUnitPath} onChange={(orgUnit) => onChangeParams({ orgUnit })} />
+        <Breadcrumbs
+          label="Org unit path"
+          rootName={ALL_UNITS_LABEL}
+          path={data.orgUnitPath}
+          onSelect={(orgUnit) => onChangeParams({ orgUnit })}
+        />
       )}
       <BarRows label={TITLE} data={units.slice(0, rowCount).map(buildRow)} />
       {hiddenCount > 0 && (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PersonRow } from '@/components/PersonRow';
 import { Pill } from '@/components/Pill';
+import type { OpenEditor } from '@/components/profile/useWorkerEditor';
+import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { AttentionEntry } from '@/domain/api/attention';
 import { formatFullName } from '@/domain/rules/names';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
@@ -13,11 +13,9 @@ import { formatMoney } from '@/utils/formatNumbers';
 // With less room for the worker, the buttons wrap below.
 const MIN_WORKER_WIDTH = 300;
 
-export type EditorName = 'feedback' | 'note';
-
 interface EntryRowProps {
   entry: AttentionEntry;
-  onOpenEditor: (editorName: EditorName) => void;
+  onOpenEditor: OpenEditor;
 }
 
 function describePay({ baseSalary, currency, costToMidpoint }: AttentionEntry): string | undefined {
@@ -27,7 +25,6 @@ function describePay({ baseSalary, currency, costToMidpoint }: AttentionEntry): 
 }
 
 export function EntryRow({ entry, onOpenEditor }: EntryRowProps): ReactElement {
-  const { openWorkerProfile } = useAppNavigation();
   const isOnline = useIsOnline();
   const isViewer = useSignedInWorker().id === entry.id;
   const flexBasis = useTextScaledLength(MIN_WORKER_WIDTH);
@@ -35,11 +32,7 @@ export function EntryRow({ entry, onOpenEditor }: EntryRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-4">
       <View className="shrink grow" style={{ flexBasis }}>
-        <PersonRow
-          person={entry}
-          subtitle={[entry.jobTitle, entry.reason, describePay(entry)].filter(Boolean).join('\n')}
-          onPress={() => openWorkerProfile(entry.id)}
-        />
+        <WorkerLinkRow worker={entry} lines={[entry.jobTitle, entry.reason, describePay(entry)]} />
       </View>
       {!isViewer && (
         <View className="mb-2 max-w-full flex-row flex-wrap gap-2">
@@ -48,14 +41,14 @@ export function EntryRow({ entry, onOpenEditor }: EntryRowProps): ReactElement {
             label="Feedback"
             aria-label={`Give Feedback: ${name}`}
             disabled={!isOnline}
-            onPress={() => onOpenEditor('feedback')}
+            onPress={() => onOpenEditor('feedback', entry)}
           />
           <Pill
             icon="create-outline"
             label="Note"
             aria-label={`Add Note: ${name}`}
             disabled={!isOnline}
-            onPress={() => onOpenEditor('note')}
+            onPress={() => onOpenEditor('note', entry)}
           />
         </View>
       )}

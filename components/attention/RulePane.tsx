@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { InlineMessage } from '@/components/InlineMessage';
-import { FeedbackEditor } from '@/components/profile/FeedbackEditor';
-import { NoteEditor } from '@/components/profile/NoteEditor';
+import type { OpenEditor } from '@/components/profile/useWorkerEditor';
 import { QueryList } from '@/components/QueryList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { attentionRoutes, type AttentionEntry } from '@/domain/api/attention';
@@ -13,20 +12,20 @@ import { formatCount } from '@/domain/rules/text';
 import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
-import { EntryRow, type EditorName } from './EntryRow';
+import { EntryRow } from './EntryRow';
 import { MidpointCosts } from './MidpointCosts';
 
+interface RulePaneProps {
+  rule: AttentionRule;
+  onOpenEditor: OpenEditor;
+}
+
 /** The workers whom one rule flags. */
-export function RulePane({ rule }: { rule: AttentionRule }): ReactElement {
+export function RulePane({ rule, onOpenEditor }: RulePaneProps): ReactElement {
   const query = usePagedRouteQuery(attentionRoutes.listAttentionEntries, { params: { rule }, query: {} });
   const offlineReason = useOfflineReason();
   const refetchVisibleQueries = useRefetchVisibleQueries();
-  const [editor, setEditor] = useState<{ worker: AttentionEntry; name: EditorName | null }>();
   const { title, noun, caption } = ATTENTION_TEXTS[rule];
-  const editorProps = editor && {
-    worker: editor.worker,
-    onClose: () => setEditor({ ...editor, name: null }),
-  };
 
   return (
     <Card padded={false} className="flex-1">
@@ -39,17 +38,9 @@ export function RulePane({ rule }: { rule: AttentionRule }): ReactElement {
           header={<MidpointCosts costs={query.data?.costsToMidpoint ?? []} />}
           empty={<EmptyState icon="checkmark-done-outline" tone="success" title="This applies to nobody" />}
           onRefresh={refetchVisibleQueries}
-          renderItem={(entry) => (
-            <EntryRow entry={entry} onOpenEditor={(name) => setEditor({ worker: entry, name })} />
-          )}
+          renderItem={(entry) => <EntryRow entry={entry} onOpenEditor={onOpenEditor} />}
         />
       </View>
-      {editorProps && (
-        <>
-          <FeedbackEditor {...editorProps} visible={editor.name === 'feedback'} />
-          <NoteEditor {...editorProps} visible={editor.name === 'note'} />
-        </>
-      )}
     </Card>
   );
 }

@@ -10,9 +10,10 @@ import { QueryContent } from '@/components/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonRows } from '@/components/Skeleton';
 import { attentionRoutes, type AttentionCounts as Counts } from '@/domain/api/attention';
-import { ATTENTION_TEXTS } from '@/domain/rules/attention';
+import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';
 import { formatCount } from '@/domain/rules/text';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { setOpenAttentionRule } from '@/store/attentionRule';
 
 // Counting scans the viewer's whole scope, which is too much to repeat on every return to Home.
 const STALE_TIME_MS = 60_000;
@@ -21,6 +22,11 @@ const STALE_TIME_MS = 60_000;
 export function AttentionCounts(): ReactElement {
   const navigation = useNavigation();
   const query = useRouteQuery(attentionRoutes.getAttentionCounts, {}, { staleTime: STALE_TIME_MS });
+
+  function openAttention(rule?: AttentionRule): void {
+    setOpenAttentionRule(rule);
+    navigation.navigate('Attention');
+  }
 
   function renderRows({ rules }: Counts): ReactNode {
     const matchedRules = rules.filter(({ count }) => count > 0);
@@ -34,7 +40,7 @@ export function AttentionCounts(): ReactElement {
           subtitle={ATTENTION_TEXTS[rule].caption}
           leading={<RuleIcon rule={rule} />}
           chevron
-          onPress={() => navigation.navigate('Attention', { rule })}
+          onPress={() => openAttention(rule)}
         />
       </Fragment>
     ));
@@ -49,7 +55,7 @@ export function AttentionCounts(): ReactElement {
             variant="link"
             label="View all"
             aria-label="View all: Needs attention"
-            onPress={() => navigation.navigate('Attention')}
+            onPress={() => openAttention()}
           />
         }
       />

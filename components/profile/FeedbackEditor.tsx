@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import type { Person } from '@/components/Avatar';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { FormDialog } from '@/components/FormDialog';
@@ -9,11 +10,10 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { feedbackFields, MAX_FEEDBACK_LENGTH, type Feedback } from '@/domain/api/feedback';
 import { FEEDBACK_EDIT_HOURS, FEEDBACK_VISIBILITIES, isVisibleToWorker } from '@/domain/rules/feedback';
-import { formatFullName, type PersonName } from '@/domain/rules/names';
+import { formatFullName } from '@/domain/rules/names';
 import { useCreateFeedback, useUpdateFeedback } from '@/hooks/feedback';
 import { useClientId } from '@/hooks/useClientId';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useOpenCount } from '@/hooks/useOpenCount';
 import { describeFeedbackReaders, VISIBILITY_LABELS } from '@/utils/feedbackVisibility';
 import { showToast } from '@/utils/toast';
 import { ConcurrentEditWarning } from './ConcurrentEditWarning';
@@ -22,7 +22,7 @@ const VISIBILITY_OPTIONS = FEEDBACK_VISIBILITIES.map((value) => ({ value, label:
 
 interface FeedbackEditorProps {
   visible: boolean;
-  worker: PersonName & { id: string };
+  worker: Person;
   /** The feedback to edit. Without it, the editor creates one. */
   feedback?: Feedback;
   /** Also called after saving. */
@@ -30,7 +30,13 @@ interface FeedbackEditorProps {
   onSaved?: () => void;
 }
 
-function FeedbackDialog({ visible, worker, feedback, onClose, onSaved }: FeedbackEditorProps): ReactElement {
+export function FeedbackEditor({
+  visible,
+  worker,
+  feedback,
+  onClose,
+  onSaved,
+}: FeedbackEditorProps): ReactElement {
   const { clientId } = useClientId();
   const createFeedback = useCreateFeedback();
   const updateFeedback = useUpdateFeedback();
@@ -91,8 +97,4 @@ function FeedbackDialog({ visible, worker, feedback, onClose, onSaved }: Feedbac
       </View>
     </FormDialog>
   );
-}
-
-export function FeedbackEditor(props: FeedbackEditorProps): ReactElement {
-  return <FeedbackDialog key={useOpenCount(props.visible)} {...props} />;
 }

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
+import type { Person } from '@/components/Avatar';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { FormDialog } from '@/components/FormDialog';
 import { InlineMessage } from '@/components/InlineMessage';
 import { MAX_NOTE_LENGTH, noteFields, type Note } from '@/domain/api/notes';
-import { formatFullName, type PersonName } from '@/domain/rules/names';
+import { formatFullName } from '@/domain/rules/names';
 import { useCreateNote, useUpdateNote } from '@/hooks/notes';
 import { useClientId } from '@/hooks/useClientId';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useOpenCount } from '@/hooks/useOpenCount';
 import { showToast } from '@/utils/toast';
 import { ConcurrentEditWarning } from './ConcurrentEditWarning';
 
 interface NoteEditorProps {
   visible: boolean;
-  worker: PersonName & { id: string };
+  worker: Person;
   /** The note to edit. Without it, the editor creates one. */
   note?: Note;
   /** Also called after saving. */
@@ -22,7 +22,7 @@ interface NoteEditorProps {
   onSaved?: () => void;
 }
 
-function NoteDialog({ visible, worker, note, onClose, onSaved }: NoteEditorProps): ReactElement {
+export function NoteEditor({ visible, worker, note, onClose, onSaved }: NoteEditorProps): ReactElement {
   const { clientId } = useClientId();
   const createNote = useCreateNote();
   const updateNote = useUpdateNote();
@@ -65,8 +65,4 @@ function NoteDialog({ visible, worker, note, onClose, onSaved }: NoteEditorProps
       />
     </FormDialog>
   );
-}
-
-export function NoteEditor(props: NoteEditorProps): ReactElement {
-  return <NoteDialog key={useOpenCount(props.visible)} {...props} />;
 }

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { PersonRow } from '@/components/PersonRow';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
+import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { RouteOutput } from '@/domain/api/route';
 import type { swirlRoutes } from '@/domain/api/swirl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -19,7 +19,7 @@ interface ReportsCardProps {
 }
 
 export function ReportsCard({ workerId, query }: ReportsCardProps): ReactElement {
-  const { openTab, openWorkerProfile } = useAppNavigation();
+  const { openTab } = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderReports({ items, total }: ReportPage): ReactElement {
@@ -34,13 +34,7 @@ export function ReportsCard({ workerId, query }: ReportsCardProps): ReactElement
     return (
       <>
         {visibleReports.map((report) => (
-          <PersonRow
-            key={report.id}
-            person={report}
-            subtitle={report.jobTitle}
-            chevron
-            onPress={() => openWorkerProfile(report.id)}
-          />
+          <WorkerLinkRow key={report.id} worker={report} lines={[report.jobTitle]} chevron />
         ))}
         {visibleReports.length < total && (
           <Button variant="link" className="self-center" {...showAllAction} />

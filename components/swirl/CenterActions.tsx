@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { FeedbackEditor } from '@/components/profile/FeedbackEditor';
-import { NoteEditor } from '@/components/profile/NoteEditor';
+import type { OpenEditor } from '@/components/profile/useWorkerEditor';
 import { WriteButton } from '@/components/WriteButton';
 import type { CenterWorker } from '@/domain/api/swirl';
 import type { WorkerSummary } from '@/domain/api/workers';
@@ -14,41 +13,36 @@ import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 interface CenterActionsProps {
   center: CenterWorker;
   managers: WorkerSummary[];
+  onOpenEditor: OpenEditor;
 }
 
-export function CenterActions({ center, managers }: CenterActionsProps): ReactElement {
+export function CenterActions({ center, managers, onOpenEditor }: CenterActionsProps): ReactElement {
   const viewer = useSignedInWorker();
   const { openWorkerProfile } = useAppNavigation();
-  const [openEditor, setOpenEditor] = useState<'feedback' | 'note'>();
-  const closeEditor = (): void => setOpenEditor(undefined);
   const relation = {
     role: viewer.role,
     isSelf: center.id === viewer.id,
     isInScope: managers.some(({ id }) => id === viewer.id),
   };
   return (
-    <>
-      <View className="flex-row flex-wrap items-start gap-2">
-        {canGiveFeedback(relation) && (
-          <WriteButton
-            variant="outline"
-            label="Give Feedback"
-            className="max-w-full grow"
-            onPress={() => setOpenEditor('feedback')}
-          />
-        )}
-        {canAddNote(relation) && (
-          <WriteButton
-            variant="outline"
-            label="Add Note"
-            className="max-w-full grow"
-            onPress={() => setOpenEditor('note')}
-          />
-        )}
-        <Button label="Open profile" className="grow" onPress={() => openWorkerProfile(center.id)} />
-      </View>
-      <FeedbackEditor visible={openEditor === 'feedback'} worker={center} onClose={closeEditor} />
-      <NoteEditor visible={openEditor === 'note'} worker={center} onClose={closeEditor} />
-    </>
+    <View className="mt-auto flex-row flex-wrap items-start gap-2">
+      {canGiveFeedback(relation) && (
+        <WriteButton
+          variant="outline"
+          label="Give Feedback"
+          className="max-w-full grow"
+          onPress={() => onOpenEditor('feedback', center)}
+        />
+      )}
+      {canAddNote(relation) && (
+        <WriteButton
+          variant="outline"
+          label="Add Note"
+          className="max-w-full grow"
+          onPress={() => onOpenEditor('note', center)}
+        />
+      )}
+      <Button label="Open profile" className="grow" onPress={() => openWorkerProfile(center.id)} />
+    </View>
   );
 }

@@ -1,13 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Pill } from '@/components/Pill';
+import type { LensView } from '@/domain/api/lenses';
 import { LENS_BAND_LABELS } from '@/domain/rules/lenses';
+import { usePalette } from '@/hooks/usePalette';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BandDot } from './BandDot';
 import { CenterHeading } from './CenterHeading';
 import type { CenterPaneProps } from './CenterPane';
+import { describeQueryStatus } from './describeQueryStatus';
+import { DialText } from './DialText';
 import { HighlightSummary } from './HighlightSummary';
+import { describeEmptyLegend } from './LensLegend';
+
+/** At a fixed size like the dial that it explains. The expanded pane has the legend at the user's text size. */
+function CompactLegend({ query }: { query: UseQueryResult<LensView> }): ReactElement {
+  const palette = usePalette();
+  const message = query.data ? describeEmptyLegend(query.data) : describeQueryStatus(query);
+  const bands = query.data?.legend?.filter(({ count }) => count > 0);
+  return (
+    <View role="status" className="flex-1 flex-row flex-wrap gap-x-3">
+      {message ? (
+        <AppText variant="caption" className="shrink">
+          {message}
+        </AppText>
+      ) : null}
+      {bands?.map(({ band, count }) => (
+        <View key={band} className="flex-row items-center gap-1.5">
+          <BandDot band={band} />
+          <DialText fontSize={12} color={palette.muted}>
+            {LENS_BAND_LABELS[band]}
+          </DialText>
+          <DialText weight="medium" fontSize={12} color={palette.foreground}>
+            {formatNumber(count)}
+          </DialText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** The collapsed CenterPane of a phone. */
 export function CenterBar({
@@ -16,28 +49,11 @@ export function CenterBar({
   overlay: { lensQuery, matchesQuery },
   onExpand,
 }: CenterPaneProps & { onExpand: () => void }): ReactElement {
-  const bands = lens && lensQuery.data?.legend?.filter(({ count }) => count > 0);
   return (
     <View className="gap-2 px-4 py-2">
       {highlight && <HighlightSummary label={highlight.label} query={matchesQuery} />}
       <View className="flex-row items-center gap-3">
-        {bands?.length ? (
-          <View className="flex-1 flex-row flex-wrap gap-x-3">
-            {bands.map(({ band, count }) => (
-              <View key={band} className="max-w-full flex-row items-center gap-1.5">
-                <BandDot band={band} />
-                <AppText variant="caption" numberOfLines={1} className="shrink">
-                  {LENS_BAND_LABELS[band]}
-                </AppText>
-                <AppText variant="captionStrong" className="shrink-0">
-                  {formatNumber(count)}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        ) : (
-          <CenterHeading view={view} variant="compact" />
-        )}
+        {lens ? <CompactLegend query={lensQuery} /> : <CenterHeading view={view} variant="compact" />}
         <Pill label="Details" aria-expanded={false} onPress={onExpand} />
       </View>
     </View>

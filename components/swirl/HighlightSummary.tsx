@@ -7,9 +7,9 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import type { BranchMatches } from '@/domain/api/lenses';
 import { formatCount } from '@/domain/rules/text';
-import { getErrorMessage } from '@/lib/apiError';
 import { setSwirlHighlight } from '@/store/swirlHighlight';
 import { formatNumber } from '@/utils/formatNumbers';
+import { describeQueryStatus } from './describeQueryStatus';
 
 /** Accounts for every worker of the list who is not in a highlighted branch on screen. */
 function describeMatches({ total, leaverCount, teamCount, isCenterMatch, nodes }: BranchMatches): string {
@@ -26,12 +26,6 @@ function describeMatches({ total, leaverCount, teamCount, isCenterMatch, nodes }
     .join(' · ');
 }
 
-function describeQuery({ data, error, isPaused }: UseQueryResult<BranchMatches>): string {
-  if (data) return describeMatches(data);
-  if (error) return getErrorMessage(error);
-  return isPaused ? 'Not available offline' : 'Counting…';
-}
-
 interface HighlightSummaryProps {
   label: string;
   query: UseQueryResult<BranchMatches>;
@@ -44,7 +38,7 @@ export function HighlightSummary({ label, query }: HighlightSummaryProps): React
       <View role="status" className="flex-1">
         <AppText variant="rowTitle">{label}</AppText>
         <AppText variant="caption" color="warning">
-          {describeQuery(query)}
+          {query.data ? describeMatches(query.data) : describeQueryStatus(query)}
         </AppText>
       </View>
       {query.isError && <IconButton icon="refresh-outline" label="Retry" onPress={query.refetch} />}

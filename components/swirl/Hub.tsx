@@ -47,11 +47,19 @@ interface HubProps {
   hub: HubGeometry;
   motion: RingMotion;
   isCenterHighlighted: boolean;
+  isInTransition: boolean;
   actions: NodeActions;
 }
 
 /** The part of the dial that does not turn: the center, and its manager on the inner arc. */
-export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProps): ReactElement {
+export function Hub({
+  view,
+  hub,
+  motion,
+  isCenterHighlighted,
+  isInTransition,
+  actions,
+}: HubProps): ReactElement {
   const palette = usePalette();
   const { tenant } = useSignedInWorker();
   const { centerDisc, centerLabel, managerDisc, managerLabel } = hub;
@@ -61,7 +69,6 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
   const manager = view.managers.at(-1);
   const managerName = manager ? formatFullName(manager) : tenant.name;
   const fillSize = Math.round(centerDisc.width * CENTER_FILL_RATIO);
-
   const isLarge = fillSize > 80;
 
   const isPaging = relation === 'earlierPage' || relation === 'laterPage';
@@ -134,7 +141,8 @@ export function Hub({ view, hub, motion, isCenterHighlighted, actions }: HubProp
       <HubNode
         aria-label={center ? `Profile of ${title}` : title}
         disabled={!center}
-        onPress={() => center && actions.onOpenProfile(center.id)}
+        // The center arrives from the tapped position, where the second tap of a double tap would hit it.
+        onPress={() => center && !isInTransition && actions.onOpenProfile(center.id)}
         onLongPress={() => center && actions.onOpenProfile(center.id)}
         disc={centerDisc}
         presence={presence}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import Animated, { interpolate, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
+import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import type { Box } from '@/utils/swirlGeometry';
 import { getBoxStyle } from './boxStyles';
-import { MIN_TARGET_SIZE } from './nodePress';
 import type { DiscPose } from './transitions';
 
 interface HubNodeProps extends TouchableProps {

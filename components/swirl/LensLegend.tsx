@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -15,6 +16,41 @@ import { BandDot } from './BandDot';
 
 const MIN_ROW_WIDTH = 230;
 
+/** Undefined when the legend counts any workers. */
+export function describeEmptyLegend({ legend }: LensView): string | undefined {
+  if (!legend) return 'Lenses show only the people below you.';
+  return sumBy(legend, 'count') === 0 ? 'There is nobody in this team to count.' : undefined;
+}
+
+interface LegendRowProps {
+  band: LensBand;
+  count: number;
+  onPress: () => void;
+}
+
+function LegendRow({ band, count, onPress }: LegendRowProps): ReactElement {
+  const color = count > 0 ? 'foreground' : 'muted';
+  return (
+    <Touchable
+      aria-label={`${LENS_BAND_LABELS[band]}: ${formatNumber(count)}`}
+      disabled={count === 0}
+      onPress={onPress}
+      className="flex-row items-center gap-3 rounded-control bg-inset py-3 pl-4 pr-3"
+    >
+      <BandDot band={band} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText color={color} className="shrink">
+          {LENS_BAND_LABELS[band]}
+        </AppText>
+        <AppText variant="rowTitle" color={color}>
+          {formatNumber(count)}
+        </AppText>
+      </View>
+      <View className="-ml-1.5 w-4">{count > 0 && <Icon name="chevron-forward" size={16} />}</View>
+    </Touchable>
+  );
+}
+
 interface LensLegendProps {
   lens: DataLens;
   query: UseQueryResult<LensView>;
@@ -23,47 +59,29 @@ interface LensLegendProps {
 
 export function LensLegend({ lens, query, onSelectBand }: LensLegendProps): ReactElement {
   const { legendTitle, explanation } = LENS_TEXTS[lens];
+
+  function renderLegend(lensView: LensView): ReactElement {
+    const emptyMessage = describeEmptyLegend(lensView);
+    if (emptyMessage) return <InlineMessage tone="info" message={emptyMessage} />;
+    return (
+      <>
+        <Columns minWidth={MIN_ROW_WIDTH}>
+          {lensView.legend?.map(({ band, count }) => (
+            <LegendRow key={band} band={band} count={count} onPress={() => onSelectBand(band)} />
+          ))}
+        </Columns>
+        <AppText variant="caption">{explanation}</AppText>
+      </>
+    );
+  }
+
   return (
     <View className="gap-3">
       <AppText variant="rowTitle" role="heading" aria-level={2}>
         {legendTitle}
       </AppText>
       <QueryContent query={query} skeleton={<Skeleton className="h-28" />}>
-        {({ legend }) =>
-          legend ? (
-            <>
-              <Columns minWidth={MIN_ROW_WIDTH}>
-                {legend.map(({ band, count }) => (
-                  <Touchable
-                    key={band}
-                    aria-label={`${LENS_BAND_LABELS[band]}: ${formatNumber(count)}`}
-                    disabled={count === 0}
-                    onPress={() => onSelectBand(band)}
-                    className="flex-row items-center gap-3 rounded-control bg-inset py-3 pl-4 pr-3"
-                  >
-                    <BandDot band={band} />
-                    <AppText color={count ? 'foreground' : 'muted'} className="flex-1">
-                      {LENS_BAND_LABELS[band]}
-                    </AppText>
-                    <AppText variant="rowTitle" color={count ? 'foreground' : 'muted'}>
-                      {formatNumber(count)}
-                    </AppText>
-                    <View className="-ml-1.5 w-4">
-                      {count > 0 && <Icon name="chevron-forward" size={16} />}
-                    </View>
-                  </Touchable>
-                ))}
-              </Columns>
-              <AppText variant="caption">{explanation}</AppText>
-            </>
-          ) : (
-            <InlineMessage
-              tone="info"
-              icon="lock-closed-outline"
-              message="Lenses show only the people below you. Go back to your own team to see this one."
-            />
-          )
-        }
+        {renderLegend}
       </QueryContent>
     </View>
   );

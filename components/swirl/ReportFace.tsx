@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RingWorker } from '@/domain/api/swirl';
@@ -13,6 +14,10 @@ import { Halo } from './Halo';
 
 // Sets a pale disc off from the glow behind it.
 const RIM_ALPHA = '1A';
+const NAME_FONT_SIZES = { min: 9, max: 12 };
+const NAME_PADDING = 8;
+// The width of an average character of the bold face, relative to the font size.
+const CHARACTER_WIDTH_RATIO = 0.6;
 
 interface ReportFaceProps {
   entry: RingEntry;
@@ -63,10 +68,41 @@ function ReportLabel({
   );
 }
 
+interface DiscTextProps extends ReportFaceProps {
+  color: string;
+  /** Shown on a second line, unless it is 0. */
+  count: number;
+}
+
+/** The monogram, or the short name on a ring without labels. */
+function DiscText({
+  entry: { worker, shortName },
+  node: { disc, label },
+  color,
+  count,
+}: DiscTextProps): ReactElement {
+  const nameFontSize = (disc.width - NAME_PADDING) / (shortName.length * CHARACTER_WIDTH_RATIO);
+  const fontSize = label
+    ? Math.round(disc.width * 0.33)
+    : clamp(nameFontSize, NAME_FONT_SIZES.min, NAME_FONT_SIZES.max);
+  return (
+    <>
+      <DialText weight="bold" fontSize={fontSize} lineHeight={Math.round(fontSize * 1.25)} color={color}>
+        {label ? formatMonogram(worker) : shortName}
+      </DialText>
+      {count > 0 && (
+        <DialText weight="medium" fontSize={10} lineHeight={11} color={color}>
+          {formatCompactNumber(count)}
+        </DialText>
+      )}
+    </>
+  );
+}
+
 /** A report's disc, count and label, around the middle of the parent. */
 export const ReportFace = memo(function ReportFace(props: ReportFaceProps): ReactElement {
   const { worker, bands, matches } = props.entry;
-  const { disc, badge } = props.node;
+  const { disc } = props.node;
   const palette = usePalette();
   const isDimmed = matches?.count === 0;
   const isHighlighted = matches !== undefined && !isDimmed;
@@ -75,9 +111,9 @@ export const ReportFace = memo(function ReportFace(props: ReportFaceProps): Reac
     bands || isDimmed
       ? { background: palette.inset, text: isDimmed ? palette.placeholder : palette.foreground }
       : pickPastel(worker.id);
-  // Under a lens, a count would cover part of the halo.
-  const count = bands ? 0 : (matches?.count ?? worker.teamSize);
-  const hasInnerCount = count > 0 && !badge;
+  const count = matches?.count ?? worker.teamSize;
+  // Under a lens, a badge would cover part of the halo.
+  const badge = bands ? undefined : props.node.badge;
   const plainBorderColor = hasNotStarted ? palette.controlOff : `${colors.text}${RIM_ALPHA}`;
 
   return (
@@ -96,19 +132,7 @@ export const ReportFace = memo(function ReportFace(props: ReportFaceProps): Reac
         ]}
       >
         {bands && bands.length > 0 && <Halo bands={bands} size={disc.width} />}
-        <DialText
-          weight="bold"
-          fontSize={Math.round(disc.width * 0.33)}
-          lineHeight={hasInnerCount ? 17 : undefined}
-          color={colors.text}
-        >
-          {formatMonogram(worker)}
-        </DialText>
-        {hasInnerCount && (
-          <DialText weight="medium" fontSize={10} lineHeight={11} color={colors.text}>
-            {formatCompactNumber(count)}
-          </DialText>
-        )}
+        <DiscText {...props} color={colors.text} count={badge ? 0 : count} />
       </View>
       <ReportLabel {...props} />
       {badge && count > 0 && (

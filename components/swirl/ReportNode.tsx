@@ -8,12 +8,13 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Touchable } from '@/components/Touchable';
+import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import { formatFullName } from '@/domain/rules/names';
 import { convertPolarToPoint } from '@/utils/dial';
 import { describeRingEntry, type RingEntry } from '@/utils/ringEntries';
 import { getNodeAngle, type SwirlGeometry } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle, MOVING_LAYER_STYLE } from './boxStyles';
-import { getNodePressProps, MIN_TARGET_SIZE, type NodeActions } from './nodePress';
+import { getNodePressProps, type NodeActions } from './nodePress';
 import { ReportFace } from './ReportFace';
 import { TRANSITION_TIMING, usePresence, type DiscPose, type ViewRelation } from './transitions';
 

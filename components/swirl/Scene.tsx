@@ -103,6 +103,7 @@ export function Scene({
               hub={geometry.hub}
               motion={motion}
               isCenterHighlighted={isCenterHighlighted}
+              isInTransition={otherView !== undefined}
               actions={guardedActions}
             />
           )}

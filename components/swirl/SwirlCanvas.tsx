@@ -1,7 +1,8 @@
-import { useId, useMemo, useState, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useId, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/hooks/usePalette';
 import { MIN_CANVAS_SIZE, type Size } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle } from './boxStyles';
@@ -49,7 +50,8 @@ export function SwirlCanvas({
   isCenterHighlighted,
   actions,
 }: SceneContent & { actions: NodeActions }): ReactElement {
-  const [canvas, setCanvas] = useState<ScaledCanvas>();
+  const { width, height, onLayout } = useMeasuredSize();
+  const canvas = useMemo(() => (height > 0 ? fitCanvas({ width, height }) : undefined), [width, height]);
   const anchor = useSharedValue<DiscPose>({ x: 0, y: 0, size: 0 });
   const current = useMemo(
     () => ({ view, entries, isCenterHighlighted }),
@@ -57,13 +59,8 @@ export function SwirlCanvas({
   );
   const outgoing = useOutgoingValue(current, getSceneKey(current));
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden screen has no size, and keeps its dial as it was.
-    if (layout.width > 0 && layout.height > 0) setCanvas(fitCanvas(layout));
-  }
-
   return (
-    <View role="region" aria-label="Org chart" className="flex-1 overflow-hidden" onLayout={handleLayout}>
+    <View role="region" aria-label="Org chart" className="flex-1 overflow-hidden" onLayout={onLayout}>
       {canvas && (
         <View
           className="absolute"

@@ -10,10 +10,12 @@ import { TimeTravelSlider } from './TimeTravelSlider';
 
 /** At a fixed size like the dial's labels, so that large text leaves the dial its room. */
 function GestureHint(): ReactElement {
-  const separator = useLayout() === 'phone' ? '\n' : ' · ';
+  const isPhone = useLayout() === 'phone';
   return (
     <Text allowFontScaling={false} className="max-w-full text-center font-body text-[12px] text-muted">
-      Drag to spin · tap to center{separator}hold for the profile
+      {isPhone
+        ? 'Drag to spin · hold for the profile'
+        : 'Drag to spin · tap to center · hold for the profile'}
     </Text>
   );
 }

@@ -1,8 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { useActiveTab } from '@/hooks/useActiveTab';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
+import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { CenterBar } from './CenterBar';
 import { CenterPane, type CenterPaneProps } from './CenterPane';
 
@@ -29,6 +32,9 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
   const tabletPlacement = width > height ? 'side' : 'bottom';
   const placement = isPhone ? phonePlacement : tabletPlacement;
   const paddingBottom = isPhone ? 0 : insets.bottom;
+  const collapsePane = useCallback(() => setIsExpanded(false), []);
+  useAndroidBack(placement === 'expanded', collapsePane);
+  useLeaveEffect(useActiveTab() === 'Swirl', collapsePane);
 
   return (
     <View role="main" className={`flex-1 bg-page ${placement === 'side' ? 'flex-row' : ''}`}>
@@ -56,12 +62,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
         >
           {placement === 'expanded' && (
             <View className="-mb-4 z-10 items-start px-6 pt-2">
-              <Button
-                variant="link"
-                icon="chevron-down"
-                label="Back to the swirl"
-                onPress={() => setIsExpanded(false)}
-              />
+              <Button variant="link" icon="chevron-down" label="Back to the swirl" onPress={collapsePane} />
             </View>
           )}
           {placement === 'collapsed' ? (

@@ -1,8 +1,6 @@
 import type { TouchableProps } from '@/components/Touchable';
 import type { CenterHandler } from '@/hooks/useSwirlNavigation';
 
-export const MIN_TARGET_SIZE = 44;
-
 export interface NodeActions {
   onCenter: CenterHandler;
   onOpenProfile: (workerId: string) => void;

@@ -4,7 +4,7 @@ import { analyticsRoutes } from '@/domain/api/analytics';
 import { listTrendMonthStarts } from '@/domain/rules/periods';
 import { describeSalaryBin, formatPeriod } from '@/utils/analyticsLabels';
 import { fakeApi, listRequests } from './support/network';
-import { pressControl, renderApp } from './support/renderApp';
+import { pressControl, renderApp, returnToForeground } from './support/renderApp';
 
 const HEADER = { periodEnd: '2024-12-31', projected: false, orgUnitPath: [], headcount: 1 };
 const PAY = { currency: 'USD', baseSalary: 50_000, rangeMin: 52_000, rangeMid: 55_000, rangeMax: 70_000 };
@@ -88,14 +88,27 @@ test('a listed salary states its position in its range', async () => {
   expect(await screen.findByText(/\$50,000\s+Below \$52k–70k/)).toBeVisible();
 });
 
-test('a pay list does not reopen with its panel', async () => {
-  await renderApp({ as: 'manager', path: COMPENSATION_PATH });
-  await pressControl(SALARY_BIN);
-  await screen.findByText('Emil Example');
-  await pressControl('Talent', 'tab');
-  await pressControl('Compensation', 'tab');
-  await screen.findByRole('button', { name: SALARY_BIN });
-  expect(screen.queryByText('Emil Example')).toBeNull();
+describe('an open pay list closes', () => {
+  beforeEach(async () => {
+    await renderApp({ as: 'manager', path: COMPENSATION_PATH });
+    await pressControl(SALARY_BIN);
+    await screen.findByText('Emil Example');
+  });
+
+  test.each([
+    ['panel', 'Talent', 'Compensation'],
+    ['tab', 'Settings', 'Analytics'],
+  ])('when another %s opens', async (_kind, otherName, originalName) => {
+    await pressControl(otherName, 'tab');
+    await pressControl(originalName, 'tab');
+    await screen.findByRole('button', { name: SALARY_BIN });
+    expect(screen.queryByText('Emil Example')).toBeNull();
+  });
+
+  test('when the app goes to the background', async () => {
+    await returnToForeground();
+    expect(screen.queryByText('Emil Example')).toBeNull();
+  });
 });
 
 test('reversing a pay list requests the same bin in descending order', async () => {

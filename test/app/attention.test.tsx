@@ -2,10 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { attentionRoutes } from '@/domain/api/attention';
 import { ATTENTION_TEXTS } from '@/domain/rules/attention';
 import { fakeApi, listRequests } from './support/network';
-import { pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, returnToForeground } from './support/renderApp';
 
 const REASON = 'Top performance at a compa-ratio of 0.80';
-const RULE_PATH = '/attention?rule=underpaidTopPerformer';
+
+async function openRule() {
+  await renderApp({ as: 'admin', path: '/attention' });
+  await pressControl(ATTENTION_TEXTS.underpaidTopPerformer.title);
+}
 
 beforeEach(() => {
   const { employee, admin } = fakeApi.data.team;
@@ -39,19 +43,34 @@ test('a count on Home opens its entries, each with a reason', async () => {
 });
 
 test('the cost to reach the midpoint is shown per currency', async () => {
-  await renderApp({ as: 'admin', path: RULE_PATH });
+  await openRule();
   expect(await screen.findByText('€10,000')).toBeOnTheScreen();
   expect(screen.getByText('$20,000')).toBeOnTheScreen();
 });
 
 test.each(['Give Feedback', 'Add Note'])('one tap on an entry opens "%s"', async (title) => {
-  await renderApp({ as: 'admin', path: RULE_PATH });
+  await openRule();
   await pressControl(`${title}: Emil Example`);
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
 test('an admin is not offered feedback or a note on themselves', async () => {
-  await renderApp({ as: 'admin', path: RULE_PATH });
+  await openRule();
   await screen.findByRole('button', { name: 'Give Feedback: Emil Example' });
   expect(screen.queryByRole('button', { name: /: Ada Admin$/ })).toBeNull();
+});
+
+test('names and pay are hidden again after the app was in the background', async () => {
+  await openRule();
+  await screen.findByText('Emil Example');
+  await returnToForeground();
+  expect(screen.queryByText('Emil Example')).toBeNull();
+});
+
+test('a half-written note survives the app going to the background', async () => {
+  await openRule();
+  await pressControl('Add Note: Emil Example');
+  await fillField('Note', 'Ask about');
+  await returnToForeground();
+  expect(screen.getByDisplayValue('Ask about')).toBeOnTheScreen();
 });

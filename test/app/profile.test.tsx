@@ -50,6 +50,14 @@ test("the manager's name opens their profile", async () => {
   expect(await screen.findByText(fakeApi.data.team.manager.email)).toBeVisible();
 });
 
+test('a double tap opens a profile once', async () => {
+  await renderApp({ as: 'employee' });
+  await pressControl('My profile');
+  await pressControl('My profile');
+  await pressControl('Back');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
 test("an employee gets no link to their manager's profile", async () => {
   await openProfile('employee', 'employee');
   expect(screen.getByText('Mona Example')).toBeVisible();

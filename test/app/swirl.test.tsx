@@ -8,7 +8,7 @@ import { getDateInTimeZone } from '@/domain/rules/dates';
 import { setSwirlHighlight } from '@/store/swirlHighlight';
 import { buildWorker } from '@/test/support/fakeApi/data';
 import { fakeApi, listRequests, setConnected } from './support/network';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, returnToForeground } from './support/renderApp';
 import { dumpAsyncStorage } from './support/session';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
@@ -48,6 +48,16 @@ describe('moving through the org chart', () => {
     await renderSwirl();
     await pressControl('Up to Dora Example');
     expect(await screen.findByLabelText('Mona Example, Analyst, 1 in the team')).toBeOnTheScreen();
+  });
+
+  test('a double tap on the manager does not open the profile of the arriving center', async () => {
+    await renderSwirl();
+    await waitFor(() => expect(listRequests(swirlRoutes.getSwirlView)).toHaveLength(3));
+    jest.useFakeTimers();
+    await pressControl('Up to Dora Example');
+    await pressControl('Profile of Dora Example');
+    jest.useRealTimers();
+    expect(screen.getByLabelText('Org chart')).toBeOnTheScreen();
   });
 
   test('a worker without reports shows "No direct reports"', async () => {
@@ -166,12 +176,23 @@ describe('lenses', () => {
     expect(await screen.findByRole('button', { name: 'People', selected: true })).toBeOnTheScreen();
   });
 
-  test("outside the viewer's scope, the pane says why there is no legend", async () => {
-    fakeApi.setHandler(lensRoutes.getLens, () => ({ legend: null, medianCompaRatio: null, nodes: [] }));
-    await renderSwirl({ path: '/swirl?center=top' });
-    await pressControl('Talent');
-    expect(await screen.findByText(/only the people below you/)).toBeOnTheScreen();
+  test('the app returns from the background under the People lens', async () => {
+    stubPayLens();
+    await renderSwirl();
+    await pressControl('Pay');
+    await returnToForeground();
+    expect(screen.getByRole('button', { name: 'People' })).toBeSelected();
   });
+
+  test.each(['tablet', 'phone'])(
+    "outside the viewer's scope, a %s says why there is no legend",
+    async (device) => {
+      fakeApi.setHandler(lensRoutes.getLens, () => ({ legend: null, medianCompaRatio: null, nodes: [] }));
+      await renderSwirl({ path: '/swirl?center=top', device });
+      await pressControl('Talent');
+      expect(await screen.findByText(/only the people below you/)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('a highlighted analytics list', () => {

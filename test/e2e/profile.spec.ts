@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildPay, buildRating } from '@/test/support/records';
 import { createTestTeam } from '@/test/support/tenant';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessibleInBothSchemes, test } from './support';
 
 async function saveText(page: Page, editorName: string, text: string) {
   await page.getByRole('button', { name: editorName }).tap();
@@ -43,6 +43,19 @@ test('acceptance 9: "worker and manager" feedback appears on the worker\'s own p
   await expect(page.getByText('A <b>clear</b> demo')).toBeVisible();
 });
 
+test("the browser's Back asks before it discards a typed note", async ({ page, server, openApp }) => {
+  const { director, manager } = await createTestTeam(server);
+  await openApp(director, `/workers/${manager.id}`);
+  await page.getByRole('button', { name: /Emil/ }).tap();
+  await page.getByRole('button', { name: 'Add Note' }).tap();
+  await page.getByRole('textbox').fill('Wants to lead');
+
+  await page.goBack();
+
+  await page.getByRole('button', { name: 'Keep editing' }).tap();
+  await expect(page.getByRole('textbox')).toHaveValue('Wants to lead');
+});
+
 test('pay and rating are behind one tap, and hide when the profile is left', async ({
   page,
   server,
@@ -75,29 +88,22 @@ test("a profile outside the manager's scope offers no pay or rating", async ({ p
   await expect(page.getByText(/Pay and rating|50,250/)).toHaveCount(0);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the profile, its editor and My Notes are accessible in ${colorScheme}`, async ({
-    page,
-    server,
-    openApp,
-  }) => {
-    const { admin, manager } = await createTestTeam(server);
-    await admin.post(`/workers/${manager.id}/compensation`, buildPay());
-    await admin.post(`/workers/${manager.id}/feedback`, { body: 'A clear demo', visibility: 'managerOnly' });
-    await admin.post(`/workers/${manager.id}/notes`, { body: 'Wants to lead' });
-    await page.emulateMedia({ colorScheme });
-    await openApp(admin, `/workers/${manager.id}`);
-    await page.getByRole('button', { name: 'Show pay and rating' }).tap();
-    await expect(page.getByText('Compa-ratio')).toBeVisible();
-    await expectAccessible(page);
+test('the profile, its editor and My Notes pass axe', async ({ page, server, openApp }) => {
+  const { admin, manager } = await createTestTeam(server);
+  await admin.post(`/workers/${manager.id}/compensation`, buildPay());
+  await admin.post(`/workers/${manager.id}/feedback`, { body: 'A clear demo', visibility: 'managerOnly' });
+  await admin.post(`/workers/${manager.id}/notes`, { body: 'Wants to lead' });
+  await openApp(admin, `/workers/${manager.id}`);
+  await page.getByRole('button', { name: 'Show pay and rating' }).tap();
+  await expect(page.getByText('Compa-ratio')).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
 
-    await page.getByRole('button', { name: 'Edit feedback' }).tap();
-    await expect(page.getByRole('dialog')).toBeVisible();
-    await expectAccessible(page);
+  await page.getByRole('button', { name: 'Edit feedback' }).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
 
-    await page.getByRole('button', { name: 'Cancel' }).tap();
-    await page.getByRole('button', { name: 'My Notes' }).tap();
-    await expect(page.getByText('Wants to lead')).toBeVisible();
-    await expectAccessible(page);
-  });
-}
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await page.getByRole('button', { name: 'My Notes' }).tap();
+  await expect(page.getByText('Wants to lead')).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
+});

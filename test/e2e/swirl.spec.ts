@@ -7,6 +7,7 @@ import { convertPolarToPoint, getPointAngle, normalizeAngle } from '@/utils/dial
 import {
   expect,
   expectAccessible,
+  expectAccessibleInBothSchemes,
   flick,
   getCenter,
   longPress,
@@ -183,27 +184,20 @@ test('the time travel slider moves a recent hire out of the ring', async ({ page
   await expect(getNodes(page)).toHaveText([/Emil/, /Nina/]);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the way from the Pay lens to a legend row's workers is accessible in ${colorScheme}`, async ({
-    page,
-    server,
-    openApp,
-  }) => {
-    const team = await createTestTeam(server);
-    await team.admin.post(`/workers/${team.employee.id}/compensation`, buildPay(40_000));
-    await page.emulateMedia({ colorScheme });
-    await openApp(team.director, '/swirl');
-    await waitForRing(page);
-    await expectAccessible(page);
+test("the way from the Pay lens to a legend row's workers passes axe", async ({ page, server, openApp }) => {
+  const team = await createTestTeam(server);
+  await team.admin.post(`/workers/${team.employee.id}/compensation`, buildPay(40_000));
+  await openApp(team.director, '/swirl');
+  await waitForRing(page);
+  await expectAccessibleInBothSchemes(page);
 
-    await page.getByRole('button', { name: 'Pay', exact: true }).tap();
-    await expect(getNode(page, 'Mona')).toHaveAccessibleName(/Below 0.90: 1, No pay record: 1/);
-    await expectAccessible(page);
+  await page.getByRole('button', { name: 'Pay', exact: true }).tap();
+  await expect(getNode(page, 'Mona')).toHaveAccessibleName(/Below 0.90: 1, No pay record: 1/);
+  await expectAccessibleInBothSchemes(page);
 
-    await page.getByRole('button', { name: 'Below 0.90: 1', exact: true }).tap();
-    await expect(page.getByRole('button', { name: /Emil Example.*0\.80/ })).toBeVisible();
-  });
-}
+  await page.getByRole('button', { name: 'Below 0.90: 1', exact: true }).tap();
+  await expect(page.getByRole('button', { name: /Emil Example.*0\.80/ })).toBeVisible();
+});
 
 test('"Show in swirl" leads from a talent cell along the highlighted branch to a profile', async ({
   page,

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 import type { ChartDatum } from '@/types/analytics';
 import { BarPlot } from './BarPlot';
-import { estimateLabelWidth, MIN_TARGET_SIZE, scaleBars } from './geometry';
+import { estimateLabelWidth, scaleBars } from './geometry';
 
 const LABEL_GAP = 8;
 // Capitals and CJK characters are this much wider than the digits that `estimateLabelWidth` assumes.

@@ -1,6 +1,6 @@
+import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import type { ChartDatum } from '@/types/analytics';
 
-export const MIN_TARGET_SIZE = 44;
 const CAPTION_CHARACTER_WIDTH = 8;
 // Keeps a bar of 1 visible beside a bar of 10,000.
 const MIN_BAR_FRACTION = 0.015;

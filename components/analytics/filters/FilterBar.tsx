@@ -3,7 +3,7 @@ import union from 'lodash/union';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Select } from '@/components/Select';
-import type { PanelQueries } from '@/hooks/analytics';
+import type { PanelQueries } from '@/hooks/usePanelQueries';
 import type { AnalyticsParams } from '@/types/analytics';
 import { formatPeriod } from '@/utils/analyticsLabels';
 import type { ChangeParams } from '../panelProps';

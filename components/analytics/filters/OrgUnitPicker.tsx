@@ -2,18 +2,27 @@ import compact from 'lodash/compact';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryPages } from '@/components/QueryPages';
 import { SearchField } from '@/components/SearchField';
-import { useOrgUnitOptions } from '@/hooks/analytics';
+import { analyticsRoutes } from '@/domain/api/analytics';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import type { PickerProps } from './DialogFilter';
 
 export const ALL_UNITS_LABEL = 'All units';
 
 export function OrgUnitPicker({ value, onChange }: PickerProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const query = useOrgUnitOptions(searchText);
+  const query = usePagedRouteQuery(
+    analyticsRoutes.listOrgUnitOptions,
+    { query: { q: searchText || undefined } },
+    { keepPrevious: true },
+  );
+  const noMatchMessage = (
+    <AppText color="muted" className="py-8 text-center">
+      No org unit matches “{searchText}”
+    </AppText>
+  );
   return (
     <>
       <SearchField label="Search org units" onSearch={setSearchText} />
@@ -21,8 +30,8 @@ export function OrgUnitPicker({ value, onChange }: PickerProps): ReactElement {
         {!searchText && (
           <ListRow title={ALL_UNITS_LABEL} selected={!value} onPress={() => onChange(undefined)} />
         )}
-        <QueryContent query={query}>
-          {({ items }) =>
+        <QueryPages query={query} empty={searchText ? noMatchMessage : undefined}>
+          {(items) =>
             items.map(({ id, name, parentName, archived }) => (
               <ListRow
                 key={id}
@@ -33,21 +42,7 @@ export function OrgUnitPicker({ value, onChange }: PickerProps): ReactElement {
               />
             ))
           }
-        </QueryContent>
-        {searchText && query.data?.items.length === 0 ? (
-          <AppText color="muted" className="py-8 text-center">
-            No org unit matches “{searchText}”
-          </AppText>
-        ) : null}
-        {query.hasNextPage && (
-          <Button
-            variant="link"
-            label="Show more units"
-            loading={query.isFetchingNextPage}
-            className="self-start"
-            onPress={query.loadNextPage}
-          />
-        )}
+        </QueryPages>
       </View>
     </>
   );

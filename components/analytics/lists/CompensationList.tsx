@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Select } from '@/components/Select';
+import { analyticsRoutes } from '@/domain/api/analytics';
 import type { ListSort } from '@/domain/api/analyticsFilters';
-import { useCompensationWorkers } from '@/hooks/analytics';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import type { Choice } from '@/types/choice';
 import { ListPane, type ListProps } from './ListPane';
 import { PayRow } from './PayRow';
@@ -18,7 +19,9 @@ export function CompensationList(props: ListProps<'compensation'>): ReactElement
   const { filters, isSortedBySalary } = props.list;
   const [sort, setSort] = useState<ListSort['sort']>(isSortedBySalary ? 'salary' : 'compaRatio');
   const [isAscending, setIsAscending] = useState(true);
-  const query = useCompensationWorkers(filters, { sort, order: isAscending ? 'asc' : 'desc' });
+  const query = usePagedRouteQuery(analyticsRoutes.listCompensationWorkers, {
+    query: { ...filters, sort, order: isAscending ? 'asc' : 'desc' },
+  });
   const toolbar = (
     <View className="flex-row items-center gap-2">
       <Select

@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CompaRatioChip } from '@/components/CompaRatioChip';
 import { SalaryRangeBar, type SalaryWithRange } from '@/components/SalaryRangeBar';
-import { StatusChip } from '@/components/StatusChip';
-import type { Tone } from '@/constants/tokens';
+import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { CompensationWorker } from '@/domain/api/analytics';
-import { HIGH_COMPA_RATIO, LOW_COMPA_RATIO } from '@/domain/rules/lenses';
-import { formatCompactMoney, formatCompactNumber, formatMoney, formatRatio } from '@/utils/formatNumbers';
-import { WorkerRow } from './WorkerRow';
+import { formatCompactMoney, formatCompactNumber, formatMoney } from '@/utils/formatNumbers';
 
 type PaidWorker = CompensationWorker & SalaryWithRange & { currency: string; compaRatio: number };
 
 function hasPayRecord(worker: CompensationWorker): worker is PaidWorker {
   return worker.baseSalary !== null;
-}
-
-function getRatioTone(compaRatio: number): Tone {
-  if (compaRatio < LOW_COMPA_RATIO) return 'warning';
-  return compaRatio > HIGH_COMPA_RATIO ? 'info' : 'neutral';
 }
 
 /** For example "Within €45k–65k". */
@@ -27,15 +20,16 @@ function describeRangePosition({ baseSalary, rangeMin, rangeMax, currency }: Pai
 }
 
 export function PayRow({ worker }: { worker: CompensationWorker }): ReactElement {
-  if (!hasPayRecord(worker)) return <WorkerRow worker={worker} />;
+  if (!hasPayRecord(worker))
+    return <WorkerLinkRow worker={worker} lines={[`${worker.jobTitle} · ${worker.orgUnitName}`]} />;
+  const salary = formatMoney(worker.baseSalary, worker.currency);
   return (
-    <WorkerRow
+    <WorkerLinkRow
       worker={worker}
-      summary={`Level ${worker.jobLevel} · ${formatMoney(worker.baseSalary, worker.currency)}`}
-      detail={describeRangePosition(worker)}
+      lines={[`Level ${worker.jobLevel} · ${salary}`, describeRangePosition(worker)]}
       trailing={
         <View className="items-center gap-1.5">
-          <StatusChip label={formatRatio(worker.compaRatio)} tone={getRatioTone(worker.compaRatio)} />
+          <CompaRatioChip compaRatio={worker.compaRatio} />
           <SalaryRangeBar pay={worker} size="small" />
         </View>
       }

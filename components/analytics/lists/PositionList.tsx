@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { useOpenPositions } from '@/hooks/analytics';
+import { analyticsRoutes } from '@/domain/api/analytics';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { ListPane, type ListProps } from './ListPane';
 
 export function PositionList(props: ListProps<'positions'>): ReactElement {
-  const query = useOpenPositions(props.list.filters);
+  const query = usePagedRouteQuery(analyticsRoutes.listOpenPositions, { query: props.list.filters });
   return (
     <ListPane
       {...props}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { TalentWorker } from '@/domain/api/analytics';
-import { useTalentWorkers } from '@/hooks/analytics';
+import { WorkerLinkRow } from '@/components/WorkerLinkRow';
+import { analyticsRoutes, type TalentWorker } from '@/domain/api/analytics';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { getCellName } from '@/utils/ratingLabels';
 import { ListPane, type ListProps } from './ListPane';
-import { WorkerRow } from './WorkerRow';
 
 /** For example "Top talent in 2027, was Rising talent". */
 function describeRating(worker: TalentWorker): string | undefined {
@@ -16,13 +16,13 @@ function describeRating(worker: TalentWorker): string | undefined {
 }
 
 export function TalentList(props: ListProps<'talent'>): ReactElement {
-  const query = useTalentWorkers(props.list.filters);
+  const query = usePagedRouteQuery(analyticsRoutes.listTalentWorkers, { query: props.list.filters });
   return (
     <ListPane
       {...props}
       query={query}
       renderItem={(worker) => (
-        <WorkerRow worker={worker} summary={worker.jobTitle} detail={describeRating(worker)} />
+        <WorkerLinkRow worker={worker} lines={[worker.jobTitle, describeRating(worker)]} />
       )}
     />
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { WorkforceWorker } from '@/domain/api/analytics';
+import { WorkerLinkRow } from '@/components/WorkerLinkRow';
+import { analyticsRoutes, type WorkforceWorker } from '@/domain/api/analytics';
 import type { WorkforceListFilters } from '@/domain/api/analyticsFilters';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
-import { useWorkforceWorkers } from '@/hooks/analytics';
+import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { ListPane, type ListProps } from './ListPane';
-import { WorkerRow } from './WorkerRow';
 
 function getRowNoun({ hiredIn, exitedIn, managers }: WorkforceListFilters): string {
   if (hiredIn) return 'hire';
@@ -23,13 +23,18 @@ function formatDetail(
 
 export function WorkforceList(props: ListProps<'workforce'> & { toolbar?: ReactElement }): ReactElement {
   const { filters } = props.list;
-  const query = useWorkforceWorkers(filters);
+  const query = usePagedRouteQuery(analyticsRoutes.listWorkforceWorkers, { query: filters });
   return (
     <ListPane
       {...props}
       query={query}
       noun={getRowNoun(filters)}
-      renderItem={(worker) => <WorkerRow worker={worker} detail={formatDetail(worker, filters)} />}
+      renderItem={(worker) => (
+        <WorkerLinkRow
+          worker={worker}
+          lines={[`${worker.jobTitle} · ${worker.orgUnitName}`, formatDetail(worker, filters)]}
+        />
+      )}
     />
   );
 }

@@ -3,22 +3,20 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import type { SwirlView } from '@/domain/api/swirl';
-import { formatFullName } from '@/domain/rules/names';
-import { useSignedInWorker } from '@/hooks/useSignedInWorker';
-import type { CenterHandler } from '@/hooks/useSwirlNavigation';
 
 interface BreadcrumbsProps {
-  view: SwirlView | undefined;
-  onCenter: CenterHandler;
+  label: string;
+  /** The name of the first step, whose id is undefined. */
+  rootName: string;
+  /** The steps below the root. The last one is the current step. */
+  path: { id: string; name: string }[];
+  onSelect: (id: string | undefined) => void;
 }
 
-/** The reporting line from the tenant to the center. A long line scrolls, and opens at its end. */
-export function Breadcrumbs({ view, onCenter }: BreadcrumbsProps): ReactElement {
-  const { tenant } = useSignedInWorker();
+/** A long path scrolls, and opens at its end. */
+export function Breadcrumbs({ label, rootName, path, onSelect }: BreadcrumbsProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const managers = view?.managers.map((manager) => ({ id: manager.id, name: formatFullName(manager) })) ?? [];
-  const ancestors = view?.center ? [{ id: undefined, name: tenant.name }, ...managers] : [];
+  const ancestors = [{ id: undefined, name: rootName }, ...path].slice(0, -1);
   const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
@@ -28,12 +26,12 @@ export function Breadcrumbs({ view, onCenter }: BreadcrumbsProps): ReactElement 
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
     >
-      <View role="group" aria-label="Reporting line" className="min-h-target flex-row items-center gap-1.5">
+      <View role="group" aria-label={label} className="min-h-target flex-row items-center gap-1.5">
         {ancestors.map(({ id, name }) => (
-          <Fragment key={id ?? 'tenant'}>
+          <Fragment key={id ?? 'root'}>
             <Touchable
               role="link"
-              onPress={() => onCenter(id)}
+              onPress={() => onSelect(id)}
               className="justify-center rounded web:-outline-offset-2"
             >
               <AppText variant="caption" numberOfLines={1} className="max-w-[11rem]">
@@ -50,7 +48,7 @@ export function Breadcrumbs({ view, onCenter }: BreadcrumbsProps): ReactElement 
           numberOfLines={1}
           className="max-w-[11rem]"
         >
-          {view?.center ? formatFullName(view.center) : tenant.name}
+          {path.at(-1)?.name ?? rootName}
         </AppText>
       </View>
     </ScrollView>

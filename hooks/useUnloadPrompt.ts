@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+/** Makes a browser ask before it reloads or closes the page. */
+export function useUnloadPrompt(isEnabled: boolean): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isEnabled) return undefined;
+    function askBeforeUnload(event: Event): void {
+      event.preventDefault();
+    }
+    window.addEventListener('beforeunload', askBeforeUnload);
+    return () => window.removeEventListener('beforeunload', askBeforeUnload);
+  }, [isEnabled]);
+}
