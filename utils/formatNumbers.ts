@@ -27,11 +27,6 @@ export function formatNumber(value: number): string {
   return decimalFormatter.format(value);
 }
 
-/** For example "7.5 h". */
-export function formatHours(hours: number): string {
-  return `${formatNumber(hours)} h`;
-}
-
 /** For example "€68,400" or "€68,400.50". */
 export function formatMoney(amount: number, currency: string): string {
   return getCurrencyFormatter(currency, Number.isInteger(amount) ? 0 : 2).format(amount);

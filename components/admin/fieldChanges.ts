@@ -2,8 +2,9 @@ import get from 'lodash/get';
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import { formatLongDate } from '@/domain/rules/dates';
+import { formatHours } from '@/domain/rules/timeOff';
 import type { Choice, ChoiceValue } from '@/types/choice';
-import { formatHours, formatNumber } from '@/utils/formatNumbers';
+import { formatNumber } from '@/utils/formatNumbers';
 import { SCORE_OPTIONS, SECOND_FACTOR_OPTIONS } from './options';
 
 export interface FieldChange {

@@ -3,10 +3,10 @@ import { AppText } from '@/components/AppText';
 import { SectionCard } from '@/components/SectionCard';
 import { BalanceTiles } from '@/components/timeOff/BalanceTiles';
 import { getYear } from '@/domain/rules/dates';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useBalances } from '@/hooks/timeOff';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 
 const MAX_TILE_COUNT = 2;
 

@@ -10,10 +10,10 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { HOLIDAY_MARKER, RequestStatusChip } from '@/components/timeOff/RequestStatusChip';
 import { holidayRoutes } from '@/domain/api/holidays';
 import { formatDateRange, parseDate } from '@/domain/rules/dates';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 import { useUpcomingRequests } from './useUpcomingRequests';
 
 const MAX_REQUEST_COUNT = 3;

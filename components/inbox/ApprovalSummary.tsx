@@ -6,8 +6,8 @@ import { StatusChip } from '@/components/StatusChip';
 import type { PendingApproval } from '@/domain/api/approvals';
 import { formatDateRange } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 import { ItemAge } from './ItemAge';
 
 /** The requester, dates, hours and balance of a pending request, with its flags. */

@@ -7,8 +7,8 @@ import { BalanceBar } from '@/components/timeOff/BalanceBar';
 import type { Approval } from '@/domain/api/approvals';
 import { countWeekdays, formatDateRange } from '@/domain/rules/dates';
 import { formatCount } from '@/domain/rules/text';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 
 export function RequestFacts({ approval }: { approval: Approval }): ReactElement {
   const today = useToday();

@@ -3,10 +3,9 @@ import { View, type DimensionValue } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientFill } from '@/components/GradientFill';
 import type { BalanceFigures } from '@/domain/api/timeOff';
+import { NO_BREAK_SPACE } from '@/domain/rules/text';
 import { sumHours } from '@/domain/rules/timeOff';
 import { formatNumber } from '@/utils/formatNumbers';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface BalanceBarProps {
   balance: BalanceFigures;

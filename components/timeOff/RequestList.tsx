@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { formatDateRange } from '@/domain/rules/dates';
+import { formatHours } from '@/domain/rules/timeOff';
 import type { RequestsQuery } from '@/hooks/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 import { RequestStatusChip, STATUS_MARKERS } from './RequestStatusChip';
 
 interface RequestListProps {

@@ -8,11 +8,10 @@ import type { Holiday } from '@/domain/api/holidays';
 import type { AbsentWorker } from '@/domain/api/timeOff';
 import { formatDateRange } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
-import { DEFAULT_HOURS_PER_DAY, type DateRange } from '@/domain/rules/timeOff';
+import { DEFAULT_HOURS_PER_DAY, formatHours, type DateRange } from '@/domain/rules/timeOff';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 import { HOLIDAY_MARKER, STATUS_MARKERS, type Marker } from './RequestStatusChip';
 import { getColumnStyle, type TimelineLayout } from './useTimelineLayout';
 

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -1,6 +1,7 @@
 // The request form previews with these rules, and the server enforces them under its locks.
 import { addDays, countWeekdays, formatDateRange, getLastDayOf, getYear, isWeekday } from './dates';
 import { fromHundredths, toHundredths } from './decimals';
+import { NO_BREAK_SPACE } from './text';
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'denied', 'cancelled'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
@@ -45,8 +46,9 @@ interface RequestCheck extends Omit<RequestViolation, 'message'> {
   ): string | undefined;
 }
 
+/** For example "7.5 h", with a no-break space. */
 export function formatHours(hours: number): string {
-  return `${hours.toLocaleString('en-US')} h`;
+  return `${hours.toLocaleString('en-US')}${NO_BREAK_SPACE}h`;
 }
 
 /** For example "2–6 August · 40 h vacation". A type name such as "PTO" keeps its capitals. */

@@ -60,7 +60,7 @@ test.each([
 test('drafts submitted together share one balance', () => {
   const drafts = [buildDraft('2027-06-07', '2027-06-09'), buildDraft('2027-06-14', '2027-06-16')];
   expect(findRequestViolation(drafts, CONSTRAINTS).message).toBe(
-    'Insufficient balance: this needs 48 h and you have 40 h available in 2027',
+    'Insufficient balance: this needs 48\u00A0h and you have 40\u00A0h available in 2027',
   );
 });
 
@@ -80,8 +80,8 @@ test.each([
 });
 
 test.each([
-  ['Vacation', '2–6 August · 40 h vacation'],
-  ['PTO', '2–6 August · 40 h PTO'],
+  ['Vacation', '2–6 August · 40\u00A0h vacation'],
+  ['PTO', '2–6 August · 40\u00A0h PTO'],
 ])('a request of type %s is summarized as %s', (typeName, expected) => {
   const request = { startDate: '2027-08-02', endDate: '2027-08-06', totalHours: 40, typeName };
   expect(formatRequestSummary(request, '2027-03-01')).toBe(expected);

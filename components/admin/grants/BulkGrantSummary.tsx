@@ -6,7 +6,8 @@ import { PersonRow } from '@/components/PersonRow';
 import { StatTile } from '@/components/StatTile';
 import type { BulkGrantPreview, BulkGrantResult } from '@/domain/api/grants';
 import { formatCount } from '@/domain/rules/text';
-import { formatHours, formatNumber } from '@/utils/formatNumbers';
+import { formatHours } from '@/domain/rules/timeOff';
+import { formatNumber } from '@/utils/formatNumbers';
 
 export function countChangedGrants(result: BulkGrantResult | undefined): number {
   return result ? result.createdCount + result.updatedCount : 0;

@@ -12,11 +12,11 @@ import { StatTile } from '@/components/StatTile';
 import { grantRoutes, newGrantSchema, type Grant } from '@/domain/api/grants';
 import { getYear } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useTimeOffTypeOptions } from '@/hooks/admin/useTimeOffTypes';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 
 export function GrantEditor({ record }: EditorProps<Grant>): ReactElement {
   const { workerId = null } = useAdminLocation().params;

@@ -50,16 +50,18 @@ interface RequestFieldsProps {
 }
 
 export function RequestFields({ state, balances }: RequestFieldsProps): ReactElement {
-  const { control, trigger } = state.form;
+  const { control, trigger, formState } = state.form;
   const typeOptions = uniqBy(balances, 'typeId')
     .filter(({ isTypeActive }) => isTypeActive)
     .map(({ typeId, typeName }) => ({ value: typeId, label: typeName }));
 
   const hoursPerDay = useWatch({ control, name: 'hoursPerDay' });
+  const needsValidation = hoursPerDay !== DEFAULT_HOURS_PER_DAY || 'hoursPerDay' in formState.errors;
   useEffect(() => {
+    if (!needsValidation) return;
     const timeout = setTimeout(() => void trigger('hoursPerDay'), VALIDATION_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [hoursPerDay, trigger]);
+  }, [hoursPerDay, needsValidation, trigger]);
 
   return (
     <Card className="grow gap-4">

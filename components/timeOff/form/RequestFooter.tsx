@@ -5,8 +5,8 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { SubmitButton, WriteButton } from '@/components/WriteButton';
 import { formatDateRange } from '@/domain/rules/dates';
 import type { RequestPreview } from '@/domain/rules/requestPreview';
+import { formatHours } from '@/domain/rules/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { formatHours } from '@/utils/formatNumbers';
 import type { RequestFormState } from './useRequestForm';
 
 const MAX_NAMED_PARTS = 2;

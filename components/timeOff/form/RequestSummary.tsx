@@ -5,9 +5,9 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { formatDateRange } from '@/domain/rules/dates';
 import type { RequestPreview } from '@/domain/rules/requestPreview';
-import { sumHours, type DateRange } from '@/domain/rules/timeOff';
+import { formatHours, sumHours, type DateRange } from '@/domain/rules/timeOff';
 import { useToday } from '@/hooks/useToday';
-import { formatHours, formatNumber } from '@/utils/formatNumbers';
+import { formatNumber } from '@/utils/formatNumbers';
 import { BalanceBar } from '../BalanceBar';
 
 const FIGURE_COLUMN_WIDTH = 92;

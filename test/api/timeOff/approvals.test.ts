@@ -44,7 +44,7 @@ test('a denial restores the balance and notifies the requester', async () => {
   await manager.post(buildDecisionPath(await submitRequest()), DENY);
   expect((await getBalance()).available).toBe(40);
   expect(await employee.listAll('/inbox')).toMatchObject([
-    { title: 'Your time off was denied', body: '7 June · 8 h vacation' },
+    { title: 'Your time off was denied', body: '7 June · 8\u00A0h vacation' },
   ]);
 });
 
@@ -76,7 +76,7 @@ test('a decision or a cancellation removes the approval item', async () => {
 
 test.each([
   [16, []],
-  [15.99, ['Vacation · 7.99 h available in 2027']],
+  [15.99, ['Vacation · 7.99\u00A0h available in 2027']],
 ])('approving 8 h of %d h raises the alerts %j', async (hours, expected) => {
   const { manager, employee, submitRequest } = await createTimeOffTeam(server, { hours });
   await manager.post(buildDecisionPath(await submitRequest()), APPROVE);

@@ -68,7 +68,7 @@ test.each([
   const { admin, grant, submitRequest } = await createTimeOffTeam(server);
   await submitRequest('2027-06-07', '2027-06-08');
   expect((await admin.send(method, `/time-off/grants/${grant.id}`, body)).body.message).toContain(
-    'at least 16 h',
+    'at least 16\u00A0h',
   );
 });
 
