@@ -28,15 +28,18 @@ const SEGMENT_LABELS: Record<NotificationCategory, string> = {
   alert: 'Alerts',
   approval: 'Approvals',
 };
+const SEGMENTS_BY_PRIORITY: NotificationCategory[] = ['approval', 'notification', 'alert'];
 
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
-  const segment = NOTIFICATION_CATEGORIES.find((name) => name === route.params?.segment) ?? 'notification';
+  const counts = useInboxCounts();
+  // It is chosen once, so that the segment does not change when its last item is read.
+  const [defaultSegment] = useState(SEGMENTS_BY_PRIORITY.find((name) => counts[name] > 0) ?? 'notification');
+  const segment = NOTIFICATION_CATEGORIES.find((name) => name === route.params?.segment) ?? defaultSegment;
   const layout = useLayout();
   const isPhone = layout === 'phone';
   const isListNarrow = layout === 'tabletPortrait';
   const offlineReason = useOfflineReason();
   const refetchVisibleQueries = useRefetchVisibleQueries();
-  const counts = useInboxCounts();
   const approvalsQuery = usePendingApprovals();
   const actions = useInboxActions();
   const [isSelecting, setIsSelecting] = useState(false);

@@ -14,7 +14,6 @@ import { idField, yearField } from '@/domain/api/fields';
 import { getYear } from '@/domain/rules/dates';
 import { hasRoleAtLeast } from '@/domain/rules/permissions';
 import { useBalances, useRequest, useRequests } from '@/hooks/timeOff';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
@@ -25,7 +24,6 @@ export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>):
   const today = useToday();
   const isManager = hasRoleAtLeast(useSignedInWorker().role, 'manager');
   const isWide = useLayout() === 'tabletLandscape';
-  const isVisible = useIsScreenVisible();
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const requestId = idField.safeParse(route.params?.requestId).data;
   const linkedRequest = useRequest(requestId);
@@ -74,7 +72,7 @@ export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>):
           <YearCalendar year={year} requests={requests.data?.items} className={isWide ? 'flex-[3]' : ''} />
         )}
       </View>
-      {requestId && isVisible ? (
+      {requestId ? (
         <RequestDialog
           key={requestId}
           request={requests.data?.items.find(({ id }) => id === requestId) ?? linkedRequest.data}

@@ -7,25 +7,21 @@ import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { WriteButton } from '@/components/WriteButton';
-import { workerRoutes, type WorkerProfile } from '@/domain/api/workers';
+import type { WorkerProfile } from '@/domain/api/workers';
 import { canGiveFeedback } from '@/domain/rules/feedback';
 import { canAddNote } from '@/domain/rules/notes';
 import type { Relation } from '@/domain/rules/permissions';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
-import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import { useWorkerProfile } from '@/hooks/useWorkerProfile';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'WorkerProfile'>): ReactElement {
   const viewer = useSignedInWorker();
   const isPhone = useLayout() === 'phone';
   const refetchVisibleQueries = useRefetchVisibleQueries();
-  const profile = useRouteQuery(
-    workerRoutes.getWorker,
-    { params: { id: route.params.workerId } },
-    { persist: true },
-  );
+  const profile = useWorkerProfile(route.params.workerId);
 
   function getRelation({ id, isInScope }: WorkerProfile): Relation {
     return { role: viewer.role, isSelf: id === viewer.id, isInScope };

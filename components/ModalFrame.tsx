@@ -6,7 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalCoverContext } from '@/context/ModalCoverContext';
 import { useFocusReturn } from '@/hooks/useBrowserFocus';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
+import { detectDoubleTap } from '@/lib/doubleTap';
 
 const ANIMATION_MS = 200;
 // The animation library replaces a duration of 0 with its default of one second.
@@ -63,17 +65,19 @@ export function ModalFrame({
   const { width, height } = useWindowDimensions();
   const isSheet = useLayout() === 'phone';
   const duration = useReducedMotion() ? REDUCED_ANIMATION_MS : ANIMATION_MS;
+  const isScreenVisible = useIsScreenVisible();
   const [isCovered, setIsCovered] = useState(false);
 
   function handleBackdropRelease(event: GestureResponderEvent): void {
     // Stops a browser from following the touch with a click on the page below.
     event.preventDefault();
-    onRequestClose();
+    if (!detectDoubleTap(event)) onRequestClose();
   }
 
   return (
     <Modal
-      isVisible={visible}
+      // The browser's Back button can hide the dialog's screen, which stays mounted.
+      isVisible={visible && isScreenVisible}
       aria-label={label}
       // react-native-web removes the role of a covered modal but leaves it exposed to screen readers.
       aria-hidden={Platform.OS === 'web' && isCovered}

@@ -1,5 +1,12 @@
 import type { KeyboardEvent, ReactElement, Ref } from 'react';
-import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+} from 'react-native';
+import { detectDoubleTap } from '@/lib/doubleTap';
 import { reportUserActivity } from '@/lib/userActivity';
 
 const HOVER_CLASSES =
@@ -9,6 +16,8 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
   /** The state of a toggle button, which browsers and devices expose through different props. */
   selected?: boolean;
+  /** For a write that can appear under the finger between the two taps of a double tap. */
+  ignoresSecondTap?: boolean;
   ref?: Ref<View>;
 }
 
@@ -18,6 +27,7 @@ export function Touchable({
   className = '',
   disabled,
   selected,
+  ignoresSecondTap,
   onPress,
   onKeyDown,
   ...pressableProps
@@ -31,10 +41,11 @@ export function Touchable({
     onPress?.();
   }
 
-  function handlePress(): void {
+  function handlePress(event: GestureResponderEvent): void {
     // A screen reader or a hardware keyboard presses without a touch event.
     reportUserActivity();
-    onPress?.();
+    const isSecondTap = detectDoubleTap(event);
+    if (!(isSecondTap && ignoresSecondTap)) onPress?.();
   }
 
   return (

@@ -6,23 +6,22 @@ import { formatFullName } from '@/domain/rules/names';
 import { formatCount } from '@/domain/rules/text';
 import { formatRequestSummary } from '@/domain/rules/timeOff';
 import { getErrorMessage } from '@/lib/apiError';
-import { removeCachedItems } from '@/lib/queryClient';
+import { updateCachedItems } from '@/lib/queryClient';
 import { showToast } from '@/utils/toast';
 import { INBOX_POLLING, INBOX_READ_ROUTES } from './inbox';
 import { useRouteMutation } from './useRouteMutation';
-import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult } from './useRouteQuery';
+import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult, type ReadOptions } from './useRouteQuery';
 import { useSignedInWorker } from './useSignedInWorker';
 import { useToday } from './useToday';
 
 const { approveRequests, decideRequest, getApproval, listApprovals } = approvalRoutes;
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
 const DECISION_READ_ROUTES = [...INBOX_READ_ROUTES, getApproval];
 
 export type PendingApprovalsQuery = PagedQueryResult<RouteOutput<typeof listApprovals>>;
 
-export function usePendingApprovals(): PendingApprovalsQuery {
-  return usePagedRouteQuery(listApprovals, { query: {} }, { ...INBOX_POLLING, persist: true });
+export function usePendingApprovals(options: ReadOptions = INBOX_POLLING): PendingApprovalsQuery {
+  return usePagedRouteQuery(listApprovals, { query: {} }, { ...options, persist: true });
 }
 
 export function useApprovalDetail(requestId: string): UseQueryResult<ApprovalDetail> {
@@ -55,10 +54,10 @@ export function useDecisions(onDecided: (requestIds: string[]) => void): Decisio
   const reportDecided = useEffectEvent(onDecided);
   useEffect(() => reportDecided(decidedIds), [decidedIds]);
 
-  async function removeDecided(requestIds: string[]): Promise<void> {
-    // The next request's buttons move to the same position, where a second tap would approve it unseen.
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
-    removeCachedItems(queryClient, listApprovals, requestIds);
+  function removeDecided(requestIds: string[]): void {
+    updateCachedItems<Approval>(queryClient, listApprovals, (items) =>
+      items.filter(({ id }) => !requestIds.includes(id)),
+    );
     setDecidedIds(requestIds);
   }
 
@@ -69,7 +68,7 @@ export function useDecisions(onDecided: (requestIds: string[]) => void): Decisio
       const detail = formatRequestSummary(request, today);
       if (approverId === viewer.id) showToast(`Request ${status}`, { detail });
       else showToast(`Already ${status} by ${approverName ?? 'someone else'}`, { detail, tone: 'info' });
-      return removeDecided([id]);
+      removeDecided([id]);
     },
   });
 
@@ -78,7 +77,7 @@ export function useDecisions(onDecided: (requestIds: string[]) => void): Decisio
     onSuccess({ items }) {
       const approvedIds = items.filter(({ error }) => !error).map(({ id }) => id);
       if (approvedIds.length > 0) showToast(`${formatCount(approvedIds.length, 'request')} approved`);
-      return removeDecided(approvedIds);
+      removeDecided(approvedIds);
     },
   });
 

@@ -9,10 +9,10 @@ import {
 } from '@/domain/api/inbox';
 import type { Page } from '@/domain/api/pagination';
 import { buildTargetPath } from '@/domain/rules/inbox';
-import { removeCachedItems } from '@/lib/queryClient';
+import { updateCachedItems } from '@/lib/queryClient';
 import { useIsOnline } from './useIsOnline';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
-import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult } from './useRouteQuery';
+import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult, type ReadOptions } from './useRouteQuery';
 
 const { getInboxSummary, listInboxItems, markInboxRead, updateInboxItem } = inboxRoutes;
 
@@ -29,16 +29,22 @@ export function useInboxCounts(): Record<NotificationCategory, number> {
   return { notification: 0, alert: 0, ...data?.unreadCounts, approval: data?.pendingApprovals.count ?? 0 };
 }
 
-export function useInboxItems(category: NotificationCategory): PagedQueryResult<Page<InboxItem>> {
-  return usePagedRouteQuery(listInboxItems, { query: { category } }, { ...INBOX_POLLING, persist: true });
+export function useInboxItems(
+  category: NotificationCategory,
+  options: ReadOptions = INBOX_POLLING,
+): PagedQueryResult<Page<InboxItem>> {
+  return usePagedRouteQuery(listInboxItems, { query: { category } }, { ...options, persist: true });
 }
 
 export function useUpdateInboxItem(): RouteMutation<typeof updateInboxItem> {
   const queryClient = useQueryClient();
   return useRouteMutation(updateInboxItem, {
     invalidates: [getInboxSummary, listInboxItems],
-    onSuccess(item) {
-      if (item.dismissed) removeCachedItems(queryClient, listInboxItems, [item.id]);
+    // The row changes at once, since a long list refetches its pages one after another.
+    onSuccess(savedItem) {
+      updateCachedItems<InboxItem>(queryClient, listInboxItems, (items) =>
+        items.map((item) => (item.id === savedItem.id ? savedItem : item)).filter((item) => !item.dismissed),
+      );
     },
   });
 }

@@ -9,7 +9,7 @@ import type { RouteOutput } from '@/domain/api/route';
 import { timeOffRoutes, type SplitRequest, type TimeOffRequest } from '@/domain/api/timeOff';
 import type { DateRange } from '@/domain/rules/timeOff';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
-import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult } from './useRouteQuery';
+import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult, type ReadOptions } from './useRouteQuery';
 
 const {
   listBalances,
@@ -28,20 +28,20 @@ export type TeamScope = 'direct' | 'all';
 type TeamAbsences = RouteOutput<typeof getTeamCalendar>;
 
 /** Without `workerId`, the viewer's own balances, which are the only ones kept for offline use. */
-export function useBalances(year: number, workerId?: string): BalancesQuery {
+export function useBalances(year: number, workerId?: string, options?: ReadOptions): BalancesQuery {
   return useRouteQuery(
     listBalances,
     { query: { year, workerId, limit: MAX_PAGE_SIZE } },
-    { persist: !workerId },
+    { ...options, persist: !workerId },
   );
 }
 
 /** Loads every page, since a calendar needs the whole year. `workerId` is as for `useBalances`. */
-export function useRequests(year: number, workerId?: string): RequestsQuery {
+export function useRequests(year: number, workerId?: string, options?: ReadOptions): RequestsQuery {
   const query = usePagedRouteQuery(
     listRequests,
     { query: { year, workerId, limit: MAX_PAGE_SIZE } },
-    { persist: !workerId },
+    { ...options, persist: !workerId },
   );
   const { hasNextPage, fetchStatus, isError, fetchNextPage } = query;
   useEffect(() => {

@@ -8,11 +8,11 @@ import { restoreSession, useSessionStore } from '@/store/session';
 import { restoreSharedDeviceSetting } from '@/store/sharedDevice';
 import { useIsOnline } from './useIsOnline';
 
-/** Browser tabs share one cookie, so a tab follows a sign-out or a change of user in another. */
+/** Browser tabs share one cookie, so a tab follows a sign-in or a sign-out in another. */
 async function reloadIfWorkerChanged(): Promise<void> {
   const storedWorker = await readStoredValue<SignedInWorker>(STORAGE_KEYS.worker);
   const { worker } = useSessionStore.getState();
-  if (worker && worker.id !== storedWorker?.id) window.location.reload();
+  if (worker?.id !== storedWorker?.id) window.location.reload();
 }
 
 /** Starts the session's services at launch. Returns true once the stored session has been read. */

@@ -13,17 +13,18 @@ export function invalidateRoutes(queryClient: QueryClient, routes: readonly Rout
   for (const route of routes) void queryClient.invalidateQueries({ queryKey: buildQueryKey(route) });
 }
 
-/** Removes items from the route's paged queries, ahead of their refetch. */
-export function removeCachedItems(queryClient: QueryClient, route: Route, itemIds: string[]): void {
-  queryClient.setQueriesData<InfiniteData<Page<{ id: string }>>>(
+/** Applies `updateItems` to each loaded page of the route's paged queries. */
+export function updateCachedItems<Item>(
+  queryClient: QueryClient,
+  route: Route,
+  updateItems: (items: Item[]) => Item[],
+): void {
+  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
     { queryKey: [...buildQueryKey(route, {}), 'pages'] },
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.filter(({ id }) => !itemIds.includes(id)),
-        })),
+        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
       },
   );
 }

@@ -13,7 +13,7 @@ export function UnreadCard(): ReactElement {
   const query = useInboxSummary();
   const openItem = useOpenInboxItem();
   const { openTab } = useAppNavigation();
-  const segment = query.data?.latestUnread[0]?.category;
+  const segment = query.data?.latestUnread[0]?.category ?? 'notification';
   return (
     <SectionCard title="Unread" onViewAll={() => openTab('Inbox', { segment })} className="grow">
       <QueryContent query={query}>

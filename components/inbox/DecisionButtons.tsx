@@ -37,6 +37,7 @@ export function DecisionButtons({
         aria-label={`Deny${nameSuffix}`}
         variant={inList ? 'outline' : 'outlineDanger'}
         disabled={disabled || isApproving}
+        ignoresSecondTap
         onPress={() => controls.startDenial(approval)}
       />
       <WriteButton
@@ -45,6 +46,7 @@ export function DecisionButtons({
         variant={inList ? 'outlinePrimary' : 'primary'}
         disabled={disabled}
         loading={isApproving}
+        ignoresSecondTap
         onPress={() => controls.approve([approval])}
       />
     </Columns>

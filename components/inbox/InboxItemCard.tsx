@@ -43,6 +43,7 @@ export function InboxItemCard({ item, isOpen, actions, onOpen }: InboxItemCardPr
               color="muted"
               label={`Dismiss: ${item.title}`}
               disabled={!isOnline || isSwiping}
+              ignoresSecondTap
               onPress={() => actions.dismissItem(item)}
               className="web:-outline-offset-2"
             />

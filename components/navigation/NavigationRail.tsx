@@ -49,6 +49,7 @@ export function NavigationRail({ activeTab }: { activeTab: TabName | 'Notes' }):
         <Touchable
           aria-label="My profile"
           className="mt-2 items-center justify-center self-center rounded-chip"
+          ignoresSecondTap
           onPress={() => openWorkerProfile(worker.id)}
         >
           <Avatar person={worker} size={40} />

@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import type { TabDefinition } from './tabs';
 
 const MAX_LABEL_SCALE = 1.2;
+// Browsers ignore `maxFontSizeMultiplier`. There the rail widens with the text, but the bottom bar cannot.
+const BOTTOM_BAR_LABEL_CLASSES = 'web:!text-[length:min(0.75rem,14px)] web:!leading-[18px]';
 
 interface TabButtonProps extends TabDefinition, Omit<TouchableProps, 'children'> {
   isActive: boolean;
@@ -19,6 +22,7 @@ export function TabButton({
   className = '',
   ...touchableProps
 }: TabButtonProps): ReactElement {
+  const isPhone = useLayout() === 'phone';
   const color = isActive ? 'primary' : 'muted';
   return (
     <Touchable
@@ -34,6 +38,7 @@ export function TabButton({
         color={color}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
         numberOfLines={1}
+        className={isPhone ? BOTTOM_BAR_LABEL_CLASSES : ''}
       >
         {label}
       </AppText>

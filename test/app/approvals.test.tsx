@@ -6,7 +6,14 @@ import { addInboxItem } from '@/test/support/fakeApi/inboxRecords';
 import { addGrant, addRequest } from '@/test/support/fakeApi/timeOffRecords';
 import { FUTURE_MONDAY, FUTURE_YEAR } from '@/test/support/futureDates';
 import { dropNextResponse, fakeApi, listRequests, setConnected } from './support/network';
-import { fillField, pressControl, renderApp, returnToForeground } from './support/renderApp';
+import {
+  fillField,
+  findActiveTab,
+  pressControl,
+  renderApp,
+  returnToForeground,
+  tapControl,
+} from './support/renderApp';
 import { dumpAsyncStorage } from './support/session';
 
 const PATH = '/inbox?segment=approval';
@@ -83,6 +90,45 @@ test('after a decision a tablet opens the next request', async () => {
   await renderApprovals();
   await pressControl(new RegExp(`^Approve: Emil Example, ${Number(FUTURE_MONDAY.slice(8))} `));
   expect(await screen.findByText('Dentist')).toBeOnTheScreen();
+});
+
+test.each([
+  ['does not approve', 200, 1],
+  ['approves', 900, 2],
+])('a second tap %s the next request after %d ms', async (_outcome, intervalMs, expectedCount) => {
+  for (const offset of [0, 1]) addApproval({ startDate: addDays(FUTURE_MONDAY, offset) });
+  await renderApprovals('phone');
+  await tapControl(/^Approve: /, 0);
+  await screen.findByRole('tab', { name: 'Approvals 1' });
+  await tapControl(/^Approve: /, intervalMs);
+  expect(listRequests(approvalRoutes.decideRequest)).toHaveLength(expectedCount);
+});
+
+test("a double tap on Home's card approves nothing", async () => {
+  addApproval();
+  await renderApp({ as: 'manager', device: 'phone' });
+  await tapControl('Pending approvals', 0);
+  await tapControl(/^Approve: /, 200);
+  expect(listRequests(approvalRoutes.decideRequest)).toEqual([]);
+});
+
+test('the Inbox tab opens on Approvals while a request waits', async () => {
+  addApproval();
+  await renderApp({ as: 'manager', device: 'phone' });
+  await screen.findByLabelText('1 waiting');
+  await pressControl('Inbox', 'tab');
+  expect(await findActiveTab('Approvals 1')).toBeOnTheScreen();
+});
+
+test('a linked request that someone else has decided says so', async () => {
+  const { request } = addApproval({
+    status: 'approved',
+    approverId: fakeApi.data.team.admin.id,
+    approverName: 'Ada Example',
+  });
+  await renderApp({ as: 'manager', path: `${PATH}&requestId=${request.id}` });
+  expect(await screen.findByText('This request was approved by Ada Example.')).toBeOnTheScreen();
+  expect(screen.queryByText('Approve')).toBeNull();
 });
 
 test('an open request that is cancelled elsewhere says so, and is not replaced by the next', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { timeOffRoutes } from '@/domain/api/timeOff';
-import { addDays, getFirstDayOf } from '@/domain/rules/dates';
+import { addDays, getFirstDayOf, parseDate } from '@/domain/rules/dates';
 import { RuleError } from '@/server/platform/errors';
 import { addGrant, addHoliday, addRequest } from '@/test/support/fakeApi/timeOffRecords';
 import { FUTURE_MONDAY, FUTURE_YEAR, getUtcToday } from '@/test/support/futureDates';
@@ -47,6 +47,16 @@ describe('the Time Off tab', () => {
     expect(screen.queryByText('Cancel request')).toBeNull();
   });
 
+  test('cancelling approved time off restores the balance', async () => {
+    grantHours();
+    await openTab(`?requestId=${addOwnRequest({ status: 'approved' }).id}`);
+
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel it');
+
+    expect(await screen.findByText('40 granted · 0 used · 0 pending')).toBeOnTheScreen();
+  });
+
   test('loads every page of requests', async () => {
     const [first, second] = [addOwnRequest({ status: 'cancelled' }), addOwnRequest()];
     fakeApi.setHandler(timeOffRoutes.listRequests, (_context, { query }) =>
@@ -76,9 +86,9 @@ describe('the Time Off tab', () => {
 test("a report's time off is not stored on the device", async () => {
   const { employee } = fakeApi.data.team;
   grantHours();
-  addOwnRequest({ startDate: getUtcToday() });
+  addOwnRequest({ startDate: getUtcToday(), status: 'approved' });
   await renderApp({ as: 'manager', path: `/workers/${employee.id}?tab=time-off` });
-  await screen.findByText(/Waiting for Mona Example/);
+  await screen.findByText(/Approved by Mona Example/);
 
   // A later change to a stored query shows when the cache has been written again.
   employee.jobTitle = 'Astronomer';
@@ -105,6 +115,36 @@ describe('the request form', () => {
     expect(fakeApi.data.timeOffRequests).toMatchObject([
       { startDate: FUTURE_MONDAY, endDate: FUTURE_FRIDAY },
     ]);
+  });
+
+  test('extends the range at a second tap on the calendar', async () => {
+    await openFormOnFutureMonday();
+
+    for (const date of [addDays(FUTURE_MONDAY, 2), FUTURE_FRIDAY])
+      fireEvent.press(await screen.findByLabelText(parseDate(date).format('dddd D MMMM YYYY')));
+
+    expect(await screen.findByLabelText('Total: 24 h')).toBeOnTheScreen();
+  });
+
+  test('totals 7,5 hours on two weekdays as 15 h', async () => {
+    await openFormOnFutureMonday();
+    await pickDate('End date', addDays(FUTURE_MONDAY, 1));
+
+    await fillField('Hours per day', '7,5');
+
+    expect(await screen.findByLabelText('Total: 15 h')).toBeOnTheScreen();
+  });
+
+  test('splits a range at year end in one tap', async () => {
+    await openFormOnFutureMonday();
+    await pickDate('Start date', `${FUTURE_YEAR - 1}-12-25`);
+    await pickDate('End date', `${FUTURE_YEAR}-01-07`);
+    await screen.findByText(/^Split at year end/);
+
+    await pressControl('Split and submit');
+
+    await screen.findByText('2 requests submitted');
+    expect(fakeApi.data.timeOffRequests).toMatchObject([{ totalHours: 40 }, { totalHours: 40 }]);
   });
 
   test('names an overlap before submitting', async () => {
@@ -145,7 +185,10 @@ describe('the request form', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText('2 requests submitted')).toBeOnTheScreen();
-    expect(fakeApi.data.timeOffRequests).toHaveLength(2);
+    expect(fakeApi.data.timeOffRequests).toMatchObject([
+      { startDate: FUTURE_MONDAY, totalHours: 16 },
+      { endDate: FUTURE_FRIDAY, totalHours: 16 },
+    ]);
   });
 
   test('disables Submit offline', async () => {

@@ -37,6 +37,14 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
+/** Presses the control with a touch at a fixed position, so that two calls can make a double tap. */
+export async function tapControl(name: string | RegExp, timeStamp: number) {
+  const [control] = await screen.findAllByRole('button', { name });
+  await act(
+    async () => void fireEvent.press(control, { nativeEvent: { pageX: 300, pageY: 300 }, timeStamp }),
+  );
+}
+
 export async function fillField(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
