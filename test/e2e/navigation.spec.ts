@@ -13,12 +13,18 @@ test('a tab keeps its address when the rail returns to it from a pushed screen',
   await expect(page).toHaveURL('/admin/audit');
 });
 
-test("the browser's Back button returns to the previous tab", async ({ page, tenant, openApp }) => {
-  await openApp(tenant.admin, '/settings');
-  await page.getByRole('tab', { name: 'Home' }).tap();
-  await expect(page).toHaveURL('/');
+test("the browser's Back button returns to the previous tab, without the open dialog", async ({
+  page,
+  tenant,
+  openApp,
+}) => {
+  await openApp(tenant.admin);
+  await page.getByRole('tab', { name: 'Settings', exact: true }).tap();
+  await page.getByRole('button', { name: 'Change password' }).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
-  await expect(page.getByRole('tab', { name: 'Settings', selected: true })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test("a hidden tab's controls cannot take the keyboard focus", async ({ page, tenant, openApp }) => {

@@ -40,6 +40,7 @@ test('a user enrolls an authenticator, signs in with a code, and uses a recovery
   await submitCredentials(page, tenant.admin.email);
   await page.getByRole('button', { name: 'Use a recovery code' }).tap();
   await page.getByLabel('Recovery code').fill(recoveryCode.toLowerCase());
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Verify' }).tap();
   await getSettingsTab(page).tap();
   await expect(page.getByText('9 left')).toBeVisible();
@@ -80,12 +81,12 @@ test('a shared device signs out five minutes after the last keystroke in a dialo
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-for (const appearance of ['Light', 'Dark']) {
-  test(`Settings is accessible with the ${appearance} appearance`, async ({ page, tenant, openApp }) => {
-    await openApp(tenant.admin, '/settings');
+test('Settings passes axe with each appearance', async ({ page, tenant, openApp }) => {
+  await openApp(tenant.admin, '/settings');
+  await expect(page.getByRole('switch', { name: 'Alerts: Email' })).toBeVisible();
+  for (const appearance of ['Dark', 'Light']) {
     await page.getByRole('radio', { name: appearance }).tap();
     await expect(page.locator('html')).toHaveCSS('color-scheme', appearance.toLowerCase());
-    await expect(page.getByRole('switch', { name: 'Alerts: Email' })).toBeVisible();
     await expectAccessible(page);
-  });
-}
+  }
+});
