@@ -65,14 +65,7 @@ export function ConfirmPanel({
       <InlineMessage message={error} />
       <InlineMessage tone="warning" message={disabledReason} />
       <Columns minWidth={BUTTON_COLUMN_WIDTH}>
-        <Button
-          ref={cancelRef}
-          variant="outline"
-          label={cancelLabel}
-          ignoresSecondTap
-          onPress={onCancel}
-          className="grow"
-        />
+        <Button ref={cancelRef} variant="outline" label={cancelLabel} onPress={onCancel} className="grow" />
         <Button
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
