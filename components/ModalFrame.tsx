@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalCoverContext } from '@/context/ModalCoverContext';
+import { useIsAppBlurred } from '@/hooks/useAppSwitcherCover';
 import { useFocusReturn } from '@/hooks/useBrowserFocus';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLayout } from '@/hooks/useLayout';
@@ -29,6 +30,7 @@ interface ModalFrameProps extends PropsWithChildren {
 function ModalSurface({ size, children }: PropsWithChildren<{ size: DialogSize }>): ReactElement {
   const insets = useSafeAreaInsets();
   const isSheet = useLayout() === 'phone';
+  const isAppBlurred = useIsAppBlurred();
   useFocusReturn();
   const shapeClasses = isSheet
     ? 'rounded-t-dialog border-t'
@@ -46,6 +48,7 @@ function ModalSurface({ size, children }: PropsWithChildren<{ size: DialogSize }
           marginTop: insets.top + WINDOW_MARGIN,
           marginBottom: isSheet ? 0 : insets.bottom + WINDOW_MARGIN,
           paddingBottom: isSheet ? insets.bottom : 0,
+          opacity: isAppBlurred ? 0 : 1,
         }}
       >
         {children}

@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import * as ScreenCapture from 'expo-screen-capture';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -21,4 +22,10 @@ export function useAppSwitcherCover(): void {
     }
     return undefined;
   }, []);
+}
+
+/** True while iOS blurs the app. The blur lies under any modal, which must therefore hide its own content. */
+export function useIsAppBlurred(): boolean {
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return Platform.OS === 'ios' && !isAppActive;
 }

@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -96,4 +97,13 @@ test('reopens on its content after a discard', () => {
   setVisible(true);
 
   expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+});
+
+test('only iOS hides the content for the app switcher', () => {
+  renderEditor();
+  const isTransparent = ({ props }) => props.style?.opacity === 0 && props.className?.includes('bg-card');
+  act(() => focusManager.setFocused(false));
+  const isHidden = screen.root.findAll(isTransparent).length > 0;
+  act(() => focusManager.setFocused(undefined));
+  expect(isHidden).toBe(Platform.OS === 'ios');
 });
