@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Credentials } from '@/domain/api/credentialFields';
 import { signIn } from '@/store/session';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { CodeForm, type CodeKind } from './CodeForm';
 import { SignInLayout } from './SignInLayout';
 
@@ -25,6 +26,7 @@ interface CodeStepProps {
 export function CodeStep({ credentials, onCancel }: CodeStepProps): ReactElement {
   const [kind, setKind] = useState<CodeKind>('authenticator');
   const otherKind = kind === 'authenticator' ? 'recovery' : 'authenticator';
+  useAndroidBack(true, onCancel);
   return (
     <SignInLayout title="Enter your code" description={PROMPTS[kind].description}>
       <CodeForm
