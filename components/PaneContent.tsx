@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
+import { PaneScrollView } from '@/components/PaneScrollView';
 import { SectionHeader, type SectionHeaderProps } from '@/components/SectionHeader';
-import { useScrollViewProps } from '@/hooks/useScrollViewProps';
+
+// With less above the keyboard, as on a phone in landscape, the header and footer leave no room for a field.
+const MIN_VISIBLE_HEIGHT = 320;
 
 export interface PaneContentProps extends Partial<SectionHeaderProps> {
   footer?: ReactNode;
@@ -10,18 +14,21 @@ export interface PaneContentProps extends Partial<SectionHeaderProps> {
 
 /** Scrolling content between a pinned header and footer: the inside of a Dialog or DetailPane. */
 export function PaneContent({ title, subtitle, actions, footer, children }: PaneContentProps): ReactElement {
-  const scrollViewProps = useScrollViewProps();
   return (
     <>
       {title ? (
-        <View className="px-5 pb-3 pt-5">
-          <SectionHeader title={title} subtitle={subtitle} actions={actions} />
-        </View>
+        <KeyboardCollapsible minVisibleHeight={MIN_VISIBLE_HEIGHT}>
+          <View className="px-5 pb-3 pt-5">
+            <SectionHeader title={title} subtitle={subtitle} actions={actions} />
+          </View>
+        </KeyboardCollapsible>
       ) : null}
-      <ScrollView {...scrollViewProps} className="web:-outline-offset-2">
-        <View className={`gap-4 px-5 pb-5 ${title ? 'pt-1' : 'pt-5'}`}>{children}</View>
-      </ScrollView>
-      {footer ? <View className="border-t border-border px-5 py-4">{footer}</View> : null}
+      <PaneScrollView className={`gap-4 px-5 pb-5 ${title ? 'pt-1' : 'pt-5'}`}>{children}</PaneScrollView>
+      {footer ? (
+        <KeyboardCollapsible minVisibleHeight={MIN_VISIBLE_HEIGHT}>
+          <View className="border-t border-border px-5 py-4">{footer}</View>
+        </KeyboardCollapsible>
+      ) : null}
     </>
   );
 }

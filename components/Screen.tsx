@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, RefreshControl, View } from 'react-native';
+import { Platform, RefreshControl, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
+import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ScreenHeader';
 import { useLayout } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/usePalette';
@@ -16,6 +17,8 @@ import { useScrollViewProps } from '@/hooks/useScrollViewProps';
 
 // Space between a focused field and the keyboard, for the footer and the field's error or suggestions.
 const KEYBOARD_CLEARANCE = 160;
+// Of the window's height. On a phone in landscape, more would scroll the field off the top.
+const MAX_CLEARANCE_RATIO = 0.25;
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False when `children` fill the screen and scroll on their own, as a PagedList or SplitView does. */
@@ -38,6 +41,7 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
+  const windowHeight = useWindowDimensions().height;
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const scrollViewProps = useScrollViewProps();
   const { isRefreshing, startRefresh } = useRefresh(onRefresh);
@@ -81,12 +85,16 @@ export function Screen({
         paddingBottom: hasBottomTabBar ? 0 : insets.bottom,
       }}
     >
-      {isHeaderPinned && <View className={`z-10 pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>{header}</View>}
+      {isHeaderPinned && (
+        <KeyboardCollapsible>
+          <View className={`pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>{header}</View>
+        </KeyboardCollapsible>
+      )}
       {scroll ? (
         <>
           <KeyboardAwareScrollView
             {...scrollViewProps}
-            bottomOffset={KEYBOARD_CLEARANCE}
+            bottomOffset={Math.min(KEYBOARD_CLEARANCE, windowHeight * MAX_CLEARANCE_RATIO)}
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={refreshControl}
           >

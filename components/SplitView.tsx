@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -35,6 +35,11 @@ export function SplitView({
   const isListCovered = isPhone && Boolean(detail);
   const widthClasses = TABLET_WIDTH_CLASSES[narrowSide];
   useAndroidBack(isListCovered, onCloseDetail);
+
+  // The list's search field would keep the keyboard open over the detail.
+  useLayoutEffect(() => {
+    if (isListCovered && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isListCovered]);
 
   return (
     <View className="flex-1 flex-row gap-4">

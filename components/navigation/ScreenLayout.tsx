@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
 import type { ScreenName } from '@/types/navigation';
 import { canOpenScreen } from '@/utils/screenAccess';
@@ -30,7 +30,12 @@ function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     // A browser only stacks a hidden tab behind the active one, where its controls could still take the focus.
-    <View className={`flex-1 ${isFocused ? '' : 'web:invisible'}`}>
+    <View
+      className={`flex-1 ${isFocused ? '' : 'web:invisible'}`}
+      // A tap that no control takes closes the keyboard, for which an iPhone has no key.
+      onStartShouldSetResponder={() => Keyboard.isVisible()}
+      onResponderRelease={Keyboard.dismiss}
+    >
       <GuardedScreen {...props} />
     </View>
   );
