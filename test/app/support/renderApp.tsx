@@ -20,11 +20,15 @@ interface RenderOptions {
   pushChannel?: PushChannel;
 }
 
+export function resizeWindow(device: keyof typeof WINDOW_SIZES) {
+  const size = { ...WINDOW_SIZES[device], scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
+
 /** Launches the whole app against the fake API, and waits for its first screen. */
 export async function renderApp({ as, path, device = 'tablet', pushChannel }: RenderOptions = {}) {
   if (as) await storeSession(as);
-  const size = { ...WINDOW_SIZES[device], scale: 2, fontScale: 1 };
-  Dimensions.set({ window: size, screen: size });
+  resizeWindow(device);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `orrery://${path}` : null);
   jest.mocked(SplashScreen.hide).mockClear();
   render(<App pushChannel={pushChannel} />);
