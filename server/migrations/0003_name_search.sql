@@ -2,32 +2,42 @@
 CREATE FUNCTION fold_text(source_text text) RETURNS text LANGUAGE sql STABLE
 RETURN replace(lower(unaccent('unaccent', normalize(source_text, NFKC)) COLLATE "und-x-icu"), 'ς', 'σ');
 
-CREATE FUNCTION split_search_words(source_text text) RETURNS SETOF text LANGUAGE sql STABLE ROWS 2
-BEGIN ATOMIC
-  SELECT DISTINCT word FROM regexp_split_to_table(fold_text(source_text) COLLATE "und-x-icu", '[\s-]+') AS word
-  WHERE word <> '';
-END;
+CREATE FUNCTION split_search_words(source_text text) RETURNS text[] LANGUAGE sql STABLE
+RETURN array_remove(regexp_split_to_array(fold_text(source_text) COLLATE "und-x-icu", '[\s-]+'), '');
 
 -- Each folded word after a space, in code point order, such as ' emile lefevre'.
 CREATE FUNCTION build_search_text(source_text text) RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  RETURN (SELECT coalesce(string_agg(' ' || word, '' ORDER BY word COLLATE "C"), '') FROM split_search_words(source_text) AS word);
+  RETURN (
+    SELECT coalesce(string_agg(' ' || word, '' ORDER BY word COLLATE "C"), '')
+    FROM unnest(split_search_words(source_text)) AS word
+  );
 END $$;
 
 -- `search_text LIKE ALL (patterns)` holds when each word of the query starts a word of the text.
-CREATE FUNCTION build_search_patterns(query text) RETURNS text[] LANGUAGE plpgsql STABLE AS $$
+-- This function and the next run on each keystroke, and their loops start faster than a query would.
+CREATE FUNCTION build_search_patterns(query text, OUT patterns text[]) LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  word text;
 BEGIN
-  RETURN ARRAY(
-    SELECT '% ' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%' FROM split_search_words(query) AS word
-  );
+  patterns := '{}';
+  FOREACH word IN ARRAY split_search_words(query) LOOP
+    patterns := patterns || ('% ' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%');
+  END LOOP;
 END $$;
 
 -- The longest word is usually the most selective, so it bounds the index scan.
 CREATE FUNCTION get_longest_search_word(query text) RETURNS text LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  word text;
+  longest_word text := '';
 BEGIN
-  RETURN coalesce(
-    (SELECT left(word, 100) FROM split_search_words(query) AS word ORDER BY length(word) DESC, word LIMIT 1), ''
-  );
+  FOREACH word IN ARRAY split_search_words(query) LOOP
+    IF length(word) > length(longest_word) THEN
+      longest_word := word;
+    END IF;
+  END LOOP;
+  RETURN left(longest_word, 100);
 END $$;
 
 -- The folded words of each name. A prefix search is a range scan, which row security leaves indexed.
@@ -37,22 +47,27 @@ CREATE TABLE worker_name_words (
   worker_id uuid NOT NULL,
   -- Copies, so that a search is filtered and ordered before it reads a worker.
   full_name text COLLATE "und-x-icu" NOT NULL,
-  search_text text COLLATE "C" NOT NULL,
+  -- Null when it is too long for an index entry.
+  search_text text COLLATE "C",
   PRIMARY KEY (tenant_id, worker_id, word),
   FOREIGN KEY (tenant_id, worker_id) REFERENCES workers ON DELETE CASCADE
 );
-CREATE INDEX worker_name_words_by_word ON worker_name_words (tenant_id, word, full_name, worker_id);
+CREATE INDEX worker_name_words_by_word ON worker_name_words (tenant_id, word, full_name, worker_id)
+  INCLUDE (search_text);
 CALL isolate_by_tenant('worker_name_words');
 
 CREATE FUNCTION index_worker_name() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  folded_name CONSTANT text := build_search_text(NEW.full_name);
 BEGIN
   IF TG_OP = 'UPDATE' THEN
     DELETE FROM worker_name_words WHERE tenant_id = NEW.tenant_id AND worker_id = NEW.id;
   END IF;
   INSERT INTO worker_name_words (tenant_id, word, worker_id, full_name, search_text)
   -- Folding can lengthen a word beyond what an index entry holds.
-  SELECT DISTINCT NEW.tenant_id, left(word, 100), NEW.id, NEW.full_name, (SELECT build_search_text(NEW.full_name))
-  FROM split_search_words(NEW.full_name) AS word;
+  SELECT DISTINCT NEW.tenant_id, left(word, 100), NEW.id, NEW.full_name,
+         CASE WHEN octet_length(folded_name) <= 400 THEN folded_name END
+  FROM unnest(split_search_words(NEW.full_name)) AS word;
   RETURN NULL;
 END $$;
 

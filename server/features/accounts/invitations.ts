@@ -50,8 +50,8 @@ export function inviteUninvitedWorkers(context: TenantContext): Promise<number> 
 }
 
 export async function countUninvitedWorkers({ db, tenantId, today }: TenantContext): Promise<number> {
-  const { count } = await db.queryRow<{ count: number }>(sql`
+  const statement = sql`
     SELECT count(*) FROM workers worker
-    WHERE worker.tenant_id = ${tenantId} AND ${needsInvitation('worker', today)}`);
-  return count;
+    WHERE worker.tenant_id = ${tenantId} AND ${needsInvitation('worker', today)}`;
+  return (await db.queryRow<{ count: number }>(statement, 'scan')).count;
 }

@@ -41,7 +41,7 @@ export async function listGrants(
     ) time_off_grant
     WHERE type.tenant_id = ${tenantId} ${typeId ? sql`AND type.id = ${typeId}` : empty}`;
   const workers = await selectWorkersInNameOrder(context, { q, workerId, after, selectCandidates });
-  const grants = await db.queryRows<Grant>(sql`
+  const statement = sql`
     SELECT ${GRANT_COLUMNS}, type_name FROM ${workers} worker
     CROSS JOIN LATERAL (
       SELECT *, (SELECT name FROM time_off_types WHERE tenant_id = ${tenantId} AND id = type_id) AS type_name
@@ -52,7 +52,8 @@ export async function listGrants(
     ) time_off_grant
     ${joinDrawnHours('time_off_grant')}
     ${after ? sql`WHERE (${sortKey}) > (${join(after)})` : empty}
-    ORDER BY ${sortKey} LIMIT ${limit + 1}`);
+    ORDER BY ${sortKey} LIMIT ${limit + 1}`;
+  const grants = await db.queryRows<Grant>(statement, q ? 'indexOrder' : undefined);
   return buildPage(grants, limit, (grant) => [
     formatFullName(grant.worker),
     grant.workerId,

@@ -19,7 +19,9 @@ export function buildProblemConditions({ tenantId, today }: TenantContext): Reco
         SELECT FROM org_units WHERE tenant_id = ${tenantId} AND head_worker_id = worker.id AND parent_id IS NULL))`,
     noGrant: sql`(${isCurrent} AND worker.hire_date <= ${getLastDayOf('year', today)}
       AND NOT EXISTS (SELECT FROM time_off_grants WHERE ${isOwnRecord} AND year = ${getYear(today)}))`,
-    noCompensation: sql`(${isCurrent} AND NOT EXISTS (SELECT FROM compensation_records WHERE ${isOwnRecord}))`,
+    // Whoever has pay records has a latest one, so the earlier ones need not be read.
+    noCompensation: sql`(${isCurrent} AND NOT EXISTS (
+      SELECT FROM compensation_records WHERE ${isOwnRecord} AND valid_to = 'infinity'))`,
     neverInvited: needsInvitation('worker', today),
     // The request has waited long enough for its approver to be reminded.
     approvalWaiting: sql`EXISTS (

@@ -36,7 +36,7 @@ export const setupEndpoints: Endpoint[] = [
     );
     const [steps, problemCounts] = await Promise.all([
       db.queryRow<SetupStatus['steps']>(selectNamedValues(buildStepConditions(context))),
-      db.queryRow<SetupStatus['problemCounts']>(selectNamedValues(countQueries)),
+      db.queryRow<SetupStatus['problemCounts']>(selectNamedValues(countQueries), 'scan'),
     ]);
     return { steps, problemCounts };
   }),

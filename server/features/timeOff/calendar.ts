@@ -7,7 +7,7 @@ import { getLastDayOf, getYear } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
 import type { DateRange } from '@/domain/rules/timeOff';
 import { isOverseenBy } from '@/server/features/workers/conditions';
-import { buildCandidateCondition } from '@/server/features/workers/lists';
+import { selectCandidateWorkers } from '@/server/features/workers/lists';
 import type { ViewerContext } from '@/server/platform/context';
 import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import { isLiveRequest } from './conditions';
@@ -43,12 +43,17 @@ function selectAbsences(range: DateRange): Sql {
 export function listAbsentWorkers(
   { db, tenantId, viewer }: ViewerContext,
   range: DateRange,
-  { condition, order, limit }: { condition: Sql; order: Sql; limit: number },
+  {
+    candidates = sql`workers`,
+    condition,
+    order,
+    limit,
+  }: { candidates?: Sql; condition: Sql; order: Sql; limit: number },
 ): Promise<AbsentWorkerRow[]> {
   return db.queryRows<AbsentWorkerRow>(sql`
     SELECT worker.id, worker.first_name, worker.last_name, worker.job_title, worker.location, worker.path,
            (SELECT json_agg(absence) FROM ${selectAbsences(range)} absence) AS absences
-    FROM workers worker
+    FROM ${candidates} worker
     WHERE worker.tenant_id = ${tenantId} AND ${isOverseenBy('worker', viewer)} AND ${condition}
       AND ${isAbsent(range)}
     ORDER BY ${order} LIMIT ${limit}`);
@@ -83,9 +88,10 @@ export async function listAbsentInScope(
   { cursor, limit }: PageQuery,
 ): Promise<Page<AbsentWorker>> {
   const after = decodeCursor(cursor, pathCursorSchema);
-  const isCandidate = await buildCandidateCondition(context, selectAbsentWorkerIds(context.tenantId, range));
+  const candidates = await selectCandidateWorkers(context, selectAbsentWorkerIds(context.tenantId, range));
   const workers = await listAbsentWorkers(context, range, {
-    condition: sql`${isCandidate} ${after ? sql`AND worker.path > ${after[0]}` : empty}`,
+    candidates,
+    condition: after ? sql`worker.path > ${after[0]}` : sql`true`,
     order: sql`worker.path`,
     limit: limit + 1,
   });

@@ -5,6 +5,7 @@ import type { Page, PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
 import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
+import type { PlanMode } from '@/server/platform/planner';
 import type { WorkerRow } from './queries';
 import { matchesNameWord } from './search';
 
@@ -19,24 +20,33 @@ interface WorkerSelection {
 }
 
 /**
- * Reading workers in order fills a page quickly only when many of them match. When `selectWorkerIds` has
- * few rows, this condition names their workers instead.
+ * Returns the table that a list reads its workers from. Reading all of them in order fills a page quickly
+ * only when many match, so when `selectWorkerIds` has few rows, the table holds only their workers.
  */
-export async function buildCandidateCondition({ db }: TenantContext, selectWorkerIds: Sql): Promise<Sql> {
+export async function selectCandidateWorkers(
+  { db, tenantId }: TenantContext,
+  selectWorkerIds: Sql,
+): Promise<Sql> {
   const candidates = await db.queryOptionalRow<{ workerIds: string[] }>(sql`
     SELECT coalesce(array_agg(worker_id), '{}') AS worker_ids
     FROM (${selectWorkerIds} LIMIT ${MAX_CANDIDATE_COUNT}) candidate HAVING count(*) < ${MAX_CANDIDATE_COUNT}`);
-  return candidates ? sql`worker.id = ${matchAnyId(candidates.workerIds)}` : sql`true`;
+  if (!candidates) return sql`workers`;
+  return sql`(SELECT * FROM workers WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(candidates.workerIds)} OFFSET 0)`;
 }
 
 /** `filterFirst` is for a condition that few workers meet: the name index would be read to its end to fill a page. */
 export async function listWorkersByName<Row extends WorkerRow>(
   { db, tenantId }: TenantContext,
-  { columns, condition, filterFirst }: WorkerSelection & { filterFirst?: boolean },
+  {
+    columns,
+    condition,
+    filterFirst,
+    planMode,
+  }: WorkerSelection & { filterFirst?: boolean; planMode?: PlanMode },
   { limit, cursor }: PageQuery,
 ): Promise<Page<Row>> {
   const key = decodeCursor(cursor, nameCursorSchema);
-  const workers = await db.queryRows<Row>(sql`
+  const statement = sql`
     SELECT ${columns} FROM (
       SELECT * FROM (
         SELECT * FROM workers worker
@@ -44,7 +54,8 @@ export async function listWorkersByName<Row extends WorkerRow>(
           ${key ? sql`AND (worker.full_name, worker.id) > (${key[0]}, ${key[1]})` : empty}
         ${filterFirst ? sql`OFFSET 0` : empty}
       ) matched ORDER BY full_name, id LIMIT ${limit + 1}
-    ) worker ORDER BY worker.full_name, worker.id`);
+    ) worker ORDER BY worker.full_name, worker.id`;
+  const workers = await db.queryRows<Row>(statement, planMode);
   return buildPage(workers, limit, (worker) => [worker.fullName, worker.id]);
 }
 

@@ -2,7 +2,7 @@
 // records until the page is full. OFFSET 0 keeps each lateral subquery such a probe.
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { TenantContext } from '@/server/platform/context';
-import { buildCandidateCondition } from './lists';
+import { selectCandidateWorkers } from './lists';
 import { matchesNameWord } from './search';
 
 interface WorkerFilter {
@@ -14,18 +14,23 @@ interface WorkerFilter {
   selectCandidates?: Sql;
 }
 
-/** A subquery with `tenant_id`, `full_name` and the columns of `buildWorkerSummary`. */
+/**
+ * A subquery with `tenant_id`, `full_name` and the columns of `buildWorkerSummary`. The planner expects one
+ * match for `q`, so run a search in the plan mode 'indexOrder', or it reads the records of every match.
+ */
 export async function selectWorkersInNameOrder(
   context: TenantContext,
   { q, workerId, after, selectCandidates }: WorkerFilter,
 ): Promise<Sql> {
   const { tenantId } = context;
-  const isCandidate =
-    selectCandidates && !workerId ? await buildCandidateCondition(context, selectCandidates) : sql`true`;
   const condition = sql`
-    tenant_id = ${tenantId} AND ${isCandidate} ${workerId ? sql`AND id = ${workerId}` : empty}
+    tenant_id = ${tenantId} ${workerId ? sql`AND id = ${workerId}` : empty}
     ${after ? sql`AND (full_name, id) >= (${after[0]}, ${after[1]})` : empty}`;
-  if (!q) return sql`(SELECT * FROM workers worker WHERE ${condition})`;
+  if (!q) {
+    const workers =
+      selectCandidates && !workerId ? await selectCandidateWorkers(context, selectCandidates) : sql`workers`;
+    return sql`(SELECT * FROM ${workers} worker WHERE ${condition} ORDER BY full_name, id)`;
+  }
   return sql`(
     SELECT matched.*, profile.* FROM (
       SELECT id, full_name FROM (SELECT *, worker_id AS id FROM worker_name_words) worker
@@ -48,9 +53,10 @@ interface DatedRecordList extends WorkerFilter {
 /** Returns the rows for `buildPage`, by worker name and then newest first. */
 export async function queryDatedRecords<Row>(context: TenantContext, list: DatedRecordList): Promise<Row[]> {
   const { columns, selectRecords, dateColumn, after, limit } = list;
-  return context.db.queryRows<Row>(sql`
+  const statement = sql`
     SELECT ${columns} FROM ${await selectWorkersInNameOrder(context, list)} worker,
       LATERAL (${selectRecords} AND worker_id = worker.id OFFSET 0) record
     ${after ? sql`WHERE worker.id <> ${after[1]} OR ${dateColumn} < ${after[2]}` : empty}
-    ORDER BY worker.full_name, worker.id, ${dateColumn} DESC LIMIT ${limit + 1}`);
+    ORDER BY worker.full_name, worker.id, ${dateColumn} DESC LIMIT ${limit + 1}`;
+  return context.db.queryRows<Row>(statement, list.q ? 'indexOrder' : undefined);
 }

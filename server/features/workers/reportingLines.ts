@@ -28,7 +28,8 @@ export function exceedsDepthLimit(manager: { path: string }, addedLevelCount: nu
 
 /** The start of the path of every worker who reports to `managerId`. */
 export function selectPathPrefix(tenantId: string, managerId: string | null): Sql {
-  return sql`coalesce((SELECT path FROM workers WHERE tenant_id = ${tenantId} AND id = ${managerId}), '')`;
+  // Under row security, a bare coalesce() cannot be an index condition.
+  return sql`(SELECT coalesce((SELECT path FROM workers WHERE tenant_id = ${tenantId} AND id = ${managerId}), ''))`;
 }
 
 export async function listReportIds(

@@ -20,6 +20,9 @@ import { startsWith } from './search';
 // A larger unit fills a page sooner from the name index than by sorting its workers.
 const MAX_SORTED_WORKER_COUNT = 2000;
 
+// No index finds the workers who lack a record.
+const MISSING_RECORD_PROBLEMS: RosterQuery['problem'][] = ['noGrant', 'noCompensation', 'neverInvited'];
+
 type RosterRow = WorkerRow & RosterEntry;
 
 function selectRosterColumns(context: TenantContext): Sql {
@@ -63,7 +66,8 @@ async function listRosterRows(context: TenantContext, query: RosterQuery): Promi
   const condition = buildRosterCondition(context, query);
   if (!query.q) {
     const filterFirst = await hasSelectiveFilter(context, query);
-    return listWorkersByName(context, { columns, condition, filterFirst }, query);
+    const planMode = MISSING_RECORD_PROBLEMS.includes(query.problem) ? 'scan' : undefined;
+    return listWorkersByName(context, { columns, condition, filterFirst, planMode }, query);
   }
   if (await matchesAnyName(context, query.q))
     return searchWorkersByName(context, { columns, condition }, query);

@@ -7,9 +7,13 @@ export function startsWith(column: Sql, prefix: Sql): Sql {
   return sql`(${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111))`;
 }
 
+function matchesAllWords(searchText: Sql, query: string): Sql {
+  return sql`${searchText} LIKE ALL ((SELECT build_search_patterns(${query}))::text[])`;
+}
+
 /** Each word of `query` starts a word of the row's `search_text`, ignoring case and accents. */
 export function matchesSearchText(alias: string, query: string): Sql {
-  return sql`${raw(alias)}.search_text LIKE ALL ((SELECT build_search_patterns(${query}))::text[])`;
+  return matchesAllWords(raw(`${alias}.search_text`), query);
 }
 
 function selectLongestWord(query: string): Sql {
@@ -19,14 +23,13 @@ function selectLongestWord(query: string): Sql {
 /** Selects one row of `worker_name_words` for each worker whose name matches `query`: the first matching word. */
 export function matchesNameWord(alias: string, query: string): Sql {
   const word = raw(`${alias}.word`);
-  const searchText = raw(`${alias}.search_text`);
-  return sql`(${startsWith(word, selectLongestWord(query))} AND ${matchesSearchText(alias, query)}
+  const searchText = raw(`coalesce(${alias}.search_text, build_search_text(${alias}.full_name) COLLATE "C")`);
+  return sql`(${startsWith(word, selectLongestWord(query))} AND ${matchesAllWords(searchText, query)}
     AND strpos(${searchText}, ' ' || ${word}) = strpos(${searchText}, ' ' || ${selectLongestWord(query)}))`;
 }
 
-/** Each word of `query` starts a word of this worker's name. An empty query matches everyone. */
-export function matchesName(alias: string, query: string | undefined): Sql {
-  if (!query) return sql`true`;
+/** Each word of `query` starts a word of this worker's name. */
+export function matchesName(alias: string, query: string): Sql {
   return sql`(${raw(alias)}.tenant_id, ${raw(alias)}.id) IN (
     SELECT tenant_id, worker_id FROM worker_name_words name_word WHERE ${matchesNameWord('name_word', query)})`;
 }
