@@ -54,6 +54,13 @@ BEGIN
   ));
 END $$;
 
+-- Only a table's owner may analyze it.
+CREATE FUNCTION refresh_statistics(target_table regclass) RETURNS void
+LANGUAGE plpgsql STRICT SECURITY DEFINER SET search_path = pg_catalog AS $$
+BEGIN
+  EXECUTE format('ANALYZE (SKIP_LOCKED) %s', target_table);
+END $$;
+
 -- The live job runners. Jobs that any other runner has locked are released.
 CREATE TABLE job_runners (
   id text PRIMARY KEY,

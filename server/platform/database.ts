@@ -11,6 +11,7 @@ import {
 } from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
+import { BatchingSocket } from './batchingSocket';
 import { MINUTE_MS } from './durations';
 import { UnavailableError } from './errors';
 import { buildPlanModeStatements, type PlanMode } from './planner';
@@ -58,6 +59,7 @@ export function createPool(
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Queries that are started together share one round trip.
     pipeline: true,
+    stream: () => new BatchingSocket(),
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: Object.entries({ ...SESSION_SETTINGS, ...sessionSettings })

@@ -2,6 +2,10 @@ import pick from 'lodash/pick';
 import { destination, pino, stdTimeFunctions, type Logger } from 'pino';
 import type { Settings } from './settings';
 
+// One write per line would take a tenth of a request's CPU time.
+const BUFFER_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 100;
+
 const STACK_FRAME = /^\s+at /;
 
 /** Leaves out the message and the details, in which databases, parsers and mail servers quote their input. */
@@ -26,6 +30,6 @@ export function createLog({ LOG_LEVEL }: Settings): Logger {
       formatters: { level: (level) => ({ level }) },
       serializers: { error: serializeError },
     },
-    destination({ sync: false }),
+    destination({ sync: false, minLength: BUFFER_BYTES, periodicFlush: FLUSH_INTERVAL_MS }),
   );
 }

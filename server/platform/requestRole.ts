@@ -25,8 +25,8 @@ export const GRANT_REQUEST_PRIVILEGES = `
   GRANT USAGE ON SEQUENCE worker_path_segments TO orrery_request;
   GRANT SELECT, UPDATE (name, time_zone, second_factor_requirement, version, data_version)
     ON tenants TO orrery_request;
-  REVOKE ALL ON FUNCTION enqueue_jobs FROM PUBLIC;
-  GRANT EXECUTE ON FUNCTION enqueue_jobs TO orrery_request;
+  REVOKE ALL ON FUNCTION enqueue_jobs, refresh_statistics FROM PUBLIC;
+  GRANT EXECUTE ON FUNCTION enqueue_jobs, refresh_statistics TO orrery_request;
 
   DO $$
   DECLARE

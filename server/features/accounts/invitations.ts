@@ -3,6 +3,7 @@ import { loadTenant } from '@/server/features/tenants/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
 import { queueSelectedMail } from '@/server/platform/mail';
+import { refreshStatistics } from '@/server/platform/statistics';
 import { buildInvitationOpening, sendInvitationJob } from './codeMail';
 import { isAuthorizedUser, needsInvitation } from './conditions';
 import { SECURITY_EMAIL } from './queries';
@@ -15,10 +16,11 @@ async function inviteMatchingWorkers(
 ): Promise<number> {
   const { tenantId, now } = context;
   const content = buildInvitationOpening(await loadTenant(context));
+  // ARRAY() evaluates `condition` before the first insert, while `accounts` has the size that was planned for.
   const messages = sql`
     INSERT INTO accounts AS account (tenant_id, worker_id, invited_at)
-    SELECT tenant_id, id, ${now} FROM workers worker WHERE worker.tenant_id = ${tenantId} AND ${condition}
-    ORDER BY id
+    SELECT ${tenantId}, id, ${now} FROM unnest(ARRAY(
+      SELECT id FROM workers worker WHERE worker.tenant_id = ${tenantId} AND ${condition} ORDER BY id)) AS id
     ON CONFLICT (tenant_id, worker_id) DO UPDATE SET invited_at = excluded.invited_at
     RETURNING worker_id, 'invitation',
       (SELECT ${SECURITY_EMAIL} FROM workers worker
@@ -26,6 +28,8 @@ async function inviteMatchingWorkers(
       ${JSON.stringify(content)}::jsonb, NULL::uuid`;
   const isBulk = soleWorkerId === null;
   const workerCount = await queueSelectedMail(context, messages, { job: sendInvitationJob, isBulk });
+  await refreshStatistics(context, 'accounts', workerCount);
+  await refreshStatistics(context, 'mail_messages', workerCount);
   if (workerCount > 0) {
     await writeAuditEntry(context, {
       entityType: 'account',

@@ -7,6 +7,7 @@ import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext, ViewerContext } from '@/server/platform/context';
 import { reserveRecordId } from '@/server/platform/idempotency';
 import { lockOrganization } from '@/server/platform/locks';
+import { refreshStatistics } from '@/server/platform/statistics';
 import type { BulkPlan } from './bulkPlans';
 import { reconcileCarryOver } from './carryOver';
 
@@ -83,6 +84,7 @@ export async function applyBulkAction<Input extends { id?: string | null }>(
   }
   const plan = await buildPlan(context, input);
   const { changesViewer, ...result } = await writeGrants(context, plan);
+  await refreshStatistics(context, 'time_off_grants', result.createdCount);
   await db.execute(
     sql`INSERT INTO bulk_grant_results (tenant_id, id, result) VALUES (${tenantId}, ${id}, ${result})`,
   );

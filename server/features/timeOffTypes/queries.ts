@@ -48,10 +48,11 @@ export async function findTypeUsage(
   { db, tenantId }: TenantContext,
   id: string,
 ): Promise<'requests' | 'grants' | null> {
+  // For EXISTS the planner expects an early match in any index, and would read all of it for an unused type.
   const { usage } = await db.queryRow<{ usage: 'requests' | 'grants' | null }>(sql`
     SELECT CASE
-      WHEN EXISTS (SELECT FROM time_off_requests WHERE tenant_id = ${tenantId} AND type_id = ${id}) THEN 'requests'
-      WHEN EXISTS (SELECT FROM time_off_grants WHERE tenant_id = ${tenantId} AND type_id = ${id}) THEN 'grants'
+      WHEN (SELECT count(*) > 0 FROM time_off_requests WHERE tenant_id = ${tenantId} AND type_id = ${id}) THEN 'requests'
+      WHEN (SELECT count(*) > 0 FROM time_off_grants WHERE tenant_id = ${tenantId} AND type_id = ${id}) THEN 'grants'
     END AS usage`);
   return usage;
 }
