@@ -30,7 +30,7 @@ export async function writeAuditEntries(
     before: pickChangedValues(before, after),
     after: pickChangedValues(after, before),
   }));
-  await db.execute(sql`
+  db.enqueue(sql`
     INSERT INTO audit_entries
       (tenant_id, actor_id, worker_id, entity_type, entity_id, action, before, after, created_at)
     SELECT ${tenantId}, ${actorId}, "workerId", "entityType", "entityId", action, before, after, ${now}

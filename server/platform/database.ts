@@ -1,5 +1,6 @@
 import camelCase from 'lodash/camelCase';
 import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
 import {
   escapeLiteral,
   Pool,
@@ -95,6 +96,9 @@ function mapRows<Row>({ fields, rows }: QueryArrayResult<unknown[]>): Row[] {
  */
 export class Transaction {
   private hasEnded = false;
+  /** Every later statement fails too, but reports only that the transaction is aborted. */
+  private firstError: unknown;
+  private lastEnqueued: Promise<unknown> | undefined;
 
   constructor(private readonly client: PoolClient) {}
 
@@ -120,18 +124,31 @@ export class Transaction {
     return (await this.send(statement)).rowCount ?? 0;
   }
 
+  /** Saves the round trip of `execute`. Later statements still run after it, and they or the commit get its error. */
+  enqueue(statement: Sql): void {
+    this.lastEnqueued = this.send(statement);
+    this.lastEnqueued.catch(noop);
+  }
+
   /**
    * Also refuses further queries. When one branch of a `Promise.all` rejects, the others keep running, and
    * their queries would reach the connection after the rollback: without row security, or in another request.
    */
   async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
     this.hasEnded = true;
+    // A COMMIT that is sent behind a blocked statement would still run after the connection is lost.
+    if (command === 'COMMIT') await this.lastEnqueued;
     await this.client.query(command);
   }
 
   private send({ text, values }: Sql): Promise<QueryArrayResult<unknown[]>> {
     if (this.hasEnded) throw new Error(`Query started after the transaction has ended: ${text}`);
-    return this.client.query({ name: getStatementName(text), text, values, rowMode: 'array' });
+    return this.client
+      .query({ name: getStatementName(text), text, values, rowMode: 'array' })
+      .catch((error: unknown) => {
+        this.firstError ??= error;
+        throw this.firstError;
+      });
   }
 }
 

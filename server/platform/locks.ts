@@ -1,5 +1,6 @@
 // Lock order: the tenant's advisory lock, then worker rows in id order, then anything else. Read the
 // protected rows in a later statement than the lock, so that the snapshot includes what was waited for.
+// Both functions resolve at once: it is the transaction's next statement that waits for the lock.
 import sql, { type Sql } from 'sql-template-tag';
 import type { TenantContext } from './context';
 import { matchAnyId } from './database';
@@ -9,10 +10,8 @@ import { matchAnyId } from './database';
  * and invalidates its cached figures. Call it first in every such write, and in bulk time off writes.
  */
 export async function lockOrganization({ db, tenantId }: TenantContext): Promise<void> {
-  await Promise.all([
-    db.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${tenantId}, 0))`),
-    db.execute(sql`UPDATE tenants SET data_version = data_version + 1 WHERE id = ${tenantId}`),
-  ]);
+  db.enqueue(sql`SELECT pg_advisory_xact_lock(hashtextextended(${tenantId}, 0))`);
+  db.enqueue(sql`UPDATE tenants SET data_version = data_version + 1 WHERE id = ${tenantId}`);
 }
 
 /**
@@ -20,10 +19,8 @@ export async function lockOrganization({ db, tenantId }: TenantContext): Promise
  * `workerIds` may be an SQL array expression, which saves the round trip that reads them.
  */
 export async function lockWorkers({ db, tenantId }: TenantContext, workerIds: string[] | Sql): Promise<void> {
-  await Promise.all([
-    db.execute(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${tenantId}, 0))`),
-    db.execute(sql`
-      SELECT FROM workers WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(workerIds)}
-      ORDER BY id FOR NO KEY UPDATE`),
-  ]);
+  db.enqueue(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${tenantId}, 0))`);
+  db.enqueue(sql`
+    SELECT FROM workers WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(workerIds)}
+    ORDER BY id FOR NO KEY UPDATE`);
 }
