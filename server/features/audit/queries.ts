@@ -47,9 +47,9 @@ export async function loadNamesById(
       UNION ALL SELECT tenant_id, id, effective_date::text FROM compensation_records
       UNION ALL SELECT tenant_id, id, year::text FROM talent_ratings
       UNION ALL
-      SELECT type.tenant_id, time_off_grant.id, type.name || ' ' || time_off_grant.year
-      FROM time_off_grants time_off_grant
-      JOIN time_off_types type ON type.tenant_id = time_off_grant.tenant_id AND type.id = time_off_grant.type_id
+      SELECT tenant_id, id,
+             (SELECT name FROM time_off_types WHERE tenant_id = ${tenantId} AND id = type_id) || ' ' || year
+      FROM time_off_grants
       UNION ALL
       SELECT tenant_id, worker_id, concat_ws(' ', before ->> 'firstName', before ->> 'lastName')
       FROM audit_entries WHERE entity_type = 'worker' AND action = 'deleted'

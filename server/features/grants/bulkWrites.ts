@@ -45,14 +45,17 @@ async function writeGrants(
 ): Promise<BulkGrantResult & { changesViewer: boolean | null }> {
   return db.queryRow(sql`
     WITH plan AS MATERIALIZED (${plan.query}),
-    written AS (
-      INSERT INTO time_off_grants AS existing
+    inserted AS (
+      INSERT INTO time_off_grants
         (tenant_id, id, worker_id, type_id, year, hours_hundredths, carry_over_hundredths, carry_over_cap_hundredths)
-      SELECT tenant_id, id, worker_id, type_id, year, hours, carry_over, carry_over_cap FROM plan WHERE is_changed
-      ORDER BY worker_id
-      ON CONFLICT (tenant_id, worker_id, year, type_id) DO UPDATE
-        SET hours_hundredths = excluded.hours_hundredths, carry_over_hundredths = excluded.carry_over_hundredths,
-            carry_over_cap_hundredths = excluded.carry_over_cap_hundredths, version = existing.version + 1
+      SELECT tenant_id, id, worker_id, type_id, year, hours, carry_over, carry_over_cap
+      FROM plan WHERE previous_hours IS NULL ORDER BY worker_id
+    ), overwritten AS (
+      UPDATE time_off_grants existing
+      SET hours_hundredths = plan.hours, carry_over_hundredths = plan.carry_over,
+          carry_over_cap_hundredths = plan.carry_over_cap, version = existing.version + 1
+      FROM plan
+      WHERE existing.tenant_id = ${tenantId} AND existing.id = plan.id AND is_changed AND previous_hours IS NOT NULL
     ), audited AS (
       INSERT INTO audit_entries
         (tenant_id, actor_id, worker_id, entity_type, entity_id, action, before, after, created_at)

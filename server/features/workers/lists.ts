@@ -1,7 +1,7 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { idField, storableString } from '@/domain/api/fields';
-import type { Page, PageQuery } from '@/domain/api/pagination';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@/domain/api/pagination';
 import type { TenantContext } from '@/server/platform/context';
 import { matchAnyId } from '@/server/platform/database';
 import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
@@ -46,6 +46,7 @@ export async function listWorkersByName<Row extends WorkerRow>(
   { limit, cursor }: PageQuery,
 ): Promise<Page<Row>> {
   const key = decodeCursor(cursor, nameCursorSchema);
+  // Without a literal limit, the planner expects a tenth of the tenant and hashes whole tables for `columns`.
   const statement = sql`
     SELECT ${columns} FROM (
       SELECT * FROM (
@@ -53,8 +54,8 @@ export async function listWorkersByName<Row extends WorkerRow>(
         WHERE worker.tenant_id = ${tenantId} AND ${condition}
           ${key ? sql`AND (worker.full_name, worker.id) > (${key[0]}, ${key[1]})` : empty}
         ${filterFirst ? sql`OFFSET 0` : empty}
-      ) matched ORDER BY full_name, id LIMIT ${limit + 1}
-    ) worker ORDER BY worker.full_name, worker.id`;
+      ) matched ORDER BY full_name, id LIMIT ${raw(String(MAX_PAGE_SIZE + 1))}
+    ) worker ORDER BY worker.full_name, worker.id LIMIT ${limit + 1}`;
   const workers = await db.queryRows<Row>(statement, planMode);
   return buildPage(workers, limit, (worker) => [worker.fullName, worker.id]);
 }

@@ -50,6 +50,11 @@ describe('the worker search', () => {
     expect(await searchNames(query)).toEqual(['Alma']);
   });
 
+  test('finds a name that is too long for the search index', async () => {
+    await createWorker('Anna', { lastName: `${'語'.repeat(190)} Annan` });
+    expect(await searchNames('ann 語')).toEqual(['Anna']);
+  });
+
   test('follows a change of name', async () => {
     const { id } = await createWorker('Anna');
     await admin.patch(`/workers/${id}`, { firstName: 'Berta' });

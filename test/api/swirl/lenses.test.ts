@@ -84,6 +84,14 @@ test('the Away lens follows a request at once', async () => {
   ]);
 });
 
+test('the Away lens follows an approval at once', async () => {
+  const { admin, manager, employee } = await createTestTeam(server);
+  const request = await requestTimeOff(admin, employee, '2027-03-05', '2027-03-09');
+  await loadReportBand(manager, 'away');
+  await approveRequest(manager, request);
+  expect(await loadReportBand(manager, 'away')).toBe('away');
+});
+
 test('time off that starts on Saturday is not in this week', async () => {
   const { admin, manager, employee } = await createTestTeam(server);
   await approveRequest(manager, await requestTimeOff(admin, employee, '2027-03-06', '2027-03-09'));

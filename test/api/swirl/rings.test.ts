@@ -27,6 +27,16 @@ test('a view shows a change at once', async () => {
   expect(listNames((await admin.get('/swirl')).items)).toEqual(['Emilio']);
 });
 
+test('a worker whose exit is still to come counts in the teams above them', async () => {
+  const { manager, director, createWorker } = await createTestTeam(server);
+  await createWorker('Lea', { managerId: manager.id, exitDate: '2027-09-01' });
+  expect(await manager.get(`/swirl?centerId=${director.id}`)).toMatchObject({
+    total: 1,
+    teamSize: 3,
+    items: [{ firstName: 'Mona', reportCount: 2, teamSize: 2 }],
+  });
+});
+
 describe('a company with two top-level workers, a future hire and a leaver', () => {
   let team, leaver;
 
