@@ -93,6 +93,8 @@ function addFixedRequests(plan: CompanyPlan): void {
 
   const requestsByName: Record<string, PlannedRequest[]> = {
     'Amara Okafor': [planVacation(35, 5, { createdDay: -3, comment: 'Visiting family in Enugu' })],
+    'Noor Siddiqui': [planVacation(24, 2, { createdDay: -2, comment: 'Long weekend in Porto' })],
+    'Theo Marchetti': [planVacation(28, 3, { status: 'pending', createdDay: -0.8 })],
     'Priya Raman': [
       planVacation(14, 5, { status: 'pending', createdDay: -0.1, comment: "My sister's wedding" }),
     ],
@@ -104,6 +106,7 @@ function addFixedRequests(plan: CompanyPlan): void {
     'Leila Haddad': [planVacation(3, 2)],
     'Sofia Rossi': [planVacation(28, 2, { status: 'cancelled', createdDay: -5 })],
     'Hana Sato': [
+      planVacation(7, 2),
       planVacation(11, 1, {
         typeName: 'Volunteering',
         createdDay: -4,

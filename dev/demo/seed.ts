@@ -11,6 +11,7 @@ import type { Services } from '@/server/platform/services';
 import { loadViewerContext } from '@/server/platform/viewer';
 import { findWorker, planLarkfield } from './larkfield';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
+import { insertLoginNotes } from './notes';
 
 /** The second admin raises their own grant, which alerts the demo admin. */
 async function seedAdminSelfChange(services: Services, tenantId: string, plan: CompanyPlan): Promise<void> {
@@ -32,6 +33,7 @@ async function seedAdminSelfChange(services: Services, tenantId: string, plan: C
 export async function seedDemoTenants(services: Services): Promise<void> {
   const plan = planLarkfield(services.clock());
   const larkfieldId = await writeCompany(services.pool, plan);
+  await insertLoginNotes(services.pool, larkfieldId, plan);
   await seedAdminSelfChange(services, larkfieldId, plan);
 
   const emptyTenant = await createTenant(services, {
