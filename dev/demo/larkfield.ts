@@ -104,6 +104,8 @@ function addFixedRequests(plan: CompanyPlan): void {
     ],
     'Jonas Weber': [planVacation(0, 5), planVacation(16, 3)],
     'Leila Haddad': [planVacation(3, 2)],
+    'Marcus Bell': [planVacation(0, 2), planVacation(9, 3)],
+    'Ingrid Berg': [planVacation(2, 1), planVacation(14, 2)],
     'Sofia Rossi': [planVacation(28, 2, { status: 'cancelled', createdDay: -5 })],
     'Hana Sato': [
       planVacation(7, 2),

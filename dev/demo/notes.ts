@@ -14,36 +14,36 @@ const NOTES_BY_AUTHOR: Record<string, Note[]> = {
     ],
     [
       'Priya Raman',
-      -16,
+      -16.1,
       'Would like to present the platform roadmap to the board herself. Say yes, and offer a rehearsal.',
     ],
-    ['Priya Raman', -58, 'No meetings before 9:30 on school days.'],
-    ['Hana Sato', -5, 'I turned down her week off because of the release. Approve the new dates quickly.'],
+    ['Priya Raman', -57.85, 'No meetings before 9:30 on school days.'],
+    ['Hana Sato', -4.95, 'I turned down her week off because of the release. Approve the new dates quickly.'],
     [
       'Hana Sato',
-      -41,
+      -40.8,
       'Happy as an architect and does not want a team. Her next step is owning the technical strategy, so bring her into planning.',
     ],
-    ['Tomás Ferreira', -9, 'Mobile is one senior engineer short. Raise it with Ruth.'],
+    ['Tomás Ferreira', -8.9, 'Mobile is one senior engineer short. Raise it with Ruth.'],
     [
       'Kwame Mensah',
-      -23,
+      -23.05,
       'The release checks take four days and he thinks they could take one. He needs two people from Platform for a month. Talk to Priya.',
     ],
-    ['Ingrid Berg', -33, 'Send her the research budget before planning.'],
+    ['Ingrid Berg', -32.93, 'Send her the research budget before planning.'],
   ],
   'Noor Siddiqui': [
     [
       'Theo Marchetti',
-      -3,
+      -2.9,
       'Ready to run the next pay review himself. Walk through the ranges together first.',
     ],
     [
       'Δήμητρα Παπαδοπούλου',
-      -12,
+      -12.05,
       'Over fifty direct reports is too many. She agrees, and has four team leads in mind.',
     ],
-    ['Amara Okafor', -27, 'Asked for a senior career path that does not require managing people.'],
+    ['Amara Okafor', -26.8, 'Asked for a senior career path that does not require managing people.'],
   ],
 };
 
