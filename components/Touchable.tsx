@@ -30,6 +30,7 @@ export function Touchable({
   ignoresSecondTap,
   onPress,
   onKeyDown,
+  tabIndex,
   ...pressableProps
 }: TouchableProps): ReactElement {
   // react-native-web handles Space only for buttons, and Enter for every role except links.
@@ -56,6 +57,8 @@ export function Touchable({
       disabled={disabled}
       onPress={handlePress}
       onKeyDown={Platform.OS === 'web' ? handleKeyDown : undefined}
+      // On Android a negative index also removes the click action that screen readers use.
+      tabIndex={Platform.OS === 'web' ? tabIndex : undefined}
       className={`min-h-target min-w-target active:opacity-70 web:select-none ${disabled ? '' : HOVER_CLASSES} ${className}`}
       {...pressableProps}
     />
