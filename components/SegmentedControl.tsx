@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { ContentSizedContext } from '@/context/ContentSizedContext';
 import type { Choice, ChoiceValue } from '@/types/choice';
 import { formatChoiceLabel } from '@/utils/choices';
 import { moveFocusWithinGroup } from '@/utils/keyboardNavigation';
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
   className = '',
 }: SegmentedControlProps<Value>): ReactElement {
   const isTabList = role === 'tablist';
+  const isContentSized = useContext(ContentSizedContext);
   return (
     <View
       role={role}
@@ -42,7 +44,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
             onKeyDown={moveFocusWithinGroup}
-            className="max-w-full grow rounded-control p-[3px]"
+            className={`max-w-full rounded-control p-[3px] ${isContentSized ? '' : 'grow'}`}
           >
             <View
               className={`grow justify-center rounded-chip border px-2.5 py-1 sm:px-3.5 ${isSelected ? 'border-border bg-raised' : 'border-inset bg-inset'}`}
