@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { CardRow } from '@/components/home/CardRow';
 import { NextTimeOffCard } from '@/components/home/NextTimeOffCard';
@@ -31,7 +32,7 @@ function getGreeting(now: Date): string {
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { firstName, role, tenant } = useSignedInWorker();
   const today = useToday();
-  const isPhone = useLayout() === 'phone';
+  const layout = useLayout();
   const greeting = useClockValue(getGreeting);
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const approvalCount = useInboxCounts().approval;
@@ -64,27 +65,23 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
     return isSetupNext ? <SetupCard steps={setupSteps} /> : <PendingApprovalsCard />;
   }
 
+  const requestButton = (
+    <WriteButton icon="add" label="Request time off" onPress={() => navigation.navigate('TimeOffRequest')} />
+  );
+
   return (
-    <Screen
-      {...screenProps}
-      actions={
-        <WriteButton
-          icon="add"
-          label="Request time off"
-          onPress={() => navigation.navigate('TimeOffRequest')}
-        />
-      }
-    >
-      {isPhone ? (
-        <>
-          {renderHighlight()}
-          <BalanceCard />
-        </>
-      ) : (
+    <Screen {...screenProps} actions={layout !== 'phone' && requestButton}>
+      {layout === 'phone' && requestButton}
+      {layout === 'tabletLandscape' ? (
         <CardRow firstFlexGrow={6}>
           <BalanceCard />
           {renderHighlight()}
         </CardRow>
+      ) : (
+        <View className="gap-4">
+          {renderHighlight()}
+          <BalanceCard />
+        </View>
       )}
       <CardRow>
         <UnreadCard />

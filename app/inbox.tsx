@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { ApprovalList } from '@/components/inbox/ApprovalList';
 import { BulkApprovalList } from '@/components/inbox/BulkApprovalList';
 import { DenyDialog } from '@/components/inbox/DenyDialog';
+import { InboxHeaderActions } from '@/components/inbox/InboxHeaderActions';
 import { InboxItemList } from '@/components/inbox/InboxItemList';
 import { RequestPane } from '@/components/inbox/RequestPane';
 import { useInboxActions } from '@/components/inbox/useInboxActions';
 import { useOpenRequest } from '@/components/inbox/useOpenRequest';
 import { InlineMessage } from '@/components/InlineMessage';
-import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SplitView } from '@/components/SplitView';
@@ -18,7 +17,6 @@ import { idField } from '@/domain/api/fields';
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@/domain/api/inbox';
 import { useDecisions, usePendingApprovals } from '@/hooks/approvals';
 import { useInboxCounts } from '@/hooks/inbox';
-import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { TabScreenProps } from '@/types/navigation';
@@ -38,7 +36,6 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const layout = useLayout();
   const isPhone = layout === 'phone';
   const isListNarrow = layout === 'tabletPortrait';
-  const offlineReason = useOfflineReason();
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const approvalsQuery = usePendingApprovals();
   const actions = useInboxActions();
@@ -103,24 +100,12 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
     />
   );
   const listActions = (
-    <>
-      {segment === 'approval' && counts.approval > 1 && (
-        <Pill
-          icon="checkbox-outline"
-          label="Select several"
-          selected={isSelecting}
-          disabled={Boolean(offlineReason)}
-          onPress={() => setIsSelecting(!isSelecting)}
-        />
-      )}
-      <Pill
-        icon="checkmark-done-outline"
-        label="Mark all read"
-        disabled={Boolean(offlineReason)}
-        onPress={actions.markAllRead}
-      />
-      {offlineReason && <AppText variant="caption">{offlineReason}</AppText>}
-    </>
+    <InboxHeaderActions
+      canSelect={segment === 'approval' && counts.approval > 1}
+      isSelecting={isSelecting}
+      onToggleSelecting={() => setIsSelecting(!isSelecting)}
+      onMarkAllRead={actions.markAllRead}
+    />
   );
 
   return (
@@ -157,7 +142,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
             icon="file-tray-outline"
             tone="neutral"
             title="Nothing open"
-            message="Choose an item to see what it is about."
+            message="The details of a request show here when you open it."
           />
         }
         backLabel={`Back to ${SEGMENT_LABELS[segment]}`}

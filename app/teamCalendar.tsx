@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { HolidayList } from '@/components/timeOff/HolidayList';
 import { PeriodStepper } from '@/components/timeOff/PeriodStepper';
 import { TimelineHeader } from '@/components/timeOff/TimelineHeader';
-import { TimelineRow } from '@/components/timeOff/TimelineRow';
+import { TimelineLegend, TimelineRow } from '@/components/timeOff/TimelineRow';
 import { useTimelineLayout } from '@/components/timeOff/useTimelineLayout';
 import {
   addDays,
@@ -117,6 +117,7 @@ export function TeamCalendarScreen({ navigation }: StackScreenProps<'TeamCalenda
             onRefresh={refetchVisibleQueries}
           />
         </View>
+        {Boolean(query.data?.items.length) && <TimelineLegend />}
       </Card>
     </Screen>
   );

@@ -18,7 +18,14 @@ const VARIANT_CLASSES = {
   captionStrong: 'font-body-medium text-xs leading-[1.125rem]',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+/** For a caption in a container of fixed size. Browsers ignore `maxFontSizeMultiplier`, hence the classes. */
+export const SIZE_LIMITED_CAPTION_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.2,
+  className: 'web:!text-[length:min(0.75rem,14px)] web:!leading-[18px]',
+};
+
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, section: 2 };
 

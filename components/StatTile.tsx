@@ -5,19 +5,27 @@ import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/tokens';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 
-const MIN_WIDTH = 120;
+const DEFAULT_MIN_WIDTH = 120;
 
 interface StatTileProps {
   value: string;
   label: string;
   valueColor?: ColorName;
+  minWidth?: number;
   selected?: boolean;
   onPress?: () => void;
 }
 
 /** Tiles share the width of a `flex-row flex-wrap gap-3` parent. */
-export function StatTile({ value, label, valueColor, selected, onPress }: StatTileProps): ReactElement {
-  const flexBasis = useTextScaledLength(MIN_WIDTH);
+export function StatTile({
+  value,
+  label,
+  valueColor,
+  minWidth = DEFAULT_MIN_WIDTH,
+  selected,
+  onPress,
+}: StatTileProps): ReactElement {
+  const flexBasis = useTextScaledLength(minWidth);
   const tileProps = {
     style: { flexBasis },
     'aria-label': `${value} ${label}`,

@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FormSubmission } from '@/hooks/useFormSubmission';
-import { useOfflineReason } from '@/hooks/useIsOnline';
+import { useIsOnline, useOfflineReason } from '@/hooks/useIsOnline';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 
+/** Says why the buttons above it are disabled, while offline. */
+export function OfflineCaption(): ReactElement | null {
+  const offlineReason = useOfflineReason();
+  if (!offlineReason) return null;
+  return (
+    <AppText variant="caption" className="text-center">
+      {offlineReason}
+    </AppText>
+  );
+}
+
 /** A button that starts or leads to a write. Offline it is disabled and says why. */
 export function WriteButton({ disabled, className = '', ...buttonProps }: ButtonProps): ReactElement {
-  const offlineReason = useOfflineReason();
+  const isOnline = useIsOnline();
   return (
     <View className={`gap-1 ${className}`}>
-      <Button {...buttonProps} disabled={disabled || offlineReason !== null} />
-      {offlineReason && (
-        <AppText variant="caption" className="text-center">
-          {offlineReason}
-        </AppText>
-      )}
+      <Button {...buttonProps} disabled={disabled || !isOnline} />
+      <OfflineCaption />
     </View>
   );
 }

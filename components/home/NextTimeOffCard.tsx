@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
-import { QueryPlaceholder } from '@/components/QueryContent';
-import { Skeleton } from '@/components/Skeleton';
 import { parseDate } from '@/domain/rules/dates';
+import { formatCount } from '@/domain/rules/text';
 import { formatRequestSummary } from '@/domain/rules/timeOff';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
 import { HighlightCard } from './HighlightCard';
+import { HighlightPlaceholder } from './HighlightPlaceholder';
 import { useUpcomingRequests } from './useUpcomingRequests';
+
+const TITLE = 'Your next time off';
 
 function formatCountdown(startDate: string, today: string): string {
   const dayCount = parseDate(startDate).diff(parseDate(today), 'days');
@@ -19,14 +21,13 @@ export function NextTimeOffCard(): ReactElement {
   const today = useToday();
   const { openTab } = useAppNavigation();
   const { query, requests } = useUpcomingRequests();
-  if (!query.data)
-    return <QueryPlaceholder query={query} skeleton={<Skeleton className="min-h-52 grow" />} />;
+  if (!query.data) return <HighlightPlaceholder title={TITLE} query={query} />;
 
   const nextRequest = requests.find(({ status }) => status === 'approved');
   const pendingCount = requests.filter(({ status }) => status === 'pending').length;
   return (
     <HighlightCard
-      title="Your next time off"
+      title={TITLE}
       figure={nextRequest ? formatCountdown(nextRequest.startDate, today) : 'None yet'}
       caption={nextRequest ? formatRequestSummary(nextRequest, today) : 'Approved days off count down here'}
       actionLabel="Open"
@@ -34,7 +35,7 @@ export function NextTimeOffCard(): ReactElement {
     >
       {pendingCount > 0 && (
         <AppText variant="label" color="onFill">
-          {pendingCount} pending approval
+          {formatCount(pendingCount, 'request')} pending
         </AppText>
       )}
     </HighlightCard>

@@ -1,13 +1,14 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
-import { QueryPlaceholder } from '@/components/QueryContent';
-import { Skeleton } from '@/components/Skeleton';
 import { formatCount } from '@/domain/rules/text';
 import { useInboxSummary } from '@/hooks/inbox';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClockValue } from '@/hooks/useToday';
 import { HighlightCard } from './HighlightCard';
+import { HighlightPlaceholder } from './HighlightPlaceholder';
+
+const TITLE = 'Pending approvals';
 
 function describeWait(oldestCreatedAt: string | null | undefined, now: Date): string {
   if (!oldestCreatedAt) return 'Nobody is waiting for you';
@@ -23,10 +24,10 @@ export function PendingApprovalsCard(): ReactElement {
   const query = useInboxSummary();
   const approvals = query.data?.pendingApprovals;
   const caption = useClockValue((now) => describeWait(approvals?.oldestCreatedAt, now));
-  if (!approvals) return <QueryPlaceholder query={query} skeleton={<Skeleton className="min-h-52 grow" />} />;
+  if (!approvals) return <HighlightPlaceholder title={TITLE} query={query} />;
   return (
     <HighlightCard
-      title="Pending approvals"
+      title={TITLE}
       figure={approvals.count}
       caption={caption}
       actionLabel={approvals.count > 0 ? 'Review' : 'Open'}

@@ -85,7 +85,7 @@ export function BulkApprovalList({
       />
       <FormFooter onCancel={onClose} error={isOverLimit ? `Choose up to ${MAX_PAGE_SIZE} at a time` : null}>
         <WriteButton
-          label={`Approve ${selection.length}`}
+          label={selection.length > 0 ? `Approve ${selection.length}` : 'Approve'}
           disabled={selection.length === 0 || isOverLimit}
           loading={controls.approvingIds.length > 0}
           onPress={approveSelection}

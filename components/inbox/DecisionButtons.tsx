@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
-import { WriteButton } from '@/components/WriteButton';
+import { OfflineCaption } from '@/components/WriteButton';
 import type { Approval } from '@/domain/api/approvals';
 import { formatDateRange } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
 import type { Decisions } from '@/hooks/approvals';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 
 const MIN_BUTTON_WIDTH = 104;
@@ -29,26 +32,30 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactElement {
   const dates = formatDateRange(approval.startDate, approval.endDate, useToday());
   const nameSuffix = inList ? `: ${formatFullName(approval.requester)}, ${dates}` : '';
+  const isDisabled = !useIsOnline() || disabled;
   const isApproving = controls.approvingIds.includes(approval.id);
   return (
-    <Columns minWidth={MIN_BUTTON_WIDTH}>
-      <WriteButton
-        label="Deny"
-        aria-label={`Deny${nameSuffix}`}
-        variant={inList ? 'outline' : 'outlineDanger'}
-        disabled={disabled || isApproving}
-        ignoresSecondTap
-        onPress={() => controls.startDenial(approval)}
-      />
-      <WriteButton
-        label="Approve"
-        aria-label={`Approve${nameSuffix}`}
-        variant={inList ? 'outlinePrimary' : 'primary'}
-        disabled={disabled}
-        loading={isApproving}
-        ignoresSecondTap
-        onPress={() => controls.approve([approval])}
-      />
-    </Columns>
+    <View className="gap-1">
+      <Columns minWidth={MIN_BUTTON_WIDTH}>
+        <Button
+          label="Deny"
+          aria-label={`Deny${nameSuffix}`}
+          variant={inList ? 'outline' : 'outlineDanger'}
+          disabled={isDisabled || isApproving}
+          ignoresSecondTap
+          onPress={() => controls.startDenial(approval)}
+        />
+        <Button
+          label="Approve"
+          aria-label={`Approve${nameSuffix}`}
+          variant={inList ? 'outlinePrimary' : 'primary'}
+          disabled={isDisabled}
+          loading={isApproving}
+          ignoresSecondTap
+          onPress={() => controls.approve([approval])}
+        />
+      </Columns>
+      <OfflineCaption />
+    </View>
   );
 }

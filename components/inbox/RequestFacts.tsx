@@ -10,6 +10,9 @@ import { formatCount } from '@/domain/rules/text';
 import { formatHours } from '@/domain/rules/timeOff';
 import { useToday } from '@/hooks/useToday';
 
+// In a narrow pane the dates take a row of their own, and the two figures share the next.
+const DATES_TILE_WIDTH = 220;
+
 export function RequestFacts({ approval }: { approval: Approval }): ReactElement {
   const today = useToday();
   const { startDate, endDate, totalHours, balance, comment, decisionReason } = approval;
@@ -22,8 +25,10 @@ export function RequestFacts({ approval }: { approval: Approval }): ReactElement
       {isPending && approval.extendsPastExit && (
         <InlineMessage tone="warning" message="Some of these days fall on or after their exit date." />
       )}
+      {decisionReason ? <Fact label="Reason for the decision" value={decisionReason} /> : null}
       <View className="flex-row flex-wrap gap-3">
         <StatTile
+          minWidth={DATES_TILE_WIDTH}
           value={formatDateRange(startDate, endDate, today, 'MMM')}
           label={`${approval.typeName} · ${formatCount(countWeekdays(startDate, endDate), 'weekday')}`}
         />
@@ -37,7 +42,6 @@ export function RequestFacts({ approval }: { approval: Approval }): ReactElement
       </View>
       {balance && <BalanceBar balance={balance} requestHours={isPending ? totalHours : undefined} />}
       {comment ? <Fact label="Comment" value={comment} /> : null}
-      {decisionReason ? <Fact label="Reason for the decision" value={decisionReason} /> : null}
     </>
   );
 }

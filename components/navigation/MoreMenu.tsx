@@ -22,6 +22,11 @@ export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactEl
   const worker = useSignedInWorker();
   const { openTab, openWorkerProfile, openNotes } = useAppNavigation();
 
+  function closeAndNavigate(navigate: () => void): void {
+    onClose();
+    navigate();
+  }
+
   return (
     <Dialog visible={visible} title="More" subtitle={worker.tenant.name} onClose={onClose}>
       <View>
@@ -31,20 +36,14 @@ export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactEl
           subtitle={formatFullName(worker)}
           leading={<Avatar person={worker} />}
           chevron
-          onPress={() => {
-            onClose();
-            openWorkerProfile(worker.id);
-          }}
+          onPress={() => closeAndNavigate(() => openWorkerProfile(worker.id))}
         />
         {hasRoleAtLeast(worker.role, 'manager') && (
           <ListRow
             title="My Notes"
             leading={<IconTile icon="document-text-outline" />}
             chevron
-            onPress={() => {
-              onClose();
-              openNotes();
-            }}
+            onPress={() => closeAndNavigate(openNotes)}
           />
         )}
         {tabNames.map((name) => (
@@ -53,10 +52,7 @@ export function MoreMenu({ visible, tabNames, onClose }: MoreMenuProps): ReactEl
             title={TABS[name].label}
             leading={<IconTile icon={TABS[name].icon} />}
             chevron
-            onPress={() => {
-              onClose();
-              openTab(name);
-            }}
+            onPress={() => closeAndNavigate(() => openTab(name))}
           />
         ))}
       </View>

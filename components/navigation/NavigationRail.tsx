@@ -25,7 +25,7 @@ export function NavigationRail({ activeTab }: { activeTab: TabName | 'Notes' }):
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
       <ScrollView
-        className="w-[5.5rem]"
+        className="w-[88px]"
         contentContainerClassName="grow px-2 py-5"
         showsVerticalScrollIndicator={false}
       >

@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText, SIZE_LIMITED_CAPTION_PROPS } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
-import { useLayout } from '@/hooks/useLayout';
 import type { TabDefinition } from './tabs';
-
-const MAX_LABEL_SCALE = 1.2;
-// Browsers ignore `maxFontSizeMultiplier`. There the rail widens with the text, but the bottom bar cannot.
-const BOTTOM_BAR_LABEL_CLASSES = 'web:!text-[length:min(0.75rem,14px)] web:!leading-[18px]';
 
 interface TabButtonProps extends TabDefinition, Omit<TouchableProps, 'children'> {
   isActive: boolean;
@@ -22,7 +17,6 @@ export function TabButton({
   className = '',
   ...touchableProps
 }: TabButtonProps): ReactElement {
-  const isPhone = useLayout() === 'phone';
   const color = isActive ? 'primary' : 'muted';
   return (
     <Touchable
@@ -33,13 +27,7 @@ export function TabButton({
       {...touchableProps}
     >
       <Icon name={icon} size={24} color={color} />
-      <AppText
-        variant={isActive ? 'captionStrong' : 'caption'}
-        color={color}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        numberOfLines={1}
-        className={isPhone ? BOTTOM_BAR_LABEL_CLASSES : ''}
-      >
+      <AppText {...SIZE_LIMITED_CAPTION_PROPS} variant={isActive ? 'captionStrong' : 'caption'} color={color}>
         {label}
       </AppText>
       {Badge && (

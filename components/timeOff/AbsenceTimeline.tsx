@@ -13,22 +13,16 @@ interface AbsenceTimelineProps {
   range: DateRange;
   workers: AbsentWorker[];
   holidays: Holiday[];
-  onPressWorker?: (workerId: string) => void;
 }
 
 /** A grid of workers by weekdays, with a bar for each absence and public holiday. */
-export function AbsenceTimeline({
-  range,
-  workers,
-  holidays,
-  onPressWorker,
-}: AbsenceTimelineProps): ReactElement {
+export function AbsenceTimeline({ range, workers, holidays }: AbsenceTimelineProps): ReactElement {
   const layout = useTimelineLayout(range);
   return (
     <View onLayout={layout.onLayout}>
       <TimelineHeader layout={layout} holidays={holidays} />
       {workers.map((worker) => (
-        <TimelineRow key={worker.id} {...{ worker, holidays, layout, onPressWorker }} />
+        <TimelineRow key={worker.id} worker={worker} holidays={holidays} layout={layout} />
       ))}
       <HolidayList holidays={holidays} />
     </View>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import type { BalancesQuery } from '@/hooks/timeOff';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { BalanceTile } from './BalanceTile';
 
 interface BalanceTilesProps {
@@ -13,12 +16,22 @@ interface BalanceTilesProps {
 }
 
 export function NoGrantState(): ReactElement {
+  const isAdmin = useSignedInWorker().role === 'admin';
+  const { openTab } = useAppNavigation();
   return (
     <EmptyState
       icon="calendar-clear-outline"
       title="No time off granted"
       message="An administrator grants hours for each type and year."
-    />
+    >
+      {isAdmin && (
+        <Button
+          variant="outline"
+          label="Open grants"
+          onPress={() => openTab('Admin', { section: 'grants' })}
+        />
+      )}
+    </EmptyState>
   );
 }
 

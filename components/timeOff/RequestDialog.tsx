@@ -20,7 +20,7 @@ import { showToast } from '@/utils/toast';
 import { describeRequestProgress } from './RequestList';
 import { RequestStatusChip } from './RequestStatusChip';
 
-function RequestFacts({ request }: { request: TimeOffRequest }): ReactElement {
+function RequestDetails({ request }: { request: TimeOffRequest }): ReactElement {
   const weekdayCount = countWeekdays(request.startDate, request.endDate);
   return (
     <>
@@ -93,7 +93,7 @@ export function RequestDialog({ request, placeholder, onClose }: RequestDialogPr
         )
       }
     >
-      {request ? <RequestFacts request={request} /> : placeholder}
+      {request ? <RequestDetails request={request} /> : placeholder}
       {request?.status === 'approved' && !canCancelRequest(request, today) && (
         <AppText variant="caption">Approved time off can only be cancelled before its start date.</AppText>
       )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
+import { StatusChip } from '@/components/StatusChip';
 import { Touchable } from '@/components/Touchable';
 import type { Holiday } from '@/domain/api/holidays';
 import type { AbsentWorker } from '@/domain/api/timeOff';
@@ -19,6 +20,11 @@ const BAR_HEIGHT = 28;
 const MIN_LABELED_BAR_WIDTH = 74;
 const MIN_ICON_BAR_WIDTH = 13;
 
+const ABSENCE_MARKERS = {
+  approved: { ...STATUS_MARKERS.approved, label: 'Away' },
+  pending: STATUS_MARKERS.pending,
+};
+
 // As on the server, locations match whatever their case, accents and punctuation.
 const locationCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 
@@ -33,11 +39,12 @@ interface TimelineRowProps {
 
 function listAbsenceBars({ absences }: AbsentWorker): Bar[] {
   return absences.map(({ status, hoursPerDay, ...absence }) => {
-    const label = status === 'pending' ? 'Pending' : 'Away';
+    const marker = ABSENCE_MARKERS[status === 'pending' ? 'pending' : 'approved'];
+    const isPartDay = hoursPerDay < DEFAULT_HOURS_PER_DAY;
     return {
       ...absence,
-      ...STATUS_MARKERS[status],
-      label: hoursPerDay < DEFAULT_HOURS_PER_DAY ? `${label} ${formatHours(hoursPerDay)} a day` : label,
+      ...marker,
+      label: isPartDay ? `${marker.label} ${formatHours(hoursPerDay)} a day` : marker.label,
     };
   });
 }
@@ -67,6 +74,17 @@ function TimelineBar({ bar, layout }: { bar: Bar; layout: TimelineLayout }): Rea
           width >= MIN_ICON_BAR_WIDTH && <Icon name={bar.icon} color={bar.tone} size={13} />
         )}
       </View>
+    </View>
+  );
+}
+
+/** Explains the icons of bars that are too short for their label. */
+export function TimelineLegend(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row flex-wrap gap-2">
+      {Object.values(ABSENCE_MARKERS).map((marker) => (
+        <StatusChip key={marker.label} {...marker} />
+      ))}
     </View>
   );
 }

@@ -1,13 +1,11 @@
-import uniqBy from 'lodash/uniqBy';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { DateField } from '@/components/DateField';
 import { FormDecimalField } from '@/components/form/FormDecimalField';
-import { FormSelect } from '@/components/form/FormSelect';
 import { FormTextField } from '@/components/form/FormTextField';
-import { MAX_COMMENT_LENGTH, type Balance } from '@/domain/api/timeOff';
+import { MAX_COMMENT_LENGTH } from '@/domain/api/timeOff';
 import { moveStartDate } from '@/domain/rules/requestPreview';
 import { DEFAULT_HOURS_PER_DAY } from '@/domain/rules/timeOff';
 import type { RequestFormState } from './useRequestForm';
@@ -45,16 +43,11 @@ function RangeDateField({ state: { form, setRange }, name, label }: RangeDateFie
 
 interface RequestFieldsProps {
   state: RequestFormState;
-  /** Their active types are the choices. */
-  balances: Balance[];
+  typeField: ReactNode;
 }
 
-export function RequestFields({ state, balances }: RequestFieldsProps): ReactElement {
+export function RequestFields({ state, typeField }: RequestFieldsProps): ReactElement {
   const { control, trigger, formState } = state.form;
-  const typeOptions = uniqBy(balances, 'typeId')
-    .filter(({ isTypeActive }) => isTypeActive)
-    .map(({ typeId, typeName }) => ({ value: typeId, label: typeName }));
-
   const hoursPerDay = useWatch({ control, name: 'hoursPerDay' });
   const needsValidation = hoursPerDay !== DEFAULT_HOURS_PER_DAY || 'hoursPerDay' in formState.errors;
   useEffect(() => {
@@ -66,7 +59,7 @@ export function RequestFields({ state, balances }: RequestFieldsProps): ReactEle
   return (
     <Card className="grow gap-4">
       <Columns>
-        <FormSelect control={control} name="typeId" label="Type" options={typeOptions} />
+        {typeField}
         <FormDecimalField
           control={control}
           name="hoursPerDay"

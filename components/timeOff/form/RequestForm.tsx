@@ -10,6 +10,7 @@ import { RangePicker } from './RangePicker';
 import { RequestFields } from './RequestFields';
 import { RequestFooter } from './RequestFooter';
 import { RequestSummary } from './RequestSummary';
+import { TypeField } from './TypeField';
 import { useRequestForm } from './useRequestForm';
 
 interface RequestFormProps {
@@ -21,12 +22,14 @@ interface RequestFormProps {
 }
 
 export function RequestForm({ title, suggestion, currentBalances, onClose }: RequestFormProps): ReactElement {
-  const isWide = useLayout() === 'tabletLandscape';
+  const layout = useLayout();
+  const isWide = layout === 'tabletLandscape';
   const state = useRequestForm(suggestion);
   const { form, range, preview, isSubmitted, setRange } = state;
   const typeId = useWatch({ control: form.control, name: 'typeId' });
   const balances = [...currentBalances, ...state.balances];
   const typeName = balances.find((balance) => balance.typeId === typeId)?.typeName;
+  const typeField = <TypeField form={form} balances={balances} />;
 
   useEffect(() => {
     if (isSubmitted) onClose();
@@ -34,13 +37,15 @@ export function RequestForm({ title, suggestion, currentBalances, onClose }: Req
 
   return (
     <Screen title={title} onBack={onClose} footer={<RequestFooter state={state} onCancel={onClose} />}>
+      {/* A phone shows the other fields only after scrolling, and the type must not be missed. */}
+      {layout === 'phone' && typeField}
       <View className={`gap-4 ${isWide ? 'flex-row' : ''}`}>
         <View className={`gap-4 ${isWide ? 'flex-[2] flex-col-reverse justify-end' : ''}`}>
           <RangePicker range={range} initialDate={suggestion.startDate} onChange={setRange} />
           <RequestSummary typeName={typeName} range={range} preview={preview} />
         </View>
         <View className={isWide ? 'flex-1' : ''}>
-          <RequestFields state={state} balances={balances} />
+          <RequestFields state={state} typeField={layout !== 'phone' && typeField} />
         </View>
       </View>
       <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !isSubmitted} />
