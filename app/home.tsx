@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ButtonProps } from '@/components/Button';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { CardRow } from '@/components/home/CardRow';
 import { NextTimeOffCard } from '@/components/home/NextTimeOffCard';
@@ -65,13 +66,20 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
     return isSetupNext ? <SetupCard steps={setupSteps} /> : <PendingApprovalsCard />;
   }
 
-  const requestButton = (
-    <WriteButton icon="add" label="Request time off" onPress={() => navigation.navigate('TimeOffRequest')} />
-  );
+  function renderRequestButton(variant: ButtonProps['variant']): ReactElement {
+    return (
+      <WriteButton
+        variant={variant}
+        icon="add"
+        label="Request time off"
+        onPress={() => navigation.navigate('TimeOffRequest')}
+      />
+    );
+  }
 
   return (
-    <Screen {...screenProps} actions={layout !== 'phone' && requestButton}>
-      {layout === 'phone' && requestButton}
+    <Screen {...screenProps} actions={layout !== 'phone' && renderRequestButton('primary')}>
+      {layout === 'phone' && renderRequestButton(role === 'employee' ? 'primary' : 'outlinePrimary')}
       {layout === 'tabletLandscape' ? (
         <CardRow firstFlexGrow={6}>
           <BalanceCard />
@@ -79,8 +87,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         </CardRow>
       ) : (
         <View className="gap-4">
-          {renderHighlight()}
+          {role !== 'employee' && renderHighlight()}
           <BalanceCard />
+          {role === 'employee' && renderHighlight()}
         </View>
       )}
       <CardRow>

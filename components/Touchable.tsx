@@ -16,7 +16,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
   /** The state of a toggle button, which browsers and devices expose through different props. */
   selected?: boolean;
-  /** For a write that can appear under the finger between the two taps of a double tap. */
+  /** For a control that can appear under the finger between the two taps of a double tap. */
   ignoresSecondTap?: boolean;
   ref?: Ref<View>;
 }

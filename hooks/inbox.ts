@@ -9,7 +9,7 @@ import {
 } from '@/domain/api/inbox';
 import type { Page } from '@/domain/api/pagination';
 import { buildTargetPath } from '@/domain/rules/inbox';
-import { updateCachedItems } from '@/lib/queryClient';
+import { buildQueryKey, invalidateRoutes, updateCachedItems } from '@/lib/queryClient';
 import { useIsOnline } from './useIsOnline';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
 import { usePagedRouteQuery, useRouteQuery, type PagedQueryResult, type ReadOptions } from './useRouteQuery';
@@ -38,13 +38,18 @@ export function useInboxItems(
 
 export function useUpdateInboxItem(): RouteMutation<typeof updateInboxItem> {
   const queryClient = useQueryClient();
+  const invalidateLists = (): void => invalidateRoutes(queryClient, [listInboxItems]);
   return useRouteMutation(updateInboxItem, {
-    invalidates: [getInboxSummary, listInboxItems],
-    // The row changes at once, since a long list refetches its pages one after another.
-    onSuccess(savedItem) {
+    invalidates: [getInboxSummary],
+    onError: invalidateLists,
+    // The row is updated in the cache, since a refetch requests every loaded page.
+    onSuccess(savedItem, { body }) {
       updateCachedItems<InboxItem>(queryClient, listInboxItems, (items) =>
         items.map((item) => (item.id === savedItem.id ? savedItem : item)).filter((item) => !item.dismissed),
       );
+      // A restored row is no longer in the cache, and a fetch in flight may predate the write.
+      const isListFetching = queryClient.isFetching({ queryKey: buildQueryKey(listInboxItems) }) > 0;
+      if (body.dismissed === false || isListFetching) invalidateLists();
     },
   });
 }

@@ -34,3 +34,15 @@ export function useFocusReturn(): void {
     [previousElement],
   );
 }
+
+/** Focuses the referenced view when `rowCount` falls and the focus was lost with the removed row. */
+export function useFocusAfterRemoval(rowCount: number): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  const previousRowCount = useRef(rowCount);
+  useEffect(() => {
+    const isFocusLost = Platform.OS === 'web' && document.activeElement === document.body;
+    if (isFocusLost && rowCount < previousRowCount.current) ref.current?.focus();
+    previousRowCount.current = rowCount;
+  }, [rowCount]);
+  return ref;
+}

@@ -10,9 +10,11 @@ interface TypedNumber {
   parseError?: string;
 }
 
-function readTypedNumber(text: string): TypedNumber {
+function readTypedNumber(text: string, suffix?: string): TypedNumber {
   if (!text.trim()) return { text, value: null };
-  const result = parseTypedDecimal(text);
+  const trimmedText = text.trim();
+  const hasSuffix = suffix && trimmedText.toLowerCase().endsWith(suffix.toLowerCase());
+  const result = parseTypedDecimal(hasSuffix ? trimmedText.slice(0, -suffix.length) : text);
   return result.success ? { text, value: result.value } : { text, value: NaN, parseError: result.message };
 }
 
@@ -35,7 +37,7 @@ export function FormDecimalField<Input extends FieldValues, Output>({
   const showsError = fieldState.invalid || !isEditing;
 
   function handleChangeText(text: string): void {
-    const typedNumber = readTypedNumber(text);
+    const typedNumber = readTypedNumber(text, textFieldProps.suffix);
     setIsEditing(true);
     setLastTyped(typedNumber);
     onChange(typedNumber.value);

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import type { PendingApproval } from '@/domain/api/approvals';
 import { formatFullName } from '@/domain/rules/names';
 import type { PendingApprovalsQuery } from '@/hooks/approvals';
+import { useFocusAfterRemoval } from '@/hooks/useBrowserFocus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { ApprovalSummary } from './ApprovalSummary';
@@ -41,6 +42,7 @@ function ApprovalCard({
             <Touchable
               selected={isOpen}
               disabled={isSwiping}
+              ignoresSecondTap
               onPress={() => onOpenRequest(approval.id)}
               className={`flex-1 rounded-control pb-2.5 pl-4 pt-3.5 web:-outline-offset-2 ${approval.read ? 'pr-4' : 'pr-0'}`}
             >
@@ -82,14 +84,17 @@ export function ApprovalList({
   ...cardProps
 }: SharedCardProps & { query: PendingApprovalsQuery }): ReactElement {
   const refetchVisibleQueries = useRefetchVisibleQueries();
+  const listRef = useFocusAfterRemoval(query.data?.total ?? 0);
   return (
-    <QueryList
-      query={query}
-      separator="gap"
-      getKey={({ id }) => id}
-      empty={<NoApprovalsState />}
-      onRefresh={refetchVisibleQueries}
-      renderItem={(approval) => <ApprovalCard key={approval.id} approval={approval} {...cardProps} />}
-    />
+    <View ref={listRef} tabIndex={-1} className="flex-1 web:outline-none">
+      <QueryList
+        query={query}
+        separator="gap"
+        getKey={({ id }) => id}
+        empty={<NoApprovalsState />}
+        onRefresh={refetchVisibleQueries}
+        renderItem={(approval) => <ApprovalCard key={approval.id} approval={approval} {...cardProps} />}
+      />
+    </View>
   );
 }

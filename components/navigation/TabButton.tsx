@@ -23,6 +23,7 @@ export function TabButton({
       // The label cannot grow far, so iOS shows it enlarged on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
+      ignoresSecondTap
       className={`items-center justify-center gap-0.5 rounded-control py-2 ${className}`}
       {...touchableProps}
     >

@@ -13,7 +13,7 @@ function HoursForm() {
   const form = useSchemaForm(schema, { hours: 8 });
   return (
     <>
-      <FormDecimalField control={form.control} name="hours" label="Hours" />
+      <FormDecimalField control={form.control} name="hours" label="Hours" suffix="h" />
       <Button label="Save" onPress={form.handleSubmit((values) => onSubmit(values))} />
       <Button label="Reset" onPress={() => form.reset()} />
     </>
@@ -26,8 +26,8 @@ async function submitHours(text: string) {
   await pressControl('Save');
 }
 
-test('submits a decimal comma as a number', async () => {
-  await submitHours('7,5');
+test.each(['7,5', '7.5h', ' 7,5 H '])('submits "%s" as a number', async (text) => {
+  await submitHours(text);
 
   expect(onSubmit).toHaveBeenCalledWith({ hours: 7.5 });
 });
