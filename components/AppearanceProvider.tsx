@@ -1,8 +1,4 @@
 import '@/global.css';
-import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
-import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -11,11 +7,17 @@ import mapValues from 'lodash/mapValues';
 import { vars } from 'nativewind';
 import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
+import DMSans_600SemiBold from '@/assets/fonts/DMSans_600SemiBold.ttf';
+import DMSans_700Bold from '@/assets/fonts/DMSans_700Bold.ttf';
+import Poppins_400Regular from '@/assets/fonts/Poppins_400Regular.ttf';
+import Poppins_500Medium from '@/assets/fonts/Poppins_500Medium.ttf';
+import { ICON_FONT_SOURCE } from '@/components/Icon';
 import { FONT_FAMILIES, getColorVariable, PALETTES, type ColorScheme } from '@/constants/tokens';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useAppearanceStore, type AppearancePreference } from '@/store/appearance';
 
 const FONT_SOURCES = {
+  ...ICON_FONT_SOURCE,
   [FONT_FAMILIES.body]: Poppins_400Regular,
   [FONT_FAMILIES.bodyMedium]: Poppins_500Medium,
   [FONT_FAMILIES.heading]: DMSans_600SemiBold,

@@ -1,9 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
+import glyphMap from '@/assets/fonts/Ionicons.json';
+import iconFont from '@/assets/fonts/Ionicons.ttf';
 import type { ColorName } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of the Ionicons, write its name in the source and run `npm run fonts`. */
+export type IconName = keyof typeof glyphMap;
+
+const Ionicons = createIconSet(glyphMap, 'OrreryIcons', iconFont);
+
+export const ICON_FONT_SOURCE = Ionicons.font;
 
 interface IconProps {
   name: IconName;
