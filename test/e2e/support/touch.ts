@@ -5,18 +5,26 @@ import type { Locator, Page } from '@playwright/test';
 
 const FRAME_MS = 16;
 const REST_MS = 150;
+const DIRECTION_SIGNS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
 
 export interface Point {
   x: number;
   y: number;
 }
 type Target = Point | Locator;
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd';
+
+async function getBoundingBox(element: Locator) {
+  const box = await element.boundingBox();
+  if (!box) throw new Error(`${element} is not visible`);
+  return box;
+}
 
 export async function getCenter(target: Target): Promise<Point> {
   if ('x' in target) return target;
   // This also waits until the element has stopped moving.
   await target.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await target.boundingBox();
+  const { x, y, width, height } = await getBoundingBox(target);
   return { x: x + width / 2, y: y + height / 2 };
 }
 
@@ -26,7 +34,7 @@ export async function startTouch(page: Page, target: Target) {
   const session = await page.context().newCDPSession(page);
   let timestampMs = Date.now();
 
-  async function dispatchEvent(type, touchPoints: Point[], delayMs: number) {
+  async function dispatchEvent(type: TouchEventType, touchPoints: Point[], delayMs: number) {
     timestampMs += delayMs;
     await sleep(delayMs);
     await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: timestampMs / 1000 });
@@ -77,8 +85,8 @@ export async function longPress(page: Page, target: Target, { durationMs = 900 }
 /** Flicks across the middle 70% of the element. */
 export async function swipe(page: Page, element: Locator, direction: 'left' | 'right' | 'up' | 'down') {
   const { x, y } = await getCenter(element);
-  const { width, height } = await element.boundingBox();
-  const [signX, signY] = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] }[direction];
+  const { width, height } = await getBoundingBox(element);
+  const [signX, signY] = DIRECTION_SIGNS[direction];
   const offsetX = signX * width * 0.35;
   const offsetY = signY * height * 0.35;
   await flick(
