@@ -17,16 +17,18 @@ import { TenantEntryScreen } from './tenantEntry';
 import { usePendingLink } from './usePendingLink';
 
 const WorkerProfileScreen = createLazyScreen(
-  async () => (await import('./workerProfile')).WorkerProfileScreen,
+  async () => (await import('./everydayScreens')).WorkerProfileScreen,
   { preload: true },
 );
 const TimeOffRequestScreen = createLazyScreen(
-  async () => (await import('./timeOffScreens')).TimeOffRequestScreen,
+  async () => (await import('./everydayScreens')).TimeOffRequestScreen,
   { preload: true },
 );
-const TeamCalendarScreen = createLazyScreen(async () => (await import('./teamCalendar')).TeamCalendarScreen);
-const NotesScreen = createLazyScreen(async () => (await import('./notes')).NotesScreen);
-const AttentionScreen = createLazyScreen(async () => (await import('./attention')).AttentionScreen);
+const TeamCalendarScreen = createLazyScreen(
+  async () => (await import('./everydayScreens')).TeamCalendarScreen,
+);
+const NotesScreen = createLazyScreen(async () => (await import('./everydayScreens')).NotesScreen);
+const AttentionScreen = createLazyScreen(async () => (await import('./everydayScreens')).AttentionScreen);
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

@@ -8,12 +8,16 @@ import { useLayout } from '@/hooks/useLayout';
 import type { TabName, TabParamList } from '@/types/navigation';
 import { HomeScreen } from './home';
 
-const SwirlScreen = createLazyScreen(async () => (await import('./swirl')).SwirlScreen, { preload: true });
-const TimeOffScreen = createLazyScreen(async () => (await import('./timeOffScreens')).TimeOffScreen, {
+const SwirlScreen = createLazyScreen(async () => (await import('./everydayScreens')).SwirlScreen, {
   preload: true,
 });
-const InboxScreen = createLazyScreen(async () => (await import('./inbox')).InboxScreen, { preload: true });
-const SettingsScreen = createLazyScreen(async () => (await import('./settings')).SettingsScreen, {
+const TimeOffScreen = createLazyScreen(async () => (await import('./everydayScreens')).TimeOffScreen, {
+  preload: true,
+});
+const InboxScreen = createLazyScreen(async () => (await import('./everydayScreens')).InboxScreen, {
+  preload: true,
+});
+const SettingsScreen = createLazyScreen(async () => (await import('./everydayScreens')).SettingsScreen, {
   preload: true,
 });
 const AnalyticsScreen = createLazyScreen(async () => (await import('./analytics')).AnalyticsScreen);

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { ErrorState } from '@/components/ErrorState';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SkeletonRows } from '@/components/Skeleton';
+import { useDeferredLibraries } from '@/hooks/useDeferredLibraries';
 import { useRefresh, type RefreshHandler } from '@/hooks/useRefresh';
 
 // The list extends as far to each side as a ListRow's tint, which it would otherwise clip.
@@ -47,6 +47,7 @@ export function PagedList<Item>({
   onLoadMore,
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
+  const { FlashList } = useDeferredLibraries();
   const { isRefreshing, startRefresh } = useRefresh(onRefresh);
   // Columns are two gutters apart, and their rows match that.
   const gapClass = columnCount > 1 ? 'h-5' : 'h-3';

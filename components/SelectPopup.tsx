@@ -9,11 +9,12 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard, Platform, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import type { IDropdownRef } from 'react-native-element-dropdown';
 import { SelectOption, type SelectItem } from '@/components/SelectOption';
 import type { TouchableProps } from '@/components/Touchable';
 import { LISTBOX_PROPS } from '@/constants/accessibility';
 import { ModalCoverContext } from '@/context/ModalCoverContext';
+import { useDeferredLibraries } from '@/hooks/useDeferredLibraries';
 import { usePalette } from '@/hooks/usePalette';
 import type { Choice, ChoiceValue } from '@/types/choice';
 import { formatChoiceLabel } from '@/utils/choices';
@@ -45,6 +46,7 @@ export function SelectPopup<Value extends ChoiceValue>({
   onChange,
   renderTrigger,
 }: SelectPopupProps<Value>): ReactElement {
+  const { Dropdown } = useDeferredLibraries();
   const palette = usePalette();
   const windowSize = useWindowDimensions();
   const listId = useId();

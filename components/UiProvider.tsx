@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from '@/components/AppearanceProvider';
@@ -10,7 +10,7 @@ import { reportUserActivity } from '@/lib/userActivity';
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
   return (
     // Touch events bubble through the React tree, so this also receives those inside a modal.
-    <GestureHandlerRootView onTouchStart={reportUserActivity}>
+    <View className="flex-1" onTouchStart={reportUserActivity}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppearanceProvider>
@@ -19,6 +19,6 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement {
           </AppearanceProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -3,7 +3,10 @@ import uniqueId from 'lodash/uniqueId';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { QueryPlaceholder } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+const IDLE_POLL_INTERVAL_MS = 200;
 
 const preloadFunctions: ((queryClient: QueryClient) => Promise<void>)[] = [];
 
@@ -18,7 +21,7 @@ export function createLazyScreen<Props extends object>(
 ): ComponentType<Props> {
   const options = {
     queryKey: ['screen', uniqueId()],
-    queryFn: loadComponent,
+    queryFn: () => Promise.all([loadComponent(), import('@/lib/deferredLibraries')]),
     staleTime: Infinity,
     gcTime: Infinity,
     // A device has the code in its bundle, and needs no connection.
@@ -28,8 +31,14 @@ export function createLazyScreen<Props extends object>(
 
   return function LazyScreen(props: Props): ReactElement {
     const query = useQuery(options);
-    const Component = query.data;
-    if (Component) return <Component {...props} />;
+    if (query.data) {
+      const [Component, libraries] = query.data;
+      return (
+        <DeferredLibrariesContext value={libraries}>
+          <Component {...props} />
+        </DeferredLibrariesContext>
+      );
+    }
     return (
       <Screen>
         <QueryPlaceholder query={query} />
@@ -38,11 +47,17 @@ export function createLazyScreen<Props extends object>(
   };
 }
 
+/** Waits until no query is in flight, so that the downloads do not delay the first screen's data. */
 export function useScreenPreloading(): void {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   useEffect(() => {
-    if (!isOnline) return;
-    for (const preloadScreen of preloadFunctions) void preloadScreen(queryClient);
+    if (!isOnline) return undefined;
+    const interval = setInterval(() => {
+      if (queryClient.isFetching() > 0) return;
+      clearInterval(interval);
+      for (const preloadScreen of preloadFunctions) void preloadScreen(queryClient);
+    }, IDLE_POLL_INTERVAL_MS);
+    return () => clearInterval(interval);
   }, [queryClient, isOnline]);
 }

@@ -1,8 +1,9 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
+import type { CalendarProps, DateData } from 'react-native-calendars';
 import { AppText } from '@/components/AppText';
 import { parseDate } from '@/domain/rules/dates';
+import { useDeferredLibraries } from '@/hooks/useDeferredLibraries';
 
 const MONDAY = 1;
 const DAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
@@ -47,6 +48,7 @@ function MonthDay({ date }: { date?: DateData }): ReactNode {
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
+  const { Calendar } = useDeferredLibraries();
   return (
     <MonthContext value={props}>
       <Calendar

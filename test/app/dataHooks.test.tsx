@@ -8,6 +8,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { InlineMessage } from '@/components/InlineMessage';
 import { QueryList } from '@/components/QueryList';
 import { SubmitButton } from '@/components/WriteButton';
+import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
 import { clientIdField, nameField } from '@/domain/api/fields';
 import { createPageSchema, pageQuery } from '@/domain/api/pagination';
 import { defineRoute } from '@/domain/api/route';
@@ -17,6 +18,7 @@ import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { usePagedRouteQuery, useRoutePrefetch, useRouteQuery } from '@/hooks/useRouteQuery';
 import { useToday } from '@/hooks/useToday';
+import * as deferredLibraries from '@/lib/deferredLibraries';
 import { ForbiddenError, RuleError } from '@/server/platform/errors';
 import { delayNextResponse, dropNextResponse, fakeApi, listRequests, setConnected } from './support/network';
 import { fillField, pressControl, renderApp } from './support/renderApp';
@@ -64,7 +66,11 @@ let planets: string[];
 
 beforeEach(() => {
   planets = ['Mercury'];
-  jest.mocked(HomeScreen).mockImplementation(PlanetsScreen);
+  jest.mocked(HomeScreen).mockImplementation(() => (
+    <DeferredLibrariesContext value={deferredLibraries}>
+      <PlanetsScreen />
+    </DeferredLibrariesContext>
+  ));
   fakeApi.setHandler(createRoute, (_context, { body }) => {
     if (!planets.includes(body.name)) planets.push(body.name);
   });
