@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -33,7 +33,10 @@ export function SwirlScreen(screenProps: TabScreenProps<'Swirl'>): ReactElement 
   const overlay = useSwirlOverlay(view, mode);
   const { openEditor, editorDialog } = useWorkerEditor();
 
-  const actions = { onCenter: setCenter, onOpenProfile: openWorkerProfile };
+  const actions = useMemo(
+    () => ({ onCenter: setCenter, onOpenProfile: openWorkerProfile }),
+    [setCenter, openWorkerProfile],
+  );
   const isTenantEmpty = view?.center === null && view.total === 0 && !mode.timeTravel;
   const shownView = isTenantEmpty ? undefined : view;
 

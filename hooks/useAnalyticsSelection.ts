@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
 import { useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
 import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
-import { useActiveTab } from './useActiveTab';
+import { useIsTabActive } from './useIsTabActive';
 import { useLeaveEffect } from './useLeaveEffect';
 
 /** The list behind a figure. */
@@ -33,9 +33,9 @@ export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelecti
     setSelection(null);
   }
 
-  const activeTab = useActiveTab();
+  const isTabActive = useIsTabActive('Analytics');
   const isShownInSwirl = useSwirlHighlightStore((state) => state.highlight !== null);
-  useLeaveEffect(activeTab === 'Analytics' || isShownInSwirl, clearSelection);
+  useLeaveEffect(isTabActive || isShownInSwirl, clearSelection);
 
   function getSelectableProps(figureList: AnalyticsList): SelectableProps {
     const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };

@@ -1,5 +1,5 @@
 import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { SWIRL_TRANSITION_MS, TENANT_CENTER } from '@/constants/swirl';
 import { idField } from '@/domain/api/fields';
 import { swirlRoutes, type SwirlQuery, type SwirlView } from '@/domain/api/swirl';
@@ -90,16 +90,21 @@ export function useSwirlNavigation(
     navigation.setParams({ center: TENANT_CENTER });
   }, [isCenterMissing, navigation]);
 
+  const setCenter = useCallback<CenterHandler>(
+    (nextCenterId) => {
+      setRequestedRing(buildRingQuery(queryClient, nextCenterId, view));
+      navigation.setParams({ center: nextCenterId ?? TENANT_CENTER });
+    },
+    [queryClient, view, navigation],
+  );
+
   return {
     query,
     view,
     page: view && !query.isPlaceholderData ? view.page : ringQuery.page,
     homeId,
     isAtHome: centerId === homeId,
-    setCenter: (nextCenterId) => {
-      setRequestedRing(buildRingQuery(queryClient, nextCenterId, view));
-      navigation.setParams({ center: nextCenterId ?? TENANT_CENTER });
-    },
+    setCenter,
     setPage: (page) => setRequestedRing({ centerId, page }),
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { OpenEditor } from '@/components/profile/useWorkerEditor';
 import { StatTile } from '@/components/StatTile';
@@ -69,7 +69,9 @@ function CenterSummary({
 }
 
 /** The center's figures and actions, with its facts or the lens's legend. It fills its parent. */
-export function CenterPane(props: CenterPaneProps & { isWide: boolean }): ReactElement {
+export const CenterPane = memo(function CenterPane(
+  props: CenterPaneProps & { isWide: boolean },
+): ReactElement {
   const { lens } = props.mode;
   const centerId = props.view.center?.id;
   const scrollViewProps = useScrollViewProps();
@@ -90,4 +92,4 @@ export function CenterPane(props: CenterPaneProps & { isWide: boolean }): ReactE
       {openList && <LensWorkerList {...openList} onClose={() => setOpenList(undefined)} />}
     </>
   );
-}
+});

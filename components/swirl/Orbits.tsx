@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 import { BAND_COLORS } from '@/constants/swirl';
 import { useActiveColorScheme, usePalette } from '@/hooks/usePalette';
-import type { Point } from '@/utils/dial';
 import { pickPastel } from '@/utils/pastels';
 import { findBandAtIndex, type RingEntry } from '@/utils/ringEntries';
 import { DOT_SIZE, listDotPoints, type SwirlGeometry } from '@/utils/swirlGeometry';
@@ -13,10 +12,17 @@ import type { RingMotion } from './ReportNode';
 // A row of dots tapers at its ends when the worker has more reports than it can hold.
 const TAPERED_DOT_RATIO = 0.55;
 
-function ReportDots({ entry, points }: { entry: RingEntry; points: Point[] }): ReactElement {
+interface ReportDotsProps {
+  entry: RingEntry;
+  index: number;
+  geometry: SwirlGeometry;
+}
+
+const ReportDots = memo(function ReportDots({ entry, index, geometry }: ReportDotsProps): ReactElement {
   const { worker, bands, reportBands = [], matches } = entry;
   const palette = usePalette();
   const isDark = useActiveColorScheme() === 'dark';
+  const points = listDotPoints(geometry, index, worker.reportCount);
   const reportsPerDot = worker.reportCount / points.length;
 
   function getDotColor(dotIndex: number): string {
@@ -36,7 +42,7 @@ function ReportDots({ entry, points }: { entry: RingEntry; points: Point[] }): R
       })}
     </G>
   );
-}
+});
 
 interface OrbitsProps {
   entries: RingEntry[];
@@ -71,11 +77,7 @@ export function Orbits({
           strokeDasharray={entries.length === 0 ? [4, 8] : undefined}
         />
         {entries.map((entry, index) => (
-          <ReportDots
-            key={entry.worker.id}
-            entry={entry}
-            points={listDotPoints(geometry, index, entry.worker.reportCount)}
-          />
+          <ReportDots key={entry.worker.id} entry={entry} index={index} geometry={geometry} />
         ))}
       </Svg>
     </Animated.View>

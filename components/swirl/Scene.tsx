@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
@@ -31,7 +31,7 @@ interface SceneProps extends SceneContent {
 }
 
 /** One page of one center's ring, with its own rotation. */
-export function Scene({
+export const Scene = memo(function Scene({
   view,
   entries,
   isCenterHighlighted,
@@ -111,4 +111,4 @@ export function Scene({
       </View>
     </GestureDetector>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useId, useMemo, type ReactElement } from 'react';
+import { memo, useId, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
@@ -44,7 +44,7 @@ function fitCanvas({ width, height }: Size): ScaledCanvas {
 }
 
 /** Fills its parent with the dial, and animates from one view to the next. */
-export function SwirlCanvas({
+export const SwirlCanvas = memo(function SwirlCanvas({
   view,
   entries,
   isCenterHighlighted,
@@ -87,4 +87,4 @@ export function SwirlCanvas({
       )}
     </View>
   );
-}
+});

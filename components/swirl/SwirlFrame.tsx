@@ -1,8 +1,8 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { useActiveTab } from '@/hooks/useActiveTab';
+import { useIsTabActive } from '@/hooks/useIsTabActive';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
@@ -34,7 +34,9 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
   const paddingBottom = isPhone ? 0 : insets.bottom;
   const collapsePane = useCallback(() => setIsExpanded(false), []);
   useAndroidBack(placement === 'expanded', collapsePane);
-  useLeaveEffect(useActiveTab() === 'Swirl', collapsePane);
+  useLeaveEffect(useIsTabActive('Swirl'), collapsePane);
+  // The dial starts its transition before the pane renders the new center.
+  const deferredPane = useDeferredValue(pane);
 
   return (
     <View role="main" className={`flex-1 bg-page ${placement === 'side' ? 'flex-row' : ''}`}>
@@ -68,7 +70,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
           {placement === 'collapsed' ? (
             <CenterBar {...pane} onExpand={() => setIsExpanded(true)} />
           ) : (
-            <CenterPane {...pane} isWide={placement === 'bottom'} />
+            <CenterPane {...(deferredPane ?? pane)} isWide={placement === 'bottom'} />
           )}
         </View>
       )}
