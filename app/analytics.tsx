@@ -39,7 +39,8 @@ export function AnalyticsScreen({ route, navigation }: TabScreenProps<'Analytics
   const { selectedList, getSelectableProps, clearSelection } = useAnalyticsSelection(params);
 
   const isPhone = layout === 'phone';
-  const hasGuidePane = layout === 'tabletLandscape' && queries[params.panel].data?.headcount !== 0;
+  const { data: figures, isLoading } = queries[params.panel];
+  const hasGuidePane = layout === 'tabletLandscape' && (isLoading || Boolean(figures?.headcount));
   const filterBar = <FilterBar params={params} queries={queries} onChangeParams={navigation.setParams} />;
 
   return (

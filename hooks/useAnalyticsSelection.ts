@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
 import { useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
 import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
-import { useIsTabActive } from './useIsTabActive';
+import { useActiveScreenName } from './useActiveScreenName';
 import { useLeaveEffect } from './useLeaveEffect';
 
 /** The list behind a figure. */
@@ -33,9 +33,8 @@ export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelecti
     setSelection(null);
   }
 
-  const isTabActive = useIsTabActive('Analytics');
   const isShownInSwirl = useSwirlHighlightStore((state) => state.highlight !== null);
-  useLeaveEffect(isTabActive || isShownInSwirl, clearSelection);
+  useLeaveEffect(useActiveScreenName() === 'Analytics' || isShownInSwirl, clearSelection);
 
   function getSelectableProps(figureList: AnalyticsList): SelectableProps {
     const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { DataLens } from '@/domain/rules/lenses';
 import { setSwirlHighlight, useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
-import { useIsTabActive } from './useIsTabActive';
+import { useActiveScreenName } from './useActiveScreenName';
 import { useLeaveEffect } from './useLeaveEffect';
 
 /** The empty selection is the People lens, today. */
@@ -16,7 +16,7 @@ export interface SwirlMode extends ModeSelection {
   selectMode: (selection: ModeSelection) => void;
 }
 
-/** A lens, time travel and a highlight exclude each other. Each ends when the user leaves the tab or the app. */
+/** A lens, time travel and a highlight exclude each other. Each ends when the user leaves the screen or the app. */
 export function useSwirlMode(): SwirlMode {
   const [selection, setSelection] = useState<ModeSelection>({});
   const highlight = useSwirlHighlightStore((state) => state.highlight);
@@ -26,7 +26,7 @@ export function useSwirlMode(): SwirlMode {
     setSwirlHighlight(null);
   }
 
-  useLeaveEffect(useIsTabActive('Swirl'), () => selectMode({}));
+  useLeaveEffect(useActiveScreenName() === 'Swirl', () => selectMode({}));
 
   return { ...(highlight ? {} : selection), highlight, selectMode };
 }

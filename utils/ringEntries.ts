@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 import type { BandCounts, BranchMatches, LensView } from '@/domain/api/lenses';
@@ -41,15 +42,21 @@ export function findBandAtIndex(bands: BandCounts, index: number): LensBand | un
   return bands.find((_, bandIndex) => index < sumBy(bands.slice(0, bandIndex + 1), 'count'))?.band;
 }
 
-/** Everything that the entry's node shows besides the name, in words. */
-export function describeRingEntry({ worker, bands = [], matches }: RingEntry): string[] {
+/** What the worker's node shows besides the name, in words. */
+export function describeRingWorker({ jobTitle, employment, teamSize }: RingWorker): string[] {
+  return compact([
+    jobTitle,
+    employment === 'notStarted' && 'Not started yet',
+    teamSize > 0 && `${formatNumber(teamSize)} in the team`,
+  ]);
+}
+
+/** What the active lens or highlight adds to the node, in words. */
+export function describeOverlay({ bands = [], matches }: RingEntry): string[] {
   const teamMatchCount = matches ? matches.count - Number(matches.isMatch) : 0;
-  return [
-    worker.jobTitle,
-    worker.employment === 'notStarted' && 'Not started yet',
-    worker.teamSize > 0 && `${formatNumber(worker.teamSize)} in the team`,
+  return compact([
     ...bands.map(({ band, count }) => `${LENS_BAND_LABELS[band]}: ${formatNumber(count)}`),
     matches?.isMatch && 'Highlighted',
     teamMatchCount > 0 && `${formatNumber(teamMatchCount)} highlighted below`,
-  ].filter((part) => typeof part === 'string');
+  ]);
 }

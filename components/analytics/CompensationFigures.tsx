@@ -40,7 +40,7 @@ export function CompensationFigures({
     const label = `Show ${formatCount(noRecordCount, 'worker')} with no pay record`;
     return (
       <NotEnoughData
-        reason={`Nobody here had a pay record${currency ? ` in ${currency}` : ''} on ${periodEnd}.`}
+        predicate={`had a pay record${currency ? ` in ${currency}` : ''} on ${periodEnd}`}
         action={noRecordCount > 0 ? { label, ...noRecordProps } : undefined}
       />
     );

@@ -25,7 +25,7 @@ export function TalentFigures(props: FigureProps<TalentPanel>): ReactElement {
     const label = `Show ${formatCount(unratedCount, 'worker')} with no rating`;
     return (
       <NotEnoughData
-        reason={`Nobody here has a rating for ${getYear(data.periodEnd)} or earlier.`}
+        predicate={`has a rating for ${getYear(data.periodEnd)} or earlier`}
         action={unratedCount > 0 ? { label, ...unratedProps } : undefined}
       />
     );

@@ -16,7 +16,7 @@ const NO_VALUE = '–';
 export function WorkforceFigures(props: PanelProps<WorkforcePanel>): ReactElement {
   const { data, getSelectableProps } = props;
   if (data.headcount === 0 && data.exits === 0 && data.openPositions === 0) {
-    return <NotEnoughData reason={`Nobody was employed here on ${formatLongDate(data.periodEnd)}.`} />;
+    return <NotEnoughData predicate={`was employed on ${formatLongDate(data.periodEnd)}`} />;
   }
   return (
     <>

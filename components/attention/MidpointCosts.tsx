@@ -9,7 +9,7 @@ import { formatMoney } from '@/utils/formatNumbers';
 export function MidpointCosts({ costs }: { costs: MidpointCost[] }): ReactElement | null {
   if (costs.length === 0) return null;
   return (
-    <Card variant="inset" className="mb-2 gap-2">
+    <Card variant="inset" className="gap-2">
       <AppText color="muted">Annual cost to reach the midpoint</AppText>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2">
         {costs.map(({ currency, amount, workerCount }) => (

@@ -6,7 +6,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import type { OpenEditor } from '@/components/profile/useWorkerEditor';
 import { QueryList } from '@/components/QueryList';
 import { SectionHeader } from '@/components/SectionHeader';
-import { attentionRoutes, type AttentionEntry } from '@/domain/api/attention';
+import { attentionRoutes } from '@/domain/api/attention';
 import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';
 import { formatCount } from '@/domain/rules/text';
 import { useOfflineReason } from '@/hooks/useIsOnline';
@@ -26,21 +26,24 @@ export function RulePane({ rule, onOpenEditor }: RulePaneProps): ReactElement {
   const offlineReason = useOfflineReason();
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const { title, noun, caption } = ATTENTION_TEXTS[rule];
+  const header = (
+    <View className="gap-3 pb-2 pt-5">
+      <SectionHeader title={query.data ? formatCount(query.data.total, noun) : title} subtitle={caption} />
+      <InlineMessage tone="warning" message={query.data && offlineReason} />
+      <MidpointCosts costs={query.data?.costsToMidpoint ?? []} />
+    </View>
+  );
 
   return (
-    <Card padded={false} className="flex-1">
-      <View className="flex-1 gap-3 px-5 pt-5">
-        <SectionHeader title={query.data ? formatCount(query.data.total, noun) : title} subtitle={caption} />
-        <InlineMessage tone="warning" message={query.data && offlineReason} />
-        <QueryList
-          query={query}
-          getKey={({ id }) => id}
-          header={<MidpointCosts costs={query.data?.costsToMidpoint ?? []} />}
-          empty={<EmptyState icon="checkmark-done-outline" tone="success" title="This applies to nobody" />}
-          onRefresh={refetchVisibleQueries}
-          renderItem={(entry) => <EntryRow entry={entry} onOpenEditor={onOpenEditor} />}
-        />
-      </View>
+    <Card padded={false} className="flex-1 px-5">
+      <QueryList
+        query={query}
+        getKey={({ id }) => id}
+        header={header}
+        empty={<EmptyState icon="checkmark-done-outline" tone="success" title="This applies to nobody" />}
+        onRefresh={refetchVisibleQueries}
+        renderItem={(entry) => <EntryRow entry={entry} onOpenEditor={onOpenEditor} />}
+      />
     </Card>
   );
 }

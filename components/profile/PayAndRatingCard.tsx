@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Pill } from '@/components/Pill';
@@ -9,6 +7,8 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { compensationRoutes } from '@/domain/api/compensation';
 import { ratingRoutes } from '@/domain/api/ratings';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { CurrentPay } from './CurrentPay';
 import { LatestRating } from './LatestRating';
@@ -35,16 +35,7 @@ function PayAndRating({ workerId }: { workerId: string }): ReactElement {
 /** Fetches and shows nothing until asked, and hides again when the screen or the app is left. */
 export function PayAndRatingCard({ workerId }: { workerId: string }): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = AppState.addEventListener('change', () => setIsRevealed(false));
-      return () => {
-        subscription.remove();
-        setIsRevealed(false);
-      };
-    }, []),
-  );
+  useLeaveEffect(useIsScreenVisible(), () => setIsRevealed(false));
 
   const toggleLabel = isRevealed ? 'Hide' : 'Show';
   const toggle = (

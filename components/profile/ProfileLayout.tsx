@@ -43,6 +43,7 @@ export function ProfileLayout({ worker, relation, children }: ProfileLayoutProps
   );
 
   const payCard = canReadPayAndRatings(relation) && <PayAndRatingCard workerId={worker.id} />;
+  const sidePayCard = !isPhone && payCard;
   const reportsCard = canListReports && reports.data?.total !== 0 && (
     <ReportsCard workerId={worker.id} query={reports} />
   );
@@ -50,25 +51,19 @@ export function ProfileLayout({ worker, relation, children }: ProfileLayoutProps
   return (
     <>
       <IdentityCard worker={worker} relation={relation} />
-      {isPhone ? (
-        <>
-          {payCard}
+      {isPhone && payCard}
+      {/* `children` keeps its position in every layout, so that turning a phone loses no typed text. */}
+      <View className="grow flex-row flex-wrap content-stretch gap-4">
+        <View className="shrink grow-[4]" style={{ flexBasis: isPhone ? '100%' : mainWidth }}>
           {children}
-          {reportsCard}
-        </>
-      ) : (
-        <View className="grow flex-row flex-wrap content-stretch gap-4">
-          <View className="shrink grow-[4]" style={{ flexBasis: mainWidth }}>
-            {children}
-          </View>
-          {(payCard || reportsCard) && (
-            <View className="shrink grow gap-4" style={{ flexBasis: sideWidth }}>
-              {payCard}
-              {reportsCard}
-            </View>
-          )}
         </View>
-      )}
+        {(sidePayCard || reportsCard) && (
+          <View className="shrink grow gap-4" style={{ flexBasis: sideWidth }}>
+            {sidePayCard}
+            {reportsCard}
+          </View>
+        )}
+      </View>
     </>
   );
 }

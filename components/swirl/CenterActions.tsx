@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { OpenEditor } from '@/components/profile/useWorkerEditor';
-import { WriteButton } from '@/components/WriteButton';
 import type { CenterWorker } from '@/domain/api/swirl';
 import type { WorkerSummary } from '@/domain/api/workers';
 import { canGiveFeedback } from '@/domain/rules/feedback';
 import { canAddNote } from '@/domain/rules/notes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 
 interface CenterActionsProps {
@@ -19,30 +20,37 @@ interface CenterActionsProps {
 export function CenterActions({ center, managers, onOpenEditor }: CenterActionsProps): ReactElement {
   const viewer = useSignedInWorker();
   const { openWorkerProfile } = useAppNavigation();
+  const offlineReason = useOfflineReason();
   const relation = {
     role: viewer.role,
     isSelf: center.id === viewer.id,
     isInScope: managers.some(({ id }) => id === viewer.id),
   };
+  const editorButtonProps = {
+    variant: 'outline',
+    className: 'grow',
+    disabled: offlineReason !== null,
+  } as const;
   return (
-    <View className="mt-auto flex-row flex-wrap items-start gap-2">
-      {canGiveFeedback(relation) && (
-        <WriteButton
-          variant="outline"
-          label="Give Feedback"
-          className="max-w-full grow"
-          onPress={() => onOpenEditor('feedback', center)}
-        />
+    <View className="mt-auto gap-2">
+      {offlineReason && !relation.isSelf && (
+        <AppText variant="caption" className="text-center">
+          {offlineReason}
+        </AppText>
       )}
-      {canAddNote(relation) && (
-        <WriteButton
-          variant="outline"
-          label="Add Note"
-          className="max-w-full grow"
-          onPress={() => onOpenEditor('note', center)}
-        />
-      )}
-      <Button label="Open profile" className="grow" onPress={() => openWorkerProfile(center.id)} />
+      <View className="flex-row flex-wrap gap-2">
+        {canGiveFeedback(relation) && (
+          <Button
+            {...editorButtonProps}
+            label="Give Feedback"
+            onPress={() => onOpenEditor('feedback', center)}
+          />
+        )}
+        {canAddNote(relation) && (
+          <Button {...editorButtonProps} label="Add Note" onPress={() => onOpenEditor('note', center)} />
+        )}
+        <Button label="Open profile" className="grow" onPress={() => openWorkerProfile(center.id)} />
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import type { LensView } from '@/domain/api/lenses';
 import { LENS_BAND_LABELS } from '@/domain/rules/lenses';
@@ -10,7 +11,6 @@ import { formatNumber } from '@/utils/formatNumbers';
 import { BandDot } from './BandDot';
 import { CenterHeading } from './CenterHeading';
 import type { CenterPaneProps } from './CenterPane';
-import { describeQueryStatus } from './describeQueryStatus';
 import { DialText } from './DialText';
 import { HighlightSummary } from './HighlightSummary';
 import { describeEmptyLegend } from './LensLegend';
@@ -18,7 +18,7 @@ import { describeEmptyLegend } from './LensLegend';
 /** At a fixed size like the dial that it explains. The expanded pane has the legend at the user's text size. */
 function CompactLegend({ query }: { query: UseQueryResult<LensView> }): ReactElement {
   const palette = usePalette();
-  const message = query.data ? describeEmptyLegend(query.data) : describeQueryStatus(query);
+  const message = describeEmptyLegend(query);
   const bands = query.data?.legend?.filter(({ count }) => count > 0);
   return (
     <View role="status" className="flex-1 flex-row flex-wrap gap-x-3">
@@ -54,6 +54,9 @@ export function CenterBar({
       {highlight && <HighlightSummary label={highlight.label} query={matchesQuery} />}
       <View className="flex-row items-center gap-3">
         {lens ? <CompactLegend query={lensQuery} /> : <CenterHeading view={view} variant="compact" />}
+        {lens && lensQuery.isError && (
+          <IconButton icon="refresh-outline" label="Retry" onPress={lensQuery.refetch} />
+        )}
         <Pill label="Details" aria-expanded={false} onPress={onExpand} />
       </View>
     </View>

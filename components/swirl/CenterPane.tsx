@@ -43,7 +43,7 @@ function CenterSummary({
   const { center } = view;
   const medianRatio = lens && lensQuery.data?.medianCompaRatio;
   return (
-    <View className="grow gap-4 px-6 pb-4 pt-6">
+    <View className={`grow px-6 pb-4 ${isWide ? 'gap-3 pt-4' : 'gap-4 pt-6'}`}>
       <View className={`gap-4 ${isWide ? 'flex-row items-center' : ''}`}>
         <CenterHeading view={view} variant={isWide ? 'row' : 'stacked'} />
         <View className={`flex-row flex-wrap gap-3 ${isWide ? 'w-72' : ''}`}>

@@ -13,11 +13,14 @@ import type { LensView } from '@/domain/api/lenses';
 import { LENS_BAND_LABELS, LENS_TEXTS, type DataLens, type LensBand } from '@/domain/rules/lenses';
 import { formatNumber } from '@/utils/formatNumbers';
 import { BandDot } from './BandDot';
+import { describeQueryStatus } from './describeQueryStatus';
 
 const MIN_ROW_WIDTH = 230;
 
-/** Undefined when the legend counts any workers. */
-export function describeEmptyLegend({ legend }: LensView): string | undefined {
+/** Why the legend has no rows to show, or undefined when it has. */
+export function describeEmptyLegend(query: UseQueryResult<LensView>): string | undefined {
+  if (!query.data) return describeQueryStatus(query);
+  const { legend } = query.data;
   if (!legend) return 'Lenses show only the people below you.';
   return sumBy(legend, 'count') === 0 ? 'There is nobody in this team to count.' : undefined;
 }
@@ -59,19 +62,26 @@ interface LensLegendProps {
 
 export function LensLegend({ lens, query, onSelectBand }: LensLegendProps): ReactElement {
   const { legendTitle, explanation } = LENS_TEXTS[lens];
+  const emptyMessage = describeEmptyLegend(query);
 
-  function renderLegend(lensView: LensView): ReactElement {
-    const emptyMessage = describeEmptyLegend(lensView);
+  function renderContent(): ReactElement {
+    if (query.isLoading) return <Skeleton className="h-28" />;
+    if (emptyMessage && query.isError)
+      return <InlineMessage message={emptyMessage} action={{ label: 'Retry', onPress: query.refetch }} />;
     if (emptyMessage) return <InlineMessage tone="info" message={emptyMessage} />;
     return (
-      <>
-        <Columns minWidth={MIN_ROW_WIDTH}>
-          {lensView.legend?.map(({ band, count }) => (
-            <LegendRow key={band} band={band} count={count} onPress={() => onSelectBand(band)} />
-          ))}
-        </Columns>
-        <AppText variant="caption">{explanation}</AppText>
-      </>
+      <QueryContent query={query}>
+        {({ legend }) => (
+          <>
+            <Columns minWidth={MIN_ROW_WIDTH}>
+              {legend?.map(({ band, count }) => (
+                <LegendRow key={band} band={band} count={count} onPress={() => onSelectBand(band)} />
+              ))}
+            </Columns>
+            <AppText variant="caption">{explanation}</AppText>
+          </>
+        )}
+      </QueryContent>
     );
   }
 
@@ -80,9 +90,7 @@ export function LensLegend({ lens, query, onSelectBand }: LensLegendProps): Reac
       <AppText variant="rowTitle" role="heading" aria-level={2}>
         {legendTitle}
       </AppText>
-      <QueryContent query={query} skeleton={<Skeleton className="h-28" />}>
-        {renderLegend}
-      </QueryContent>
+      {renderContent()}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { PersonRow } from '@/components/PersonRow';
 import { formatFullName } from '@/domain/rules/names';
-import { describeRingEntry, type RingEntry } from '@/utils/ringEntries';
+import { describeOverlay, describeRingWorker, type RingEntry } from '@/utils/ringEntries';
 import type { NodeActions } from './nodePress';
 
 /** The ring as rows, with full names at the user's text size and a button for each gesture. */
@@ -25,7 +25,7 @@ export function ReportList({
         renderItem={(entry) => (
           <PersonRow
             person={entry.worker}
-            subtitle={describeRingEntry(entry).join(' · ')}
+            subtitle={[describeRingWorker(entry.worker).join(' · '), ...describeOverlay(entry)].join('\n')}
             highlighted={Boolean(entry.matches?.count)}
             onPress={() => actions.onCenter(entry.worker.id)}
             actions={

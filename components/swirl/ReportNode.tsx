@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import { formatFullName } from '@/domain/rules/names';
 import { convertPolarToPoint } from '@/utils/dial';
-import { describeRingEntry, type RingEntry } from '@/utils/ringEntries';
+import { describeOverlay, describeRingWorker, type RingEntry } from '@/utils/ringEntries';
 import { getNodeAngle, type SwirlGeometry } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle, MOVING_LAYER_STYLE } from './boxStyles';
 import { getNodePressProps, type NodeActions } from './nodePress';
@@ -102,7 +102,11 @@ export function ReportNode({
     >
       <Touchable
         {...getNodePressProps(actions, entry.worker.id)}
-        aria-label={[formatFullName(entry.worker), ...describeRingEntry(entry)].join(', ')}
+        aria-label={[
+          formatFullName(entry.worker),
+          ...describeRingWorker(entry.worker),
+          ...describeOverlay(entry),
+        ].join(', ')}
         disabled={isLeaving}
         className="flex-1 rounded-full"
       >

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useState, type ReactElement, type ReactN
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { useIsTabActive } from '@/hooks/useIsTabActive';
+import { useActiveScreenName } from '@/hooks/useActiveScreenName';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
@@ -11,7 +11,7 @@ import { CenterPane, type CenterPaneProps } from './CenterPane';
 
 const PANE_CLASSES = {
   side: 'w-[310px] border-l',
-  bottom: 'h-[28%] border-t',
+  bottom: 'h-[31%] border-t',
   collapsed: 'border-t',
   expanded: 'flex-1',
 };
@@ -34,7 +34,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
   const paddingBottom = isPhone ? 0 : insets.bottom;
   const collapsePane = useCallback(() => setIsExpanded(false), []);
   useAndroidBack(placement === 'expanded', collapsePane);
-  useLeaveEffect(useIsTabActive('Swirl'), collapsePane);
+  useLeaveEffect(useActiveScreenName() === 'Swirl', collapsePane);
   // The dial starts its transition before the pane renders the new center.
   const deferredPane = useDeferredValue(pane);
 

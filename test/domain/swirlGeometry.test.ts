@@ -15,7 +15,7 @@ import {
 
 // The canvas of a 1180×820, an 820×1180 and a 390×844 window.
 const LANDSCAPE = { width: 782, height: 644 };
-const PORTRAIT = { width: 732, height: 674 };
+const PORTRAIT = { width: 732, height: 638 };
 const PHONE = { width: 390, height: 500 };
 const PHONE_WITH_SAFE_AREAS = { width: 390, height: 430 };
 const NODE_COUNTS = range(1, RING_PAGE_SIZE + 1);

@@ -9,8 +9,8 @@ import { BarPlot } from './BarPlot';
 import { estimateLabelWidth, scaleBars } from './geometry';
 
 const LABEL_GAP = 8;
-// Capitals and CJK characters are this much wider than the digits that `estimateLabelWidth` assumes.
-const NAME_WIDTH_FACTOR = 1.6;
+// Capitals are this much wider than the digits that `estimateLabelWidth` assumes. Wider scripts wrap.
+const NAME_WIDTH_FACTOR = 1.2;
 
 export interface BarRow extends ChartDatum {
   /** An IconButton after the row. */
@@ -27,7 +27,9 @@ interface BarRowsProps {
 export function BarRows({ label, data }: BarRowsProps): ReactElement {
   const rowHeight = useTextScaledLength(MIN_TARGET_SIZE);
   const valueWidth = useTextScaledLength(estimateLabelWidth(data, 'valueLabel') + LABEL_GAP);
-  const nameWidth = useTextScaledLength(estimateLabelWidth(data, 'axisLabel') * NAME_WIDTH_FACTOR);
+  const nameWidth = useTextScaledLength(
+    estimateLabelWidth(data, 'axisLabel') * NAME_WIDTH_FACTOR + LABEL_GAP,
+  );
   const nameStyle = { width: nameWidth, maxWidth: '42%' } as const;
   const actionWidth = data.some(({ action }) => action) ? MIN_TARGET_SIZE : 0;
   return (
