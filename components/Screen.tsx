@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, RefreshControl, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -11,7 +11,6 @@ import { IconButton } from '@/components/IconButton';
 import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ScreenHeader';
 import { useLayout } from '@/hooks/useLayout';
-import { usePalette } from '@/hooks/usePalette';
 import { useRefresh, type RefreshHandler } from '@/hooks/useRefresh';
 import { useScrollViewProps } from '@/hooks/useScrollViewProps';
 
@@ -38,13 +37,12 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isPhone = useLayout() === 'phone';
   const windowHeight = useWindowDimensions().height;
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const scrollViewProps = useScrollViewProps();
-  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
+  const { isRefreshing, startRefresh, refreshControl } = useRefresh(onRefresh);
 
   const isBrowser = Platform.OS === 'web';
   const hasBottomTabBar = isPhone && tabBarHeight !== undefined;
@@ -61,15 +59,6 @@ export function Screen({
     />
   );
   const header = title ? <ScreenHeader title={title} refreshButton={refreshButton} {...headerProps} /> : null;
-  const refreshControl =
-    onRefresh && !isBrowser ? (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={startRefresh}
-        tintColor={palette.primary}
-        colors={[palette.primary]}
-      />
-    ) : undefined;
   const footerBar = footer ? (
     <View className={`border-t border-border bg-page py-3 ${isPhone ? 'px-4' : 'px-6'}`}>{footer}</View>
   ) : null;

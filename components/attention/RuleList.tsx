@@ -5,6 +5,8 @@ import { QueryContent } from '@/components/QueryContent';
 import { Touchable } from '@/components/Touchable';
 import { attentionRoutes } from '@/domain/api/attention';
 import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';
+import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import { useRefresh } from '@/hooks/useRefresh';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useScrollViewProps } from '@/hooks/useScrollViewProps';
 import { formatNumber } from '@/utils/formatNumbers';
@@ -18,8 +20,9 @@ interface RuleListProps {
 export function RuleList({ openRule, onOpenRule }: RuleListProps): ReactElement {
   const query = useRouteQuery(attentionRoutes.getAttentionCounts, {});
   const scrollViewProps = useScrollViewProps();
+  const { refreshControl } = useRefresh(useRefetchVisibleQueries());
   return (
-    <ScrollView {...scrollViewProps} contentContainerClassName="gap-3">
+    <ScrollView {...scrollViewProps} refreshControl={refreshControl} contentContainerClassName="gap-3">
       <QueryContent query={query}>
         {({ rules }) =>
           rules.map(({ rule, count }) => (

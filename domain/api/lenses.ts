@@ -29,9 +29,7 @@ const lensViewSchema = z.object({
   nodes: z.array(
     z.object({
       workerId: z.string(),
-      /** Null for a worker who has not started yet. */
-      ownBand: bandField.nullable(),
-      /** The worker and everyone below them. */
+      /** The worker and everyone below them. A worker who has not started yet is in no band. */
       bands: bandCountsSchema,
       /** The worker's direct reports. */
       reportBands: bandCountsSchema,

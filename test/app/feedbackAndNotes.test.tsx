@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { feedbackRoutes } from '@/domain/api/feedback';
 import { addAuthoredRecord, updateAuthoredRecord } from '@/test/support/fakeApi/authoredRecords';
 import { dropNextResponse, fakeApi } from './support/network';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, resizeWindow } from './support/renderApp';
 
 const openReportProfile = (tab = 'feedback') =>
   renderApp({ as: 'manager', path: `/workers/${fakeApi.data.team.employee.id}?tab=${tab}` });
@@ -94,6 +94,15 @@ describe('notes', () => {
     await screen.findByText(/From the other device”/);
     await pressControl('Save');
     await waitFor(() => expect(note.body).toBe('From this device'));
+  });
+
+  test('an edit keeps its text when the window changes layout', async () => {
+    addRecord('notes', { body: 'Original' });
+    await openReportProfile('notes');
+    await pressControl('Edit note');
+    await fillField('Note', 'Half written');
+    await act(async () => resizeWindow('phone'));
+    expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
   });
 
   test('search filters My Notes', async () => {

@@ -39,7 +39,7 @@ function stubPayLens() {
   fakeApi.setHandler(lensRoutes.getLens, () => ({
     legend: bands,
     medianCompaRatio: 0.8,
-    nodes: [{ workerId: fakeApi.data.team.employee.id, ownBand: 'lowRatio', bands, reportBands: [] }],
+    nodes: [{ workerId: fakeApi.data.team.employee.id, bands, reportBands: [] }],
   }));
 }
 
@@ -174,6 +174,28 @@ describe('lenses', () => {
     await pressControl('Settings', 'tab');
     await pressControl('Org Swirl', 'tab');
     expect(await screen.findByRole('button', { name: 'People', selected: true })).toBeOnTheScreen();
+  });
+
+  test('a lens survives opening a profile', async () => {
+    stubPayLens();
+    await renderSwirl();
+    await pressControl('Pay');
+    await pressControl('Open profile');
+    await pressControl('Back');
+    expect(screen.getByRole('button', { name: 'Pay' })).toBeSelected();
+  });
+
+  test.each([
+    ['Settings', 'tab'],
+    ['My Notes', 'button'],
+  ])('a lens ends when the user goes on from a profile to %s', async (name, role) => {
+    stubPayLens();
+    await renderSwirl();
+    await pressControl('Pay');
+    await pressControl('Open profile');
+    await pressControl(name, role);
+    await pressControl('Org Swirl', 'tab');
+    expect(screen.getByRole('button', { name: 'People' })).toBeSelected();
   });
 
   test('the app returns from the background under the People lens', async () => {

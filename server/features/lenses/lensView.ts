@@ -73,9 +73,8 @@ export async function loadLensView(
   return {
     legend: countBands(lens, groups),
     medianCompaRatio: groups[0]?.medianCompaRatio ?? null,
-    nodes: assignGroupsToNodes(nodes, groups).map(({ workerId, ownGroup, branchGroups }) => ({
+    nodes: assignGroupsToNodes(nodes, groups).map(({ workerId, branchGroups }) => ({
       workerId,
-      ownBand: ownGroup?.band ?? null,
       bands: countBands(lens, branchGroups),
       reportBands: countBands(lens, filter(branchGroups, 'isNodeReport')),
     })),

@@ -7,7 +7,8 @@ import { createTestTeam } from '@/test/support/tenant';
 const server = setUpServer();
 
 async function loadReportBand(manager, lens: string) {
-  return (await manager.get(`/lenses/${lens}?centerId=${manager.id}`)).nodes[0].ownBand;
+  const { nodes } = await manager.get(`/lenses/${lens}?centerId=${manager.id}`);
+  return nodes[0].bands.find(({ count }) => count > 0)?.band;
 }
 
 test.each([
@@ -56,7 +57,7 @@ test('the workers without a pay record are listed by name, across pages', async 
 test('a worker who has not started is in no band', async () => {
   const { manager, createWorker } = await createTestTeam(server);
   await createWorker('Abel', { managerId: manager.id, hireDate: '2027-04-01' });
-  expect(await loadReportBand(manager, 'talent')).toBeNull();
+  expect(await loadReportBand(manager, 'talent')).toBeUndefined();
 });
 
 test("a lens has the nodes of the swirl's page, and a legend for all pages", async () => {
