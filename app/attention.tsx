@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
 import { Screen } from '@/components/Screen';
 import { SplitView } from '@/components/SplitView';
-import { useActiveScreenName } from '@/hooks/useActiveScreenName';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
@@ -21,7 +21,7 @@ export function AttentionScreen({ navigation }: StackScreenProps<'Attention'>): 
   const refetchVisibleQueries = useRefetchVisibleQueries();
   // No rule opens by default, because the pay rules show named people's salaries.
   const openRule = useAttentionRuleStore((state) => state.openRule);
-  useLeaveEffect(useActiveScreenName() === 'Attention', closeRule);
+  useLeaveEffect(useIsScreenActive('Attention'), closeRule);
   const { openEditor, editorDialog } = useWorkerEditor();
   return (
     <Screen

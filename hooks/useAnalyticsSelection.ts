@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
 import { useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
 import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
-import { useActiveScreenName } from './useActiveScreenName';
+import { useIsScreenActive } from './useIsScreenActive';
 import { useLeaveEffect } from './useLeaveEffect';
 
 /** The list behind a figure. */
@@ -34,7 +34,7 @@ export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelecti
   }
 
   const isShownInSwirl = useSwirlHighlightStore((state) => state.highlight !== null);
-  useLeaveEffect(useActiveScreenName() === 'Analytics' || isShownInSwirl, clearSelection);
+  useLeaveEffect(useIsScreenActive('Analytics') || isShownInSwirl, clearSelection);
 
   function getSelectableProps(figureList: AnalyticsList): SelectableProps {
     const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { DataLens } from '@/domain/rules/lenses';
 import { setSwirlHighlight, useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
-import { useActiveScreenName } from './useActiveScreenName';
+import { useIsScreenActive } from './useIsScreenActive';
 import { useLeaveEffect } from './useLeaveEffect';
 
 /** The empty selection is the People lens, today. */
@@ -26,7 +26,7 @@ export function useSwirlMode(): SwirlMode {
     setSwirlHighlight(null);
   }
 
-  useLeaveEffect(useActiveScreenName() === 'Swirl', () => selectMode({}));
+  useLeaveEffect(useIsScreenActive('Swirl'), () => selectMode({}));
 
   return { ...(highlight ? {} : selection), highlight, selectMode };
 }

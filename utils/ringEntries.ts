@@ -9,7 +9,7 @@ import { formatNumber } from './formatNumbers';
 /** A worker on the ring, with what the active lens or highlight says about their branch. */
 export interface RingEntry {
   worker: RingWorker;
-  /** For a one-line label: the first name, or the last name when the first name repeats on the page. */
+  /** For a one-line label: the first name, or the last name when only the first name repeats on the page. */
   shortName: string;
   /** Under a lens, the bands with any workers. Empty outside the viewer's scope. */
   bands?: BandCounts;
@@ -24,12 +24,14 @@ export function buildRingEntries(
   { lensNodes, matchNodes }: { lensNodes?: LensView['nodes']; matchNodes?: BranchMatches['nodes'] },
 ): RingEntry[] {
   const firstNameCounts = countBy(workers, 'firstName');
+  const lastNameCounts = countBy(workers, 'lastName');
   return workers.map((worker) => {
+    const { firstName, lastName } = worker;
     const lensNode = lensNodes?.find(({ workerId }) => workerId === worker.id);
     const matches = matchNodes?.find(({ workerId }) => workerId === worker.id);
     return {
       worker,
-      shortName: firstNameCounts[worker.firstName] === 1 ? worker.firstName : worker.lastName,
+      shortName: firstNameCounts[firstName] !== 1 && lastNameCounts[lastName] === 1 ? lastName : firstName,
       bands: lensNodes && (lensNode?.bands.filter(({ count }) => count > 0) ?? []),
       reportBands: lensNode?.reportBands,
       matches: matchNodes && (matches ?? { count: 0, isMatch: false }),

@@ -47,7 +47,6 @@ interface HubProps {
   hub: HubGeometry;
   motion: RingMotion;
   isCenterHighlighted: boolean;
-  isInTransition: boolean;
   actions: NodeActions;
 }
 
@@ -57,7 +56,7 @@ export function Hub({
   hub,
   motion,
   isCenterHighlighted,
-  isInTransition,
+
   actions,
 }: HubProps): ReactElement {
   const palette = usePalette();
@@ -142,7 +141,8 @@ export function Hub({
         aria-label={center ? `Profile of ${title}` : title}
         disabled={!center}
         // The center arrives from the tapped position, where the second tap of a double tap would hit it.
-        onPress={() => center && !isInTransition && actions.onOpenProfile(center.id)}
+        ignoresSecondTap
+        onPress={() => center && actions.onOpenProfile(center.id)}
         onLongPress={() => center && actions.onOpenProfile(center.id)}
         disc={centerDisc}
         presence={presence}

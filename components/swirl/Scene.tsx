@@ -103,7 +103,6 @@ export const Scene = memo(function Scene({
               hub={geometry.hub}
               motion={motion}
               isCenterHighlighted={isCenterHighlighted}
-              isInTransition={otherView !== undefined}
               actions={guardedActions}
             />
           )}

@@ -4,16 +4,20 @@ import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { countRingPages } from '@/domain/rules/swirl';
 import { useLayout } from '@/hooks/useLayout';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { SwirlMode } from '@/hooks/useSwirlMode';
+import { useTextScale } from '@/hooks/useTextScaledLength';
 import { RingPager } from './RingPager';
 import { TimeTravelSlider } from './TimeTravelSlider';
 
+// At the default text size. Below it, the toggles lose their labels and the hint is shorter.
+const MIN_WIDTH_FOR_LABELS = 640;
+
 /** At a fixed size like the dial's labels, so that large text leaves the dial its room. */
-function GestureHint(): ReactElement {
-  const isPhone = useLayout() === 'phone';
+function GestureHint({ isNarrow }: { isNarrow: boolean }): ReactElement {
   return (
     <Text allowFontScaling={false} className="max-w-full text-center font-body text-[12px] text-muted">
-      {isPhone
+      {isNarrow
         ? 'Drag to spin · hold for the profile'
         : 'Drag to spin · tap to center · hold for the profile'}
     </Text>
@@ -38,6 +42,8 @@ export function SwirlFooter({
   onToggleList,
 }: SwirlFooterProps): ReactElement {
   const isPhone = useLayout() === 'phone';
+  const { width, onLayout } = useMeasuredSize();
+  const isNarrow = width < MIN_WIDTH_FOR_LABELS * useTextScale();
   const pager = countRingPages(total) > 1 && <RingPager page={page} total={total} onChange={onChangePage} />;
   const monthSlider = timeTravel && (
     <TimeTravelSlider date={timeTravel.date} onChange={(date) => selectMode({ timeTravel: { date } })} />
@@ -53,7 +59,7 @@ export function SwirlFooter({
     label: timeTravel ? 'End time travel' : 'Time travel',
     onPress: () => selectMode(timeTravel ? {} : { timeTravel: {} }),
   } as const;
-  const hasCompactToggles = isPhone || timeTravel !== undefined;
+  const hasCompactToggles = isNarrow || timeTravel !== undefined;
   const sideClasses = hasCompactToggles ? 'w-target' : 'min-w-36';
 
   function renderToggle(props: typeof listToggle | typeof timeTravelToggle): ReactElement {
@@ -61,12 +67,12 @@ export function SwirlFooter({
   }
 
   return (
-    <View className={`flex-row items-end gap-2 ${isPhone ? 'px-4 pb-2' : 'px-6 pb-4'}`}>
+    <View onLayout={onLayout} className={`flex-row items-end gap-2 ${isPhone ? 'px-4 pb-2' : 'px-6 pb-4'}`}>
       <View className={`items-start ${sideClasses}`}>{renderToggle(listToggle)}</View>
       <View className="min-h-target flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-2">
         {pager}
         {monthSlider}
-        {hasHint && <GestureHint />}
+        {hasHint && <GestureHint isNarrow={isNarrow} />}
       </View>
       <View className={`items-end ${sideClasses}`}>
         {!lens && !highlight && renderToggle(timeTravelToggle)}

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useState, type ReactElement, type ReactN
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { useActiveScreenName } from '@/hooks/useActiveScreenName';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
@@ -34,7 +34,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
   const paddingBottom = isPhone ? 0 : insets.bottom;
   const collapsePane = useCallback(() => setIsExpanded(false), []);
   useAndroidBack(placement === 'expanded', collapsePane);
-  useLeaveEffect(useActiveScreenName() === 'Swirl', collapsePane);
+  useLeaveEffect(useIsScreenActive('Swirl'), collapsePane);
   // The dial starts its transition before the pane renders the new center.
   const deferredPane = useDeferredValue(pane);
 

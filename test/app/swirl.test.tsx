@@ -13,9 +13,9 @@ import { dumpAsyncStorage } from './support/session';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 
-async function layOutCanvas() {
+async function layOutCanvas(layout = { width: 782, height: 644 }) {
   const canvas = await screen.findByLabelText('Org chart');
-  fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 782, height: 644 } } });
+  fireEvent(canvas, 'layout', { nativeEvent: { layout } });
 }
 
 async function renderSwirl(options = {}) {
@@ -52,11 +52,10 @@ describe('moving through the org chart', () => {
 
   test('a double tap on the manager does not open the profile of the arriving center', async () => {
     await renderSwirl();
-    await waitFor(() => expect(listRequests(swirlRoutes.getSwirlView)).toHaveLength(3));
-    jest.useFakeTimers();
-    await pressControl('Up to Dora Example');
-    await pressControl('Profile of Dora Example');
-    jest.useRealTimers();
+    const tapEvent = { nativeEvent: { pageX: 480, pageY: 310 }, timeStamp: 0 };
+    await act(async () => fireEvent.press(screen.getByLabelText('Up to Dora Example'), tapEvent));
+    const center = await findCenter('Dora');
+    await act(async () => fireEvent.press(center, tapEvent));
     expect(screen.getByLabelText('Org chart')).toBeOnTheScreen();
   });
 
@@ -112,6 +111,20 @@ test('a full ring labels workers who share a first name by last name', async () 
   for (const number of range(10, 33)) addReport('Katrin', { lastName: `Name${number}` });
   await renderSwirl();
   expect(await screen.findByText('Name10')).toBeOnTheScreen();
+});
+
+test('a last name that also repeats does not replace the first name', async () => {
+  for (const number of range(10, 31)) addReport('Katrin', { lastName: `Name${number}` });
+  addReport('Katrin', { lastName: 'Example' });
+  await renderSwirl();
+  expect(await screen.findByText('Katrin')).toBeOnTheScreen();
+});
+
+test("a phone's full ring has names inside its discs", async () => {
+  for (const number of range(10, 33)) addReport(`Worker${number}`);
+  await renderApp({ as: 'manager', path: '/swirl', device: 'phone' });
+  await layOutCanvas({ width: 390, height: 500 });
+  expect(await screen.findByText('Worker10')).toBeOnTheScreen();
 });
 
 test("the pane's Add Note button opens the note editor for the center", async () => {

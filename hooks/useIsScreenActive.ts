@@ -7,17 +7,20 @@ import findLast from 'lodash/findLast';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { ScreenName } from '@/types/navigation';
 
-function findActiveScreenName(rootState: NavigationState | undefined): ScreenName | undefined {
+function findActiveScreenName(rootState: NavigationState | undefined): string | undefined {
   const route = findLast(rootState?.routes, ({ name }) => name !== 'WorkerProfile');
-  return route && ((getFocusedRouteNameFromRoute(route) ?? route.name) as ScreenName);
+  return route && (getFocusedRouteNameFromRoute(route) ?? route.name);
 }
 
-/** The focused screen, or the screen under it while profiles are open. */
-export function useActiveScreenName(): ScreenName | undefined {
+/** True while `screenName` is focused, or is covered only by profiles. */
+export function useIsScreenActive(screenName: ScreenName): boolean {
   const container = useContext(NavigationContainerRefContext);
   const subscribe = useCallback(
     (listener: () => void) => container?.addListener('state', listener) ?? (() => undefined),
     [container],
   );
-  return useSyncExternalStore(subscribe, () => findActiveScreenName(container?.getRootState()));
+  return useSyncExternalStore(
+    subscribe,
+    () => findActiveScreenName(container?.getRootState()) === screenName,
+  );
 }
