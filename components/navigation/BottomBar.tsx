@@ -31,14 +31,17 @@ export function BottomBar({ activeTab }: { activeTab: TabName }): ReactElement {
           activeTab={activeTab}
           direction="row"
         />
-        <TabButton
-          label="More"
-          icon="ellipsis-horizontal-circle-outline"
-          aria-expanded={isMenuOpen}
-          isActive={isOverflowActive}
-          className={`flex-1 ${isOverflowActive ? 'bg-primary-tint' : 'bg-card'}`}
-          onPress={() => setIsMenuOpen(true)}
-        />
+        {/* On devices, a flex item's minimum width is added to its share of the row. */}
+        <View className="flex-1">
+          <TabButton
+            label="More"
+            icon="ellipsis-horizontal-circle-outline"
+            aria-expanded={isMenuOpen}
+            isActive={isOverflowActive}
+            className={isOverflowActive ? 'bg-primary-tint' : 'bg-card'}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </View>
       </View>
       <MoreMenu
         visible={isMenuOpen}
