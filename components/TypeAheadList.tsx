@@ -4,6 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { LISTBOX_PROPS } from '@/constants/accessibility';
 
+const MAX_UNSCROLLED_OPTION_COUNT = 5;
+
 export interface OptionDescription {
   title: string;
   /** Tells options with the same title apart. */
@@ -40,6 +42,10 @@ export function TypeAheadList({
     }
   }, [listId, activeIndex, options.length]);
 
+  // Android sends a scroll view no touches outside its parent's bounds, although presses work there.
+  const isScrollable = !floating || Platform.OS !== 'android';
+  const shownOptions = isScrollable ? options : options.slice(0, MAX_UNSCROLLED_OPTION_COUNT);
+
   return (
     <View
       // The input keeps the focus, because its blur would close the list before the click arrives.
@@ -58,15 +64,15 @@ export function TypeAheadList({
           tabIndex={-1}
           nestedScrollEnabled
           keyboardShouldPersistTaps="always"
-          className="max-h-60"
+          className={isScrollable ? 'max-h-60' : ''}
         >
-          {options.map(({ title, subtitle, leading }, index) => (
+          {shownOptions.map(({ title, subtitle, leading }, index) => (
             <Touchable
               key={index}
               id={getOptionId(listId, index)}
               role="option"
               aria-selected={index === activeIndex}
-              tabIndex={Platform.OS === 'web' ? -1 : undefined}
+              tabIndex={-1}
               onPress={() => onSelect(index)}
               className={`flex-row items-center gap-3 rounded-chip px-3 py-2 ${index === activeIndex ? 'bg-primary-tint' : 'bg-card'}`}
             >
