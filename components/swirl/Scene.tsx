@@ -1,5 +1,5 @@
 import { memo, useLayoutEffect, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { SwirlView } from '@/domain/api/swirl';
@@ -14,6 +14,13 @@ import { ReportRing } from './ReportRing';
 import { getViewRelation, usePresence, type DiscPose } from './transitions';
 import { useBrowserDialControls } from './useBrowserDialControls';
 import { useDial } from './useDial';
+
+const BROWSER_KEYBOARD_PROPS = Platform.select({
+  web: {
+    tabIndex: 0,
+    'aria-label': 'Dial. Left and Right choose a report, Enter centers them, and Up goes to the manager.',
+  } as const,
+});
 
 export interface SceneContent {
   view: SwirlView;
@@ -80,9 +87,8 @@ export const Scene = memo(function Scene({
         <View
           ref={controlsRef}
           role="group"
-          aria-label="Dial. Left and Right choose a report, Enter centers them, and Up goes to the manager."
+          {...BROWSER_KEYBOARD_PROPS}
           aria-hidden={isLeaving}
-          tabIndex={0}
           className="flex-1 rounded-card web:cursor-grab web:-outline-offset-2"
         >
           <Orbits entries={entries} geometry={geometry} motion={motion} />
