@@ -8,7 +8,16 @@ import {
   type KeyboardEvent,
   type ReactElement,
 } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActionSheetIOS,
+  Keyboard,
+  Platform,
+  StatusBar,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import type { IDropdownRef } from 'react-native-element-dropdown';
 import { SelectOption, type SelectItem } from '@/components/SelectOption';
 import type { TouchableProps } from '@/components/Touchable';
@@ -91,6 +100,20 @@ export function SelectPopup<Value extends ChoiceValue>({
   const width = Math.max(anchor.width, MIN_WIDTH);
   const spaceBelow = windowSize.height - anchor.y - anchor.height;
 
+  // The library wraps its list in one accessible element, inside which VoiceOver reaches no option.
+  async function openOptions(): Promise<void> {
+    const usesVoiceOver = Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (!usesVoiceOver) return setIsOpen(true);
+    ActionSheetIOS.showActionSheetWithOptions(
+      {
+        title: label,
+        options: [...items.map((item) => item.label), 'Cancel'],
+        cancelButtonIndex: items.length,
+      },
+      (index) => items[index]?.onSelect(),
+    );
+  }
+
   return (
     <View>
       <View ref={anchorRef} collapsable={false} className="absolute inset-0 web:invisible">
@@ -115,6 +138,8 @@ export function SelectPopup<Value extends ChoiceValue>({
           containerStyle={{
             width,
             left: Math.min(anchor.x, windowSize.width - width - WINDOW_MARGIN),
+            // The library adds Android's status bar to a position that, edge to edge, already includes it.
+            top: -(StatusBar.currentHeight ?? 0),
             marginVertical: 4,
             padding: 4,
             borderRadius: 16,
@@ -139,7 +164,7 @@ export function SelectPopup<Value extends ChoiceValue>({
         'aria-expanded': isOpen,
         'aria-controls': isOpen ? listId : undefined,
         accessibilityValue: { text: items[selectedIndex]?.label },
-        onPress: () => setIsOpen(true),
+        onPress: openOptions,
         onKeyDown: openOnArrowKey,
       })}
     </View>
