@@ -1,5 +1,6 @@
-// Instants are shown in the device's time zone. Calendar dates are formatted in domain/rules/dates.
+// Instants are shown in the device's time zone, unless one is given. Calendar dates are formatted in domain/rules/dates.
 import moment from 'moment';
+import { formatLongDate, getDateInTimeZone } from '@/domain/rules/dates';
 
 /** For example "Now", "5 min", "3 h" or "2 d", and from a week on "4 Jun" or "4 Jun 2026". */
 export function formatRelativeTime(timestamp: string, now = new Date()): string {
@@ -15,4 +16,15 @@ export function formatRelativeTime(timestamp: string, now = new Date()): string 
 /** For example "4 June 2027, 14:05". */
 export function formatTimestamp(timestamp: string): string {
   return moment(timestamp).format('D MMMM YYYY, HH:mm');
+}
+
+/** For example "4 June 2027, 14:05". */
+export function formatTimestampInTimeZone(timestamp: string, timeZone: string): string {
+  const instant = new Date(timestamp);
+  const time = instant.toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  return `${formatLongDate(getDateInTimeZone(instant, timeZone))}, ${time}`;
+}
+
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
 }

@@ -11,7 +11,8 @@ import { Icon } from '@/components/Icon';
 import { PaneContent } from '@/components/PaneContent';
 import type { AuditLogEntry } from '@/domain/api/audit';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
-import { formatTimestamp } from '@/utils/formatTimes';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import { formatTimestampInTimeZone, formatTimeZone } from '@/utils/formatTimes';
 import { formatAuditActor, formatAuditRecordName, formatAuditTitle } from './auditText';
 
 const FACT_COLUMN_WIDTH = 140;
@@ -47,12 +48,16 @@ function ChangeRow({ label, before, after }: FieldChange): ReactElement {
 
 export function AuditEntryPane({ entry }: { entry: AuditLogEntry }): ReactElement {
   const { openSection } = useAdminLocation();
+  const { timeZone } = useSignedInWorker().tenant;
   const { workerId, workerName, before, after } = entry;
   const recordName = formatAuditRecordName(entry);
   const changes = listFieldChanges(before, after);
   return (
     <RecordPane label="Change">
-      <PaneContent title={formatAuditTitle(entry)} subtitle={formatTimestamp(entry.createdAt)}>
+      <PaneContent
+        title={formatAuditTitle(entry)}
+        subtitle={`${formatTimestampInTimeZone(entry.createdAt, timeZone)} (${formatTimeZone(timeZone)})`}
+      >
         <Card variant="inset">
           <Columns minWidth={FACT_COLUMN_WIDTH}>
             <Fact label="By" value={formatAuditActor(entry)} />

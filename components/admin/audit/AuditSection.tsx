@@ -10,25 +10,27 @@ import { auditRoutes, type AuditLogEntry } from '@/domain/api/audit';
 import { dateField } from '@/domain/api/fields';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
-import { formatRelativeTime } from '@/utils/formatTimes';
+import { useSignedInWorker } from '@/hooks/useSignedInWorker';
+import { formatTimestampInTimeZone } from '@/utils/formatTimes';
 import { AuditEntryPane } from './AuditEntryPane';
 import { AuditFilterBar, type AuditFilters } from './AuditFilterBar';
 import { AUDIT_ENTITIES, formatAuditActor, formatAuditRecordName, formatAuditTitle } from './auditText';
 
 // A row shows no values, so that no pay or rating is on screen until its entry is opened.
-function describeEntry(entry: AuditLogEntry): ListRowProps {
+function describeEntry(entry: AuditLogEntry, timeZone: string): ListRowProps {
   const { icon, tone } = AUDIT_ENTITIES[entry.entityType];
   const subject = entry.workerName ?? formatAuditRecordName(entry);
+  const people = compact([subject !== entry.actorName && subject, `By ${formatAuditActor(entry)}`]);
   return {
     title: formatAuditTitle(entry),
-    subtitle: compact([subject !== entry.actorName && subject, `By ${formatAuditActor(entry)}`]).join(' · '),
+    subtitle: `${people.join(' · ')}\n${formatTimestampInTimeZone(entry.createdAt, timeZone)}`,
     leading: <IconTile icon={icon} tone={tone} />,
-    trailing: formatRelativeTime(entry.createdAt),
   };
 }
 
 export function AuditSection(): ReactElement {
   const { params, setParams, selectedId, selectRecord } = useAdminLocation();
+  const { timeZone } = useSignedInWorker().tenant;
   const [localFilters, setLocalFilters] = useState<AuditFilters>({});
   const filters = { ...localFilters, workerId: params.workerId };
   // A date that is still being typed does not filter.
@@ -49,7 +51,7 @@ export function AuditSection(): ReactElement {
     <RecordList
       query={entries}
       isFiltered={Object.values(query).some(Boolean)}
-      describeRow={describeEntry}
+      describeRow={(entry) => describeEntry(entry, timeZone)}
       empty={<EmptyState icon="document-text-outline" tone="info" title="No changes yet" />}
     />
   );

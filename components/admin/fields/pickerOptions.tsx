@@ -14,7 +14,7 @@ import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { getErrorMessage } from '@/lib/apiError';
 
-const SUGGESTION_LIMIT = 20;
+export const SUGGESTION_LIMIT = 20;
 
 export interface PickerOption extends OptionDescription {
   id: string;
@@ -53,7 +53,7 @@ function usePickerSearch<Item>(
     onSearch,
     options: query.data?.items.map(buildOption) ?? [],
     describeOption: identity,
-    loading: query.isFetching,
+    loading: query.isFetching || query.isPlaceholderData,
     searchError: offlineReason ?? (query.isError ? getErrorMessage(query.error) : undefined),
   };
 }

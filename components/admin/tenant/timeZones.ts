@@ -1,8 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import deburr from 'lodash/deburr';
-import type { PickerOption } from '@/components/admin/fields/pickerOptions';
-
-const SUGGESTION_LIMIT = 20;
+import { SUGGESTION_LIMIT, type PickerOption } from '@/components/admin/fields/pickerOptions';
+import { formatTimeZone } from '@/utils/formatTimes';
 
 function splitWords(text: string): string[] {
   return deburr(text)
@@ -24,7 +23,7 @@ const TIME_ZONES = [
 }));
 
 export function buildTimeZoneOption(timeZone: string): PickerOption {
-  return { id: timeZone, title: timeZone.replaceAll('_', ' ') };
+  return { id: timeZone, title: formatTimeZone(timeZone) };
 }
 
 /** Finds zones by the start of any word of their name, country or main cities. */
