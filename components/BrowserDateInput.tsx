@@ -33,6 +33,8 @@ export function BrowserDateInput({
       min={minDate}
       max={maxDate}
       onChange={(event) => reportValue(event.currentTarget)}
+      // A partly typed date fires no change event, and Enter submits without a blur.
+      onKeyUp={(event) => reportValue(event.currentTarget)}
       onBlur={(event) => {
         reportValue(event.currentTarget);
         onBlur?.();

@@ -1,6 +1,8 @@
+import noop from 'lodash/noop';
 import type { ReactElement, ReactNode } from 'react';
 import type { ButtonProps } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { FormFields } from '@/components/form/FormFields';
 import { FormFooter } from '@/components/form/FormFooter';
 import { SubmitButton } from '@/components/WriteButton';
 import type { FormSubmission } from '@/hooks/useFormSubmission';
@@ -22,6 +24,7 @@ export function FormDialog({
   visible = true,
   submission,
   submitButton,
+  children,
   ...dialogProps
 }: FormDialogProps): ReactElement {
   const footer = (
@@ -29,5 +32,9 @@ export function FormDialog({
       <SubmitButton {...submitButton} submission={submission} />
     </FormFooter>
   );
-  return <Dialog {...dialogProps} visible={visible} footer={footer} />;
+  return (
+    <Dialog {...dialogProps} visible={visible} footer={footer}>
+      <FormFields onSubmit={submitButton.disabled ? noop : submission.submit}>{children}</FormFields>
+    </Dialog>
+  );
 }

@@ -1,7 +1,8 @@
-import { useState, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { formatFieldChange, type FieldChange } from '@/components/admin/fieldChanges';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
+import { FormFields } from '@/components/form/FormFields';
 import { FormFooter } from '@/components/form/FormFooter';
 import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -41,15 +42,6 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
 
   function closeForm(): void {
     selectRecord(undefined);
-  }
-
-  function saveOnEnter(event: KeyboardEvent): void {
-    const hasModifier = event.ctrlKey || event.metaKey;
-    const isPlainInput = event.target instanceof HTMLInputElement && event.target.role !== 'combobox';
-    if (event.key !== 'Enter' || event.nativeEvent.isComposing || !(hasModifier || isPlainInput)) return;
-    event.preventDefault();
-    event.stopPropagation();
-    void (isNew && hasModifier ? saveAndAddAnother() : submission.submit());
   }
 
   const header = isNew
@@ -101,10 +93,11 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
   return (
     <>
       <PaneContent {...header} footer={footer}>
-        {/* A text input stops its key events from bubbling. */}
-        <View className="gap-4" onKeyDownCapture={Platform.OS === 'web' ? saveOnEnter : undefined}>
+        <FormFields
+          onSubmit={(hasModifierKey) => (isNew && hasModifierKey ? saveAndAddAnother() : submission.submit())}
+        >
           {children}
-        </View>
+        </FormFields>
       </PaneContent>
       {isDeleting && deletion && <DeletionDialog {...deletion} onClose={() => setIsDeleting(false)} />}
     </>
