@@ -1,5 +1,12 @@
-import { useId, useState, type KeyboardEvent, type ReactElement } from 'react';
-import { ActivityIndicator, Keyboard, Platform, View, type TextInputKeyPressEvent } from 'react-native';
+import { useEffect, useEffectEvent, useId, useState, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Keyboard,
+  Platform,
+  View,
+  type FocusEvent,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import type { FieldProps } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { TextField, type TextFieldProps } from '@/components/TextField';
@@ -9,16 +16,13 @@ import { usePalette } from '@/hooks/usePalette';
 
 const NO_ACTIVE_INDEX = -1;
 
-// react-native-web applies `selectTextOnFocus` after a timeout, which overwrites text typed before it.
-const SELECT_ON_FOCUS_PROPS: Pick<TextFieldProps, 'onFocus' | 'selectTextOnFocus'> =
-  Platform.OS === 'web'
-    ? { onFocus: ({ target }) => target instanceof HTMLInputElement && target.select() }
-    : { selectTextOnFocus: true };
-
 export interface TypeAheadFieldProps<Item>
   extends FieldProps, Pick<TextFieldProps, 'placeholder' | 'autoFocus' | 'ref'> {
   value: Item | null;
   onChange: (item: Item | null) => void;
+  /** Text that has not become a choice yet. While it is empty, the input shows the title of `value`. */
+  typedText: string;
+  onChangeText: (typedText: string) => void;
   onBlur?: () => void;
   /** Receives the trimmed text once typing pauses. The query starts empty. */
   onSearch: (query: string) => void;
@@ -31,9 +35,21 @@ export interface TypeAheadFieldProps<Item>
   floating?: boolean;
 }
 
+/** The index of the only option, or of the only one whose title is `text`. */
+function findUnambiguousIndex(options: OptionDescription[], text: string): number {
+  if (options.length === 1) return 0;
+  const titles = options.map(({ title }) => title.toLowerCase());
+  const typedTitle = text.trim().toLowerCase();
+  const index = titles.indexOf(typedTitle);
+  return index === titles.lastIndexOf(typedTitle) ? index : NO_ACTIVE_INDEX;
+}
+
+/** Typed text is never dropped: on blur it becomes its only match, or stays with an error. */
 export function TypeAheadField<Item>({
   value,
   onChange,
+  typedText,
+  onChangeText,
   onBlur,
   onSearch,
   options,
@@ -43,37 +59,66 @@ export function TypeAheadField<Item>({
   floating = false,
   placeholder = 'Type to search',
   className = '',
+  error,
   ...fieldProps
 }: TypeAheadFieldProps<Item>): ReactElement {
   const palette = usePalette();
   const listId = useId();
   const [isOpen, setIsOpen] = useState(false);
-  // Null while the input shows the title of `value`.
-  const [typedText, setTypedText] = useState<string | null>(null);
+  // The user pressed Enter or left the field, possibly before the search had finished.
+  const [isTextCommitted, setIsTextCommitted] = useState(false);
   const [activeIndex, setActiveIndex] = useState(NO_ACTIVE_INDEX);
-  const isSearching = useDebouncedSearch(typedText ?? '', onSearch) || loading;
-  const shownOptions = isOpen && !searchError ? options : [];
-  const isExpanded = shownOptions.length > 0;
+  const isSearching = (useDebouncedSearch(typedText, onSearch) || loading) && !searchError;
+  const matches = searchError ? [] : options.map(describeOption);
+  const isExpanded = isOpen && matches.length > 0;
+  const hasUnresolvedText = isTextCommitted && typedText !== '' && !isSearching;
+  const resolvedIndex = hasUnresolvedText ? findUnambiguousIndex(matches, typedText) : NO_ACTIVE_INDEX;
 
   function closeList(): void {
     setIsOpen(false);
-    setTypedText(null);
     setActiveIndex(NO_ACTIVE_INDEX);
   }
 
-  function selectOption(index: number): void {
-    const item = shownOptions[index];
-    if (item === undefined) return;
-    closeList();
+  function changeValue(item: Item | null): void {
+    onChangeText('');
     onChange(item);
-    if (Platform.OS !== 'web') Keyboard.dismiss();
   }
 
+  function selectOption(index: number): void {
+    const item = options[index];
+    if (item === undefined) return;
+    closeList();
+    changeValue(item);
+    if (Platform.OS !== 'web' && isOpen) Keyboard.dismiss();
+  }
+
+  const selectResolvedOption = useEffectEvent(selectOption);
+  useEffect(() => selectResolvedOption(resolvedIndex), [resolvedIndex]);
+
   function handleChangeText(text: string): void {
+    const isBlank = text.trim() === '';
     setIsOpen(true);
-    setTypedText(text);
-    setActiveIndex(text ? 0 : NO_ACTIVE_INDEX);
-    if (!text && value !== null) onChange(null);
+    setIsTextCommitted(false);
+    setActiveIndex(isBlank ? NO_ACTIVE_INDEX : 0);
+    if (isBlank) changeValue(null);
+    else onChangeText(text);
+  }
+
+  function handleSubmit(): void {
+    if (isExpanded && !isSearching) selectOption(activeIndex);
+    else setIsTextCommitted(true);
+  }
+
+  function handleFocus({ target }: FocusEvent): void {
+    // react-native-web applies `selectTextOnFocus` after a timeout, which overwrites text typed before it.
+    if (Platform.OS === 'web' && target instanceof HTMLInputElement) target.select();
+    if (typedText) handleChangeText(typedText);
+  }
+
+  function handleBlur(): void {
+    closeList();
+    setIsTextCommitted(true);
+    onBlur?.();
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
@@ -92,12 +137,19 @@ export function TypeAheadField<Item>({
     closeList();
   }
 
-  const clearButton = value !== null && !fieldProps.disabled && (
+  const unresolvedMessage =
+    matches.length > 0
+      ? 'Several match. Choose one from the list'
+      : 'Nothing matches. Change or clear the text';
+  const showsUnresolvedMessage = hasUnresolvedText && resolvedIndex === NO_ACTIVE_INDEX && !isOpen;
+  const clearButton = (value !== null || typedText !== '') && !fieldProps.disabled && (
     <IconButton
       icon="close"
       label={`Clear ${fieldProps.label}`}
       color="muted"
-      onPress={() => onChange(null)}
+      // With a keyboard, deleting the text does the same.
+      tabIndex={Platform.OS === 'web' ? -1 : undefined}
+      onPress={() => changeValue(null)}
     />
   );
 
@@ -105,31 +157,30 @@ export function TypeAheadField<Item>({
     <View onKeyUp={closeOnEscape} className={`${floating ? 'z-10' : ''} ${className}`}>
       <TextField
         {...fieldProps}
+        error={showsUnresolvedMessage ? (searchError ?? unresolvedMessage) : error}
         role="combobox"
         aria-autocomplete="list"
         aria-expanded={isExpanded}
         aria-controls={isExpanded ? listId : undefined}
-        aria-activedescendant={activeIndex in shownOptions ? getOptionId(listId, activeIndex) : undefined}
+        aria-activedescendant={
+          isOpen && activeIndex in matches ? getOptionId(listId, activeIndex) : undefined
+        }
         icon="search-outline"
         placeholder={placeholder}
-        value={typedText ?? (value === null ? '' : describeOption(value).title)}
+        value={typedText || (value === null ? '' : describeOption(value).title)}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        {...SELECT_ON_FOCUS_PROPS}
+        selectTextOnFocus={Platform.OS !== 'web'}
+        enterKeyHint={isOpen ? 'search' : undefined}
         blurOnSubmit={false}
         onChangeText={handleChangeText}
         onKeyPress={handleKeyPress}
         onPressIn={() => setIsOpen(!fieldProps.disabled)}
         onMouseDown={() => setIsOpen(!fieldProps.disabled)}
-        onSubmitEditing={() => {
-          // The options may still belong to an earlier query.
-          if (!isSearching) selectOption(activeIndex);
-        }}
-        onBlur={() => {
-          closeList();
-          onBlur?.();
-        }}
+        onSubmitEditing={handleSubmit}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         trailing={
           isOpen && isSearching ? (
             <ActivityIndicator aria-hidden color={palette.primary} className="px-3" />
@@ -141,7 +192,7 @@ export function TypeAheadField<Item>({
       {isOpen && (
         <TypeAheadList
           listId={listId}
-          options={shownOptions.map(describeOption)}
+          options={matches}
           activeIndex={activeIndex}
           emptyMessage={
             isSearching ? 'Searching…' : (searchError ?? (typedText ? 'No matches' : 'Type to search'))

@@ -3,12 +3,14 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
 import { TypeAheadField, type TypeAheadFieldProps } from '@/components/TypeAheadField';
 
-interface FormTypeAheadFieldProps<Item> extends Omit<TypeAheadFieldProps<Item>, BoundProp> {
+const UNRESOLVED_ID = '';
+
+interface FormTypeAheadFieldProps<Item> extends Omit<TypeAheadFieldProps<Item>, BoundProp | 'typedText'> {
   /** The item to show when the form, and not the user, set the id. */
   knownItem?: Item | null;
 }
 
-/** The form holds the chosen item's id, or null. */
+/** The form holds the chosen item's id, null when empty, or '' (which every schema rejects) for typed text. */
 export function FormTypeAheadField<Input extends FieldValues, Output, Item extends { id: string }>({
   control,
   name,
@@ -20,6 +22,12 @@ export function FormTypeAheadField<Input extends FieldValues, Output, Item exten
     fieldState,
   } = useController({ control, name });
   const [chosenItem, setChosenItem] = useState<Item | null>(null);
+  const [typedText, setTypedText] = useState('');
+
+  function handleChangeText(text: string): void {
+    setTypedText(text);
+    if (text) onChange(UNRESOLVED_ID);
+  }
 
   function chooseItem(item: Item | null): void {
     setChosenItem(item);
@@ -32,6 +40,8 @@ export function FormTypeAheadField<Input extends FieldValues, Output, Item exten
       ref={ref}
       value={[chosenItem, knownItem].find((item) => item?.id === value) ?? null}
       onChange={chooseItem}
+      typedText={value === UNRESOLVED_ID ? typedText : ''}
+      onChangeText={handleChangeText}
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

@@ -8,6 +8,7 @@ import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { getErrorMessage } from '@/lib/apiError';
 
 export function WorkerSearch({ onSelect }: { onSelect: (workerId: string) => void }): ReactElement {
+  const [typedText, setTypedText] = useState('');
   const [searchText, setSearchText] = useState('');
   const offlineReason = useOfflineReason();
   const search = useRouteQuery(
@@ -23,6 +24,9 @@ export function WorkerSearch({ onSelect }: { onSelect: (workerId: string) => voi
       floating
       value={null}
       onChange={(worker) => worker && onSelect(worker.id)}
+      typedText={typedText}
+      onChangeText={setTypedText}
+      onBlur={() => setTypedText('')}
       onSearch={setSearchText}
       options={(searchText && search.data?.items) || []}
       loading={searchText !== '' && search.isFetching}

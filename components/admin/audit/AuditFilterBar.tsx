@@ -32,6 +32,7 @@ interface PersonFilterProps {
 }
 
 function PersonFilter({ workerId, onChange, ...fieldProps }: PersonFilterProps): ReactElement {
+  const [typedText, setTypedText] = useState('');
   const search = useWorkerPickerSearch(true);
   const worker = useWorkerOption(workerId);
   return (
@@ -39,6 +40,8 @@ function PersonFilter({ workerId, onChange, ...fieldProps }: PersonFilterProps):
       {...fieldProps}
       {...search}
       placeholder="Anyone"
+      typedText={typedText}
+      onChangeText={setTypedText}
       value={workerId ? (worker ?? { id: workerId, title: 'One worker' }) : null}
       onChange={(option) => onChange(option?.id)}
     />

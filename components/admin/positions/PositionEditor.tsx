@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { JobLevelField } from '@/components/admin/fields/JobLevelField';
 import { OrgUnitPrerequisite } from '@/components/admin/fields/Prerequisites';
 import { OrgUnitPicker, WorkerPicker } from '@/components/admin/fields/RecordPickers';
@@ -17,6 +18,14 @@ import { OPEN_STAFFING } from '@/domain/rules/positions';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 
+type PositionDraft = z.input<typeof positionFields>;
+
+// The worker field of an open position is hidden, so its value is neither validated nor sent.
+const positionFormSchema: z.ZodType<z.output<typeof positionFields>, PositionDraft> = z.preprocess(
+  (draft: PositionDraft) => (draft.state === 'open' ? { ...draft, ...OPEN_STAFFING } : draft),
+  positionFields,
+);
+
 export function PositionEditor({ record }: EditorProps<Position>): ReactElement {
   const { orgUnitId = null } = useAdminLocation().params;
   const createPosition = useAdminWrite(positionRoutes.createPosition);
@@ -24,14 +33,12 @@ export function PositionEditor({ record }: EditorProps<Position>): ReactElement 
   const deletePosition = useAdminWrite(positionRoutes.deletePosition);
   const editor = useRecordEditor({
     record,
-    schema: positionFields,
+    schema: positionFormSchema,
     defaultValues: { title: '', jobLevel: null, orgUnitId, ...OPEN_STAFFING },
     keptFields: ['orgUnitId', 'jobLevel', 'state'],
     firstField: 'title',
-    saveRecord: (values) => {
-      const body = { ...values, workerId: values.state === 'filled' ? values.workerId : null };
-      return record ? updatePosition({ params: { id: record.id }, body }) : createPosition({ body });
-    },
+    saveRecord: (body) =>
+      record ? updatePosition({ params: { id: record.id }, body }) : createPosition({ body }),
   });
   const { control } = editor.form;
   const state = useWatch({ control, name: 'state' });
@@ -43,7 +50,7 @@ export function PositionEditor({ record }: EditorProps<Position>): ReactElement 
   return (
     <RecordForm editor={editor} title={record?.title} subtitle={record?.orgUnitName} deletion={deletion}>
       <OrgUnitPrerequisite />
-      {record?.workerExitDate ? (
+      {record?.state === 'filled' && record.workerExitDate ? (
         <InlineMessage
           tone="warning"
           message={`The exit date of ${record.workerName} is ${formatLongDate(record.workerExitDate)}. Reopen, refill or close this position.`}
@@ -56,6 +63,15 @@ export function PositionEditor({ record }: EditorProps<Position>): ReactElement 
       <OrgUnitPicker control={control} name="orgUnitId" label="Org unit" />
       <SegmentedField control={control} name="state" label="State" options={POSITION_STATE_OPTIONS} />
       {state === 'filled' && <WorkerPicker control={control} name="workerId" label="Filled by" />}
+      {state === 'closed' && (
+        <WorkerPicker
+          control={control}
+          name="workerId"
+          label="Last held by"
+          placeholder="Nobody"
+          includeLeavers
+        />
+      )}
     </RecordForm>
   );
 }
