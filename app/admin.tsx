@@ -1,3 +1,4 @@
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { AuditSection } from '@/components/admin/audit/AuditSection';
 import { CompensationSection } from '@/components/admin/compensation/CompensationSection';
@@ -6,18 +7,17 @@ import { GrantsSection } from '@/components/admin/grants/GrantsSection';
 import { HolidaysSection } from '@/components/admin/holidays/HolidaysSection';
 import { MailSection } from '@/components/admin/mail/MailSection';
 import { OrgUnitsSection } from '@/components/admin/orgUnits/OrgUnitsSection';
-import { OverviewSection } from '@/components/admin/overview/OverviewSection';
+import { Overview } from '@/components/admin/overview/Overview';
 import { PositionsSection } from '@/components/admin/positions/PositionsSection';
 import { RatingsSection } from '@/components/admin/ratings/RatingsSection';
 import { TenantSection } from '@/components/admin/tenant/TenantSection';
 import { TimeOffTypesSection } from '@/components/admin/timeOffTypes/TimeOffTypesSection';
 import { WorkersSection } from '@/components/admin/workers/WorkersSection';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
-import type { AdminSectionName } from '@/types/admin';
-import type { TabScreenProps } from '@/types/navigation';
+import type { AdminSectionName, AdminSectionParams, AdminStackParamList } from '@/types/admin';
+import { NotFoundScreen } from './notFound';
 
 const SECTION_COMPONENTS: Record<AdminSectionName, ComponentType> = {
-  overview: OverviewSection,
   workers: WorkersSection,
   'org-units': OrgUnitsSection,
   positions: PositionsSection,
@@ -31,15 +31,33 @@ const SECTION_COMPONENTS: Record<AdminSectionName, ComponentType> = {
   tenant: TenantSection,
 };
 
+const Stack = createNativeStackNavigator<AdminStackParamList>();
+
+function hasKnownSection(params: AdminStackParamList['AdminSection']): params is AdminSectionParams {
+  return Object.keys(SECTION_COMPONENTS).includes(params.section);
+}
+
 function ActiveSection(): ReactElement {
   const Section = SECTION_COMPONENTS[useAdminLocation().section];
   return <Section />;
 }
 
-export function AdminScreen(screenProps: TabScreenProps<'Admin'>): ReactElement {
+function AdminSectionScreen({
+  route,
+}: NativeStackScreenProps<AdminStackParamList, 'AdminSection'>): ReactElement {
+  if (!hasKnownSection(route.params)) return <NotFoundScreen />;
   return (
-    <AdminLocationProvider {...screenProps}>
+    <AdminLocationProvider requestedParams={route.params}>
       <ActiveSection />
     </AdminLocationProvider>
+  );
+}
+
+export function AdminScreen(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, title: 'Admin' }}>
+      <Stack.Screen name="AdminOverview" component={Overview} />
+      <Stack.Screen name="AdminSection" component={AdminSectionScreen} />
+    </Stack.Navigator>
   );
 }

@@ -8,6 +8,12 @@ export const SIGNED_OUT_PATHS = {
   SetPassword: 'set-password',
 };
 
+const ADMIN_PATHS = {
+  path: 'admin',
+  initialRouteName: 'AdminOverview',
+  screens: { AdminOverview: '', AdminSection: ':section' },
+} as const;
+
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: ['orrery://'],
   config: {
@@ -22,7 +28,7 @@ export const linking: LinkingOptions<StackParamList> = {
           TimeOff: 'time-off',
           Inbox: 'inbox',
           Analytics: 'analytics',
-          Admin: 'admin/:section?',
+          Admin: ADMIN_PATHS,
           Settings: 'settings',
         },
       },

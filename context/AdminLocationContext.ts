@@ -6,8 +6,6 @@ export interface AdminLocation {
   params: AdminParams;
   selectedId: string | undefined;
   selectRecord: (id: string | undefined) => void;
-  setParams: (params: AdminParams) => void;
-  openSection: (section: AdminSectionName, params?: AdminParams) => void;
   /** While true, a navigation that would close the open form asks first. */
   setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
 }

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import { useContext, useMemo } from 'react';
+import type { AdminParams, AdminSectionName } from '@/types/admin';
 import type { TabName, TabParamList } from '@/types/navigation';
 
 interface AppNavigation {
@@ -14,6 +15,7 @@ interface AppNavigation {
   /** Pushes a profile, also on top of another worker's. A double tap pushes it once. */
   openWorkerProfile: (workerId: string, tab?: string) => void;
   openNotes: () => void;
+  openAdminSection: (section: AdminSectionName, params?: AdminParams) => void;
 }
 
 export function useAppNavigation(): AppNavigation {
@@ -33,6 +35,15 @@ export function useAppNavigation(): AppNavigation {
         if (!isOpen) navigation.dispatch(StackActions.push('WorkerProfile', { workerId, tab }));
       },
       openNotes: () => navigation.navigate('Notes'),
+      openAdminSection: (section, params) =>
+        navigation.navigate(
+          'Tabs',
+          {
+            screen: 'Admin',
+            params: { screen: 'AdminSection', params: { section, ...params }, initial: false },
+          },
+          { pop: true },
+        ),
     }),
     [navigation, container],
   );

@@ -1,5 +1,4 @@
 export type AdminSectionName =
-  | 'overview'
   | 'workers'
   | 'org-units'
   | 'positions'
@@ -13,7 +12,6 @@ export type AdminSectionName =
   | 'tenant';
 
 export type AdminParams = {
-  section?: string;
   /** The open record, or `NEW_RECORD_ID`. */
   recordId?: string;
   /** Takes the place of `recordId` in the workers section, and filters the other sections. */
@@ -22,6 +20,13 @@ export type AdminParams = {
   problem?: string;
   /** The open worker's tab. */
   tab?: string;
+};
+
+export type AdminSectionParams = AdminParams & { section: AdminSectionName };
+
+export type AdminStackParamList = {
+  AdminOverview: undefined;
+  AdminSection: AdminParams & { section: string };
 };
 
 export interface VersionedRecord {

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AdminParams } from './admin';
+import type { AdminStackParamList } from './admin';
 
 // Params may come from a typed address, so they are strings that each screen validates.
 export type TabParamList = {
@@ -11,7 +11,7 @@ export type TabParamList = {
   TimeOff: { year?: string; requestId?: string } | undefined;
   Inbox: { segment?: string; requestId?: string } | undefined;
   Analytics: { panel?: string; orgUnit?: string; period?: string; currency?: string } | undefined;
-  Admin: AdminParams | undefined;
+  Admin: NavigatorScreenParams<AdminStackParamList> | undefined;
   Settings: undefined;
 };
 

@@ -12,13 +12,6 @@ interface AdminSection {
 }
 
 export const ADMIN_SECTIONS: Record<AdminSectionName, AdminSection> = {
-  overview: {
-    title: 'Overview',
-    description: 'Set-up and what needs fixing',
-    noun: 'step',
-    icon: 'grid-outline',
-    tone: 'primary',
-  },
   workers: {
     title: 'Workers',
     description: 'Hire, edit, invite, deactivate and rehire',

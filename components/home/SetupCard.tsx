@@ -12,7 +12,7 @@ export function SetupCard({ steps }: Pick<SetupStatus, 'steps'>): ReactElement {
       figure={`${doneCount} of ${SETUP_STEPS.length} steps`}
       caption="A checklist takes you from org units and workers to pay, time off and invitations."
       actionLabel={doneCount > 0 ? 'Continue set-up' : 'Start set-up'}
-      onPress={() => openTab('Admin', {})}
+      onPress={() => openTab('Admin', { screen: 'AdminOverview', pop: true })}
     />
   );
 }

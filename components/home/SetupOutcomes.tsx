@@ -43,14 +43,14 @@ const OUTCOMES: Outcome[] = [
 
 /** For an empty tenant: the main features, each with a link to the records that it needs. */
 export function SetupOutcomes(): ReactElement {
-  const { openTab } = useAppNavigation();
+  const { openAdminSection } = useAppNavigation();
   return (
     <SectionCard title="What your people will get">
       <Columns>
         {OUTCOMES.map(({ icon, title, description, actionLabel, section }) => (
           <Touchable
             key={section}
-            onPress={() => openTab('Admin', { section })}
+            onPress={() => openAdminSection(section)}
             className="grow gap-2 rounded-control bg-inset p-5"
           >
             <IconTile icon={icon} size={56} />

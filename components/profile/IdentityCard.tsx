@@ -27,7 +27,7 @@ function MyNotesPill(): ReactElement | null {
 export function IdentityCard({ worker, relation }: { worker: Worker; relation: Relation }): ReactElement {
   const isPhone = useLayout() === 'phone';
   const today = useToday();
-  const { openTab } = useAppNavigation();
+  const { openTab, openAdminSection } = useAppNavigation();
   const isInSwirl = worker.status === 'active' && worker.orgUnitId !== null;
 
   return (
@@ -59,7 +59,7 @@ export function IdentityCard({ worker, relation }: { worker: Worker; relation: R
               icon="create-outline"
               label="Edit"
               aria-label="Edit worker"
-              onPress={() => openTab('Admin', { section: 'workers', workerId: worker.id })}
+              onPress={() => openAdminSection('workers', { workerId: worker.id })}
             />
           )}
           {relation.isSelf && <MyNotesPill />}

@@ -1,64 +1,29 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { DeviceSessionRow } from '@/components/DeviceSessionRow';
 import { QueryPages } from '@/components/QueryPages';
 import { SectionCard } from '@/components/SectionCard';
 import { WriteButton } from '@/components/WriteButton';
-import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
+import { WriteConfirmation } from '@/components/WriteConfirmation';
 import { sessionRoutes, type DeviceSession } from '@/domain/api/sessions';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
-import { formatTimestamp } from '@/utils/formatTimes';
 
 const PAGE_SIZE = 5;
 const invalidates = [sessionRoutes.listOwnSessions];
 
 export function SessionsCard(): ReactElement {
-  const isOnline = useIsOnline();
   const sessions = usePagedRouteQuery(sessionRoutes.listOwnSessions, { query: { limit: PAGE_SIZE } });
   const endSession = useRouteMutation(sessionRoutes.endOwnSession, { invalidates });
   const endOtherSessions = useRouteMutation(sessionRoutes.endOtherSessions, { invalidates });
-  const [pendingWrite, setPendingWrite] = useState<Omit<ConfirmedWrite, 'confirmLabel'> | null>(null);
-
-  function confirmEndSession({ id, deviceName }: DeviceSession): void {
-    setPendingWrite({
-      title: `Sign out ${deviceName}?`,
-      message: 'You will have to sign in again on it.',
-      sendWrite: () => endSession.mutateAsync({ params: { id } }),
-      successMessage: 'Device signed out',
-    });
-  }
-
-  function confirmEndOtherSessions(): void {
-    setPendingWrite({
-      title: 'Sign out all other devices?',
-      message: 'You stay signed in on this one.',
-      sendWrite: () => endOtherSessions.mutateAsync({}),
-      successMessage: 'Other devices signed out',
-    });
-  }
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function renderSession(session: DeviceSession): ReactElement {
-    const { id, deviceName, isCurrent, lastUsedAt } = session;
     return (
-      <ListRow
-        key={id}
-        title={deviceName}
-        subtitle={isCurrent ? 'This device' : `Last used ${formatTimestamp(lastUsedAt)}`}
-        leading={<IconTile icon="tablet-landscape-outline" tone={isCurrent ? 'success' : 'neutral'} />}
-        actions={
-          !isCurrent && (
-            <IconButton
-              icon="log-out-outline"
-              label={`Sign out ${deviceName}`}
-              color="danger"
-              disabled={!isOnline}
-              onPress={() => confirmEndSession(session)}
-            />
-          )
-        }
+      <DeviceSessionRow
+        key={session.id}
+        session={session}
+        ownerName="You"
+        endSession={() => endSession.mutateAsync({ params: { id: session.id } })}
       />
     );
   }
@@ -71,15 +36,18 @@ export function SessionsCard(): ReactElement {
           variant="outlineDanger"
           label="Sign out all other devices"
           className="mt-2"
-          onPress={confirmEndOtherSessions}
+          onPress={() => setIsConfirming(true)}
         />
       )}
-      {pendingWrite && (
+      {isConfirming && (
         <WriteConfirmation
-          {...pendingWrite}
+          title="Sign out all other devices?"
+          message="You stay signed in on this one."
+          sendWrite={() => endOtherSessions.mutateAsync({})}
+          successMessage="Other devices signed out"
           icon="log-out-outline"
           confirmLabel="Sign out"
-          onClose={() => setPendingWrite(null)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </SectionCard>

@@ -10,7 +10,7 @@ import { Fact } from '@/components/Fact';
 import { Icon } from '@/components/Icon';
 import { PaneContent } from '@/components/PaneContent';
 import type { AuditLogEntry } from '@/domain/api/audit';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { formatTimestampInTimeZone, formatTimeZone } from '@/utils/formatTimes';
 import { formatAuditActor, formatAuditRecordName, formatAuditTitle } from './auditText';
@@ -47,7 +47,7 @@ function ChangeRow({ label, before, after }: FieldChange): ReactElement {
 }
 
 export function AuditEntryPane({ entry }: { entry: AuditLogEntry }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const { timeZone } = useSignedInWorker().tenant;
   const { workerId, workerName, before, after } = entry;
   const recordName = formatAuditRecordName(entry);

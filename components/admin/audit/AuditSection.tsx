@@ -9,6 +9,7 @@ import { SplitView } from '@/components/SplitView';
 import { auditRoutes, type AuditLogEntry } from '@/domain/api/audit';
 import { dateField } from '@/domain/api/fields';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { formatTimestampInTimeZone } from '@/utils/formatTimes';
@@ -29,7 +30,8 @@ function describeEntry(entry: AuditLogEntry, timeZone: string): ListRowProps {
 }
 
 export function AuditSection(): ReactElement {
-  const { params, setParams, selectedId, selectRecord } = useAdminLocation();
+  const { params, selectedId, selectRecord } = useAdminLocation();
+  const { setParams } = useAdminNavigation();
   const { timeZone } = useSignedInWorker().tenant;
   const [localFilters, setLocalFilters] = useState<AuditFilters>({});
   const filters = { ...localFilters, workerId: params.workerId };

@@ -14,6 +14,7 @@ import { idField } from '@/domain/api/fields';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
 import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useToday } from '@/hooks/useToday';
 import { formatMoney, formatRatio } from '@/utils/formatNumbers';
@@ -23,7 +24,8 @@ import { EMPTY_PAY, PayFields } from './PayFields';
 const compensationFormSchema = compensationFields.safeExtend({ workerId: idField });
 
 export function CompensationEditor({ record }: EditorProps<CompensationRecord>): ReactElement {
-  const { params, openSection } = useAdminLocation();
+  const { params } = useAdminLocation();
+  const { setParams } = useAdminNavigation();
   const today = useToday();
   const createRecord = useAdminWrite(compensationRoutes.createCompensationRecord);
   const updateRecord = useAdminWrite(compensationRoutes.updateCompensationRecord);
@@ -84,7 +86,7 @@ export function CompensationEditor({ record }: EditorProps<CompensationRecord>):
           icon="add"
           label="Add a pay change"
           className="self-start"
-          onPress={() => openSection('compensation', { workerId: record.workerId, recordId: NEW_RECORD_ID })}
+          onPress={() => setParams({ workerId: record.workerId, recordId: NEW_RECORD_ID })}
         />
       )}
     </RecordForm>

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { Pill } from '@/components/Pill';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import type { AdminParams } from '@/types/admin';
 import { useOrgUnitOption, useWorkerOption } from './pickerOptions';
 
@@ -12,7 +13,8 @@ export function AddressFilter({
   param: keyof AdminParams;
   label: string;
 }): ReactElement | null {
-  const { params, setParams } = useAdminLocation();
+  const { params } = useAdminLocation();
+  const { setParams } = useAdminNavigation();
   if (!params[param]) return null;
   return (
     <Pill

@@ -4,7 +4,8 @@ import { ADMIN_SECTIONS } from '@/components/admin/sections';
 import { InlineMessage } from '@/components/InlineMessage';
 import { orgUnitRoutes } from '@/domain/api/orgUnits';
 import type { Page } from '@/domain/api/pagination';
-import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { NEW_RECORD_ID } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useTimeOffTypes } from '@/hooks/admin/useTimeOffTypes';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { AdminSectionName } from '@/types/admin';
@@ -16,7 +17,7 @@ function Prerequisite({
   section: AdminSectionName;
   page: Page<unknown> | undefined;
 }): ReactElement | null {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   if (page?.items.length !== 0) return null;
   return (
     <InlineMessage

@@ -1,29 +1,25 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ADMIN_SECTION_NAMES } from '@/components/admin/sections';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { DISCARD_QUESTION } from '@/components/ConfirmPanel';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { AdminLocationContext, type AdminLocation } from '@/context/AdminLocationContext';
-import type { AdminParams } from '@/types/admin';
-import type { TabScreenProps } from '@/types/navigation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
+import type { AdminSectionParams } from '@/types/admin';
 
-const NO_PARAMS: AdminParams = {};
-
-function getSelectionParam({ section }: AdminParams): 'workerId' | 'recordId' {
+function getSelectionParam({ section }: AdminSectionParams): 'workerId' | 'recordId' {
   return section === 'workers' ? 'workerId' : 'recordId';
 }
 
-function buildFormKey(params: AdminParams): string {
+function buildFormKey(params: AdminSectionParams): string {
   return [params.section, params[getSelectionParam(params)], params.tab].join('/');
 }
 
 /** Follows the address, except that a form with unsaved changes stays until the user discards them. */
 export function AdminLocationProvider({
-  route,
-  navigation,
+  requestedParams,
   children,
-}: PropsWithChildren<TabScreenProps<'Admin'>>): ReactElement {
-  const requestedParams = route.params ?? NO_PARAMS;
+}: PropsWithChildren<{ requestedParams: AdminSectionParams }>): ReactElement {
+  const { setParams, replaceParams } = useAdminNavigation();
   const [params, setShownParams] = useState(requestedParams);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const isBlocked = hasUnsavedChanges && buildFormKey(requestedParams) !== buildFormKey(params);
@@ -31,12 +27,10 @@ export function AdminLocationProvider({
 
   const selectionParam = getSelectionParam(params);
   const location: AdminLocation = {
-    section: ADMIN_SECTION_NAMES.find((name) => name === params.section) ?? 'overview',
+    section: params.section,
     params,
     selectedId: params[selectionParam] || undefined,
-    selectRecord: (id) => navigation.setParams({ [selectionParam]: id }),
-    setParams: navigation.setParams,
-    openSection: (section, sectionParams) => navigation.navigate('Admin', { section, ...sectionParams }),
+    selectRecord: (id) => setParams({ [selectionParam]: id }),
     setHasUnsavedChanges,
   };
 
@@ -49,7 +43,7 @@ export function AdminLocationProvider({
           {...DISCARD_QUESTION}
           visible
           onConfirm={() => setHasUnsavedChanges(false)}
-          onCancel={() => navigation.navigate('Admin', params)}
+          onCancel={() => replaceParams(params)}
         />
       )}
     </AdminLocationContext>

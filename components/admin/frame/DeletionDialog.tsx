@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
+import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 
 export interface Deletion extends Pick<ConfirmedWrite, 'message' | 'alternatives'> {
   deleteRecord: () => Promise<void>;

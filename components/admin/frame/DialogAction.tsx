@@ -3,8 +3,10 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
+import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
 import type { Tone } from '@/constants/tokens';
 import { useOfflineReason } from '@/hooks/useIsOnline';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 export interface ClosableProps {
   onClose: () => void;
@@ -22,7 +24,7 @@ interface DialogActionProps extends ActionRowProps {
   renderDialog: (onClose: () => void) => ReactElement;
 }
 
-/** A control that opens the dialog of a write. The dialog mounts anew each time. */
+/** A control that opens the dialog of a write. The dialog mounts anew each time, and never covers another screen. */
 export function DialogAction({
   label,
   icon,
@@ -31,6 +33,7 @@ export function DialogAction({
   renderDialog,
 }: DialogActionProps): ReactElement {
   const offlineReason = useOfflineReason();
+  const isScreenVisible = useIsScreenVisible();
   const [isOpen, setIsOpen] = useState(false);
   const openDialog = offlineReason ? undefined : (): void => setIsOpen(true);
   return (
@@ -46,7 +49,19 @@ export function DialogAction({
       ) : (
         <Pill label={label} icon={icon} disabled={!openDialog} onPress={openDialog} />
       )}
-      {isOpen && renderDialog(() => setIsOpen(false))}
+      {isOpen && isScreenVisible && renderDialog(() => setIsOpen(false))}
     </>
+  );
+}
+
+export function ConfirmedAction({
+  write,
+  ...actionProps
+}: Omit<DialogActionProps, 'renderDialog'> & { write: ConfirmedWrite }): ReactElement {
+  return (
+    <DialogAction
+      {...actionProps}
+      renderDialog={(onClose) => <WriteConfirmation {...write} icon={actionProps.icon} onClose={onClose} />}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { ADMIN_SECTION_NAMES, ADMIN_SECTIONS } from '@/components/admin/sections
 import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { AdminSectionName } from '@/types/admin';
@@ -20,12 +20,12 @@ interface SectionScreenProps {
 }
 
 export function SectionScreen({ actions, hasOpenRecord, children }: SectionScreenProps): ReactElement {
-  const { section, openSection } = useAdminLocation();
+  const { section } = useAdminLocation();
+  const { replaceParams, goBack } = useAdminNavigation();
   const isPhone = useLayout() === 'phone';
   const refetchVisibleQueries = useRefetchVisibleQueries();
   // On a phone the open record needs the height, and has its own way back.
   const showsHeader = !(isPhone && hasOpenRecord);
-  useAndroidBack(showsHeader, () => openSection('overview'));
 
   const sectionMenu = (
     <Select<AdminSectionName | null>
@@ -34,7 +34,7 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
       placeholder="Go to"
       options={SECTION_OPTIONS}
       value={null}
-      onChange={(name) => name && openSection(name)}
+      onChange={(name) => name && replaceParams({ section: name })}
     />
   );
   return (
@@ -43,7 +43,7 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
       titleAccessory={!isPhone && sectionMenu}
       actions={actions}
       scroll={false}
-      onBack={() => openSection('overview')}
+      onBack={goBack}
       onRefresh={refetchVisibleQueries}
     >
       {children}

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { TimeOffTypePrerequisite } from '@/components/admin/fields/Prerequisites';
 import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
 import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/FormDialog';
-import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { Columns } from '@/components/Columns';
 import { FormDecimalField } from '@/components/form/FormDecimalField';
 import { FormSelect } from '@/components/form/FormSelect';
@@ -14,18 +12,14 @@ import { getYear } from '@/domain/rules/dates';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useFormPreview } from '@/hooks/admin/useFormPreview';
 import { useTimeOffTypeOptions } from '@/hooks/admin/useTimeOffTypes';
-import { useClientId } from '@/hooks/useClientId';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useToday } from '@/hooks/useToday';
-import { showToast } from '@/utils/toast';
-import { BulkGrantSummary, countChangedGrants, formatBulkGrantResult } from './BulkGrantSummary';
+import { BulkGrantFrame } from './BulkGrantFrame';
 
 const bulkGrantSchema = grantRoutes.applyBulkGrant.body;
 
 function BulkGrantDialog({ onClose }: ClosableProps): ReactElement {
   const year = getYear(useToday());
   const typeOptions = useTimeOffTypeOptions();
-  const { clientId } = useClientId();
   const applyBulkGrant = useAdminWrite(grantRoutes.applyBulkGrant);
   const form = useSchemaForm(bulkGrantSchema, {
     typeId: '',
@@ -36,19 +30,15 @@ function BulkGrantDialog({ onClose }: ClosableProps): ReactElement {
   });
   const { control } = form;
   const preview = useFormPreview(grantRoutes.previewBulkGrant, bulkGrantSchema, control);
-  const submission = useFormSubmission(form, async (values) => {
-    const result = await applyBulkGrant({ body: { ...values, id: clientId } });
-    onClose();
-    showToast(formatBulkGrantResult(result));
-  });
 
   return (
-    <FormDialog
+    <BulkGrantFrame
       title="Grant to many"
       subtitle="For every active worker of a unit and the units below it, or for everyone."
-      hasUnsavedChanges={form.formState.isDirty}
-      submission={submission}
-      submitButton={{ label: 'Grant', disabled: preview !== null && countChangedGrants(preview.data) === 0 }}
+      submitLabel="Grant"
+      form={form}
+      preview={preview}
+      applyGrants={applyBulkGrant}
       onClose={onClose}
     >
       <TimeOffTypePrerequisite />
@@ -61,10 +51,7 @@ function BulkGrantDialog({ onClose }: ClosableProps): ReactElement {
         <FormDecimalField control={control} name="year" label="Year" inputMode="numeric" />
       </Columns>
       <FormToggle control={control} name="overwrite" label="Replace existing grants" />
-      <PreviewContent query={preview} prompt="Fill in the type, hours and year to see a preview.">
-        {(data) => <BulkGrantSummary preview={data} />}
-      </PreviewContent>
-    </FormDialog>
+    </BulkGrantFrame>
   );
 }
 

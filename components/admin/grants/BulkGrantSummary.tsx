@@ -13,10 +13,6 @@ export function countChangedGrants(result: BulkGrantResult | undefined): number 
   return result ? result.createdCount + result.updatedCount : 0;
 }
 
-export function formatBulkGrantResult(result: BulkGrantResult): string {
-  return `${formatCount(countChangedGrants(result), 'grant')} saved`;
-}
-
 export function BulkGrantSummary({ preview }: { preview: BulkGrantPreview }): ReactElement {
   const { createdCount, updatedCount, unchangedCount, limitedCount, examples } = preview;
   return (

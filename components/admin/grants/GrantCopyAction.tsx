@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { OrgUnitPicker } from '@/components/admin/fields/RecordPickers';
 import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/FormDialog';
-import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { Columns } from '@/components/Columns';
 import { FormDecimalField } from '@/components/form/FormDecimalField';
 import { FormSelect } from '@/components/form/FormSelect';
@@ -14,18 +12,14 @@ import { getYear } from '@/domain/rules/dates';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { useFormPreview } from '@/hooks/admin/useFormPreview';
 import { useTimeOffTypeOptions } from '@/hooks/admin/useTimeOffTypes';
-import { useClientId } from '@/hooks/useClientId';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useToday } from '@/hooks/useToday';
-import { showToast } from '@/utils/toast';
-import { BulkGrantSummary, countChangedGrants, formatBulkGrantResult } from './BulkGrantSummary';
+import { BulkGrantFrame } from './BulkGrantFrame';
 
 const grantCopySchema = grantRoutes.applyGrantCopy.body;
 
 function GrantCopyDialog({ onClose }: ClosableProps): ReactElement {
   const currentYear = getYear(useToday());
   const typeOptions = [{ value: null, label: 'Every active type' }, ...useTimeOffTypeOptions()];
-  const { clientId } = useClientId();
   const applyGrantCopy = useAdminWrite(grantRoutes.applyGrantCopy);
   const form = useSchemaForm(grantCopySchema, {
     fromYear: currentYear,
@@ -37,23 +31,15 @@ function GrantCopyDialog({ onClose }: ClosableProps): ReactElement {
   const { control } = form;
   const fromYear = useWatch({ control, name: 'fromYear' });
   const preview = useFormPreview(grantRoutes.previewGrantCopy, grantCopySchema, control);
-  const submission = useFormSubmission(form, async (values) => {
-    const result = await applyGrantCopy({ body: { ...values, id: clientId } });
-    onClose();
-    showToast(formatBulkGrantResult(result));
-  });
 
   return (
-    <FormDialog
+    <BulkGrantFrame
       title="Copy to next year"
       subtitle="Each worker gets the same hours again, plus unused hours up to the limit."
-      hasUnsavedChanges={form.formState.isDirty}
-      submission={submission}
-      submitButton={
-        preview
-          ? { label: `Copy to ${fromYear + 1}`, disabled: countChangedGrants(preview.data) === 0 }
-          : { label: 'Copy' }
-      }
+      submitLabel={preview ? `Copy to ${fromYear + 1}` : 'Copy'}
+      form={form}
+      preview={preview}
+      applyGrants={applyGrantCopy}
       onClose={onClose}
     >
       <Columns>
@@ -65,10 +51,7 @@ function GrantCopyDialog({ onClose }: ClosableProps): ReactElement {
         <OrgUnitPicker control={control} name="orgUnitId" label="Org unit" placeholder="Everyone" />
       </Columns>
       <FormToggle control={control} name="overwrite" label="Replace existing grants" />
-      <PreviewContent query={preview} prompt="Fill in the year and the carry-over limit to see a preview.">
-        {(data) => <BulkGrantSummary preview={data} />}
-      </PreviewContent>
-    </FormDialog>
+    </BulkGrantFrame>
   );
 }
 

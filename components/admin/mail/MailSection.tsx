@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryList } from '@/components/QueryList';
 import { StatusChip } from '@/components/StatusChip';
 import { accountRoutes, type UndeliveredMail } from '@/domain/api/accounts';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { formatTimestamp } from '@/utils/formatTimes';
@@ -21,7 +21,7 @@ const KIND_LABELS: Record<UndeliveredMail['kind'], string> = {
 };
 
 function MailRow({ mail }: { mail: UndeliveredMail }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const hasFailed = mail.status === 'failed';
   const tone = hasFailed ? 'error' : 'warning';
   return (

@@ -11,6 +11,7 @@ import { Pill } from '@/components/Pill';
 import { StatTile } from '@/components/StatTile';
 import { orgUnitFields, orgUnitRoutes, type OrgUnit } from '@/domain/api/orgUnits';
 import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 import { formatNumber } from '@/utils/formatNumbers';
 
@@ -20,7 +21,7 @@ function addParentName(unit: OrgUnit): OrgUnit & { parentName: string | null } {
 }
 
 function OrgUnitLinks({ orgUnitId }: { orgUnitId: string }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection, setParams } = useAdminNavigation();
   return (
     <FieldGroup title="In this unit">
       <View className="flex-row flex-wrap gap-2">
@@ -33,7 +34,7 @@ function OrgUnitLinks({ orgUnitId }: { orgUnitId: string }): ReactElement {
         <Pill
           icon="add"
           label="Add a unit below"
-          onPress={() => openSection('org-units', { recordId: NEW_RECORD_ID, orgUnitId })}
+          onPress={() => setParams({ recordId: NEW_RECORD_ID, orgUnitId })}
         />
       </View>
     </FieldGroup>

@@ -11,13 +11,13 @@ import { StatusChip } from '@/components/StatusChip';
 import { accountRoutes } from '@/domain/api/accounts';
 import { WORKER_PROBLEMS, type SetupStatus, type WorkerProblem } from '@/domain/api/setup';
 import { formatCount } from '@/domain/rules/text';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { formatNumber } from '@/utils/formatNumbers';
 
 function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCount: number }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const isPhone = useLayout() === 'phone';
   const { label, resolvedLabel, consequence, icon } = PROBLEM_DESCRIPTIONS[problem];
   if (workerCount === 0) {
@@ -41,7 +41,7 @@ function ProblemRow({ problem, workerCount }: { problem: WorkerProblem; workerCo
 }
 
 export function ProblemCard({ problemCounts }: Pick<SetupStatus, 'problemCounts'>): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const undeliveredMail = useRouteQuery(accountRoutes.listUndeliveredMail, { query: { limit: 1 } });
   return (
     <SectionCard title="Needs fixing" className="grow">

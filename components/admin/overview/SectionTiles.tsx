@@ -4,17 +4,17 @@ import { ADMIN_SECTION_NAMES, ADMIN_SECTIONS } from '@/components/admin/sections
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useTextScaledLength } from '@/hooks/useTextScaledLength';
 
 const MIN_TILE_WIDTH = 230;
 
 export function SectionTiles(): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const flexBasis = useTextScaledLength(MIN_TILE_WIDTH);
   return (
     <View className="grow flex-row flex-wrap content-stretch gap-3">
-      {ADMIN_SECTION_NAMES.filter((name) => name !== 'overview').map((name) => {
+      {ADMIN_SECTION_NAMES.map((name) => {
         const { title, description, icon, tone } = ADMIN_SECTIONS[name];
         return (
           <Touchable
@@ -22,7 +22,7 @@ export function SectionTiles(): ReactElement {
             role="link"
             onPress={() => openSection(name)}
             style={{ flexBasis: name === 'workers' ? '100%' : flexBasis }}
-            className="shrink grow flex-row items-center gap-3 rounded-card border border-border bg-card p-4 "
+            className="shrink grow flex-row items-center gap-3 rounded-card border border-border bg-card p-4"
           >
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1">

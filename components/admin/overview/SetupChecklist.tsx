@@ -6,7 +6,8 @@ import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { StatusChip } from '@/components/StatusChip';
 import { SETUP_STEPS, type SetupStatus, type SetupStep } from '@/domain/api/setup';
-import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { NEW_RECORD_ID } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import type { AdminParams, AdminSectionName } from '@/types/admin';
 
@@ -64,7 +65,7 @@ export function SetupChecklist({
   steps,
   nextStep,
 }: Pick<SetupStatus, 'steps'> & { nextStep: SetupStep }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const stepLinks = buildStepLinks(useSignedInWorker().id);
   const doneCount = SETUP_STEPS.filter((step) => steps[step]).length;
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FieldGroup } from '@/components/admin/fields/FieldGroup';
-import { DialogAction } from '@/components/admin/frame/DialogAction';
-import { WriteConfirmation } from '@/components/WriteConfirmation';
+import { ConfirmedAction } from '@/components/admin/frame/DialogAction';
 import { PaneContent } from '@/components/PaneContent';
 import { QueryContent } from '@/components/QueryContent';
 import { accountRoutes } from '@/domain/api/accounts';
@@ -20,22 +19,18 @@ const ACCOUNT_REFETCH_INTERVAL_MS = 10_000;
 function SecondFactorResetAction({ worker }: { worker: RosterDetail }): ReactElement {
   const resetSecondFactor = useAdminWrite(secondFactorRoutes.resetSecondFactor);
   return (
-    <DialogAction
+    <ConfirmedAction
       label="Reset two-step verification"
       description="For someone who has lost their authenticator and recovery codes."
       icon="refresh-outline"
       tone="error"
-      renderDialog={(onClose) => (
-        <WriteConfirmation
-          title="Reset two-step verification?"
-          message={`${formatFullName(worker)} is signed out everywhere and told by email. Make sure that the request really came from them.`}
-          confirmLabel="Reset"
-          icon="refresh-outline"
-          sendWrite={() => resetSecondFactor({ params: { id: worker.id } })}
-          successMessage="Two-step verification reset"
-          onClose={onClose}
-        />
-      )}
+      write={{
+        title: 'Reset two-step verification?',
+        message: `${formatFullName(worker)} is signed out everywhere and told by email. Make sure that the request really came from them.`,
+        confirmLabel: 'Reset',
+        sendWrite: () => resetSecondFactor({ params: { id: worker.id } }),
+        successMessage: 'Two-step verification reset',
+      }}
     />
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeletionDialog } from '@/components/admin/frame/DeletionDialog';
-import { DialogAction } from '@/components/admin/frame/DialogAction';
-import { WriteConfirmation } from '@/components/WriteConfirmation';
+import { ConfirmedAction, DialogAction } from '@/components/admin/frame/DialogAction';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PaneContent } from '@/components/PaneContent';
 import type { RosterDetail } from '@/domain/api/roster';
@@ -23,28 +22,22 @@ function ExitWithdrawalAction({ worker }: WorkerProps): ReactElement {
   const withdrawDeactivation = useAdminWrite(workerAdminRoutes.withdrawDeactivation);
   const hasLeft = worker.status === 'inactive';
   return (
-    <DialogAction
+    <ConfirmedAction
       label="Withdraw the exit"
       description={
         hasLeft ? 'For an exit that was recorded by mistake.' : 'They stay, and so do their reports.'
       }
       icon="arrow-undo-outline"
-      renderDialog={(onClose) => (
-        <WriteConfirmation
-          title="Withdraw the exit?"
-          message={
-            hasLeft
-              ? `${formatFullName(worker)} counts as never having left. Their former reports and position do not come back by themselves.`
-              : `${formatFullName(worker)} stays active.`
-          }
-          confirmLabel="Withdraw"
-          destructive={false}
-          icon="arrow-undo-outline"
-          sendWrite={() => withdrawDeactivation({ params: { id: worker.id } })}
-          successMessage="Exit withdrawn"
-          onClose={onClose}
-        />
-      )}
+      write={{
+        title: 'Withdraw the exit?',
+        message: hasLeft
+          ? `${formatFullName(worker)} counts as never having left. Their former reports and position do not come back by themselves.`
+          : `${formatFullName(worker)} stays active.`,
+        confirmLabel: 'Withdraw',
+        destructive: false,
+        sendWrite: () => withdrawDeactivation({ params: { id: worker.id } }),
+        successMessage: 'Exit withdrawn',
+      }}
     />
   );
 }
@@ -84,22 +77,19 @@ function LeaverActions({ worker }: WorkerProps): ReactElement {
         renderDialog={(onClose) => <RehireDialog worker={worker} onClose={onClose} />}
       />
       <ExitWithdrawalAction worker={worker} />
-      <DialogAction
+      <ConfirmedAction
         label="Anonymize"
         description="Erase their personal data for good. Past figures stay the same."
         icon="eye-off-outline"
         tone="error"
-        renderDialog={(onClose) => (
-          <WriteConfirmation
-            title={`Anonymize ${formatFullName(worker)}?`}
-            message="Their name, email, account, and the feedback and notes about them are erased, in the audit log too. They cannot be rehired, and this cannot be undone."
-            confirmLabel="Anonymize"
-            icon="eye-off-outline"
-            sendWrite={() => anonymizeWorker({ params: { id: worker.id } })}
-            successMessage="Worker anonymized"
-            onClose={onClose}
-          />
-        )}
+        write={{
+          title: `Anonymize ${formatFullName(worker)}?`,
+          message:
+            'Their name, email, account, and the feedback and notes about them are erased, in the audit log too. They cannot be rehired, and this cannot be undone.',
+          confirmLabel: 'Anonymize',
+          sendWrite: () => anonymizeWorker({ params: { id: worker.id } }),
+          successMessage: 'Worker anonymized',
+        }}
       />
     </>
   );

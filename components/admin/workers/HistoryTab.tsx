@@ -11,7 +11,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { compensationRoutes } from '@/domain/api/compensation';
 import { rosterRoutes, type RosterDetail } from '@/domain/api/roster';
 import { formatLongDate } from '@/domain/rules/dates';
-import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { useToday } from '@/hooks/useToday';
 import { buildTimelineEvents, type TimelineEvent } from './timelineEvents';
@@ -52,7 +52,7 @@ function Timeline({ events }: { events: TimelineEvent[] }): ReactElement {
 }
 
 export function HistoryTab({ worker }: { worker: RosterDetail }): ReactElement {
-  const { openSection } = useAdminLocation();
+  const { openSection } = useAdminNavigation();
   const input = { params: { id: worker.id }, query: {} };
   const periods = usePagedRouteQuery(rosterRoutes.listJobHistory, input);
   const payRecords = usePagedRouteQuery(compensationRoutes.listWorkerCompensation, input);

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
-import { FormDialog } from '@/components/FormDialog';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
 import { SampleList } from '@/components/admin/frame/SampleList';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { FormDialog } from '@/components/FormDialog';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PersonRow } from '@/components/PersonRow';
 import { StatTile } from '@/components/StatTile';
@@ -64,7 +64,7 @@ export function TeamMoveDialog({ worker, onClose }: ClosableProps & { worker: Wo
     <FormDialog
       title={`Move the team of ${formatFullName(worker)}`}
       subtitle="The new manager can see the pay and ratings of everyone who moves."
-      hasUnsavedChanges={false}
+      hasUnsavedChanges={form.formState.isDirty}
       submission={submission}
       submitButton={{ label: 'Move team', disabled: preview !== null && !preview.data?.reportCount }}
       onClose={onClose}

@@ -9,6 +9,7 @@ import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { RosterDetail } from '@/domain/api/roster';
 import { formatFullName } from '@/domain/rules/names';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
 import { AccountTab } from './AccountTab';
@@ -26,7 +27,8 @@ const WORKER_TABS = [
 ] as const;
 
 export function WorkerPane({ record: worker }: EditorProps<RosterDetail>): ReactElement {
-  const { params, setParams } = useAdminLocation();
+  const { params } = useAdminLocation();
+  const { setParams } = useAdminNavigation();
   const { openWorkerProfile } = useAppNavigation();
   const today = useToday();
   if (!worker) return <NewWorkerForm />;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { InlineMessage } from '@/components/InlineMessage';
 import type { RosterDetail } from '@/domain/api/roster';
 import type { WorkerProblem } from '@/domain/api/setup';
-import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { NEW_RECORD_ID } from '@/hooks/admin/useAdminLocation';
+import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { PROBLEM_DESCRIPTIONS } from './problems';
 
@@ -13,7 +14,7 @@ interface WorkerProblemsProps {
 }
 
 export function WorkerProblems({ worker, onChooseManager }: WorkerProblemsProps): ReactElement | null {
-  const { openSection, setParams } = useAdminLocation();
+  const { openSection, setParams } = useAdminNavigation();
   const { openTab } = useAppNavigation();
   if (worker.problems.length === 0) return null;
 

@@ -1,5 +1,5 @@
 import { formatCompactMoney, formatMoney } from '@/utils/formatNumbers';
-import { formatRelativeTime } from '@/utils/formatTimes';
+import { formatRelativeTime, formatTimestampInTimeZone } from '@/utils/formatTimes';
 
 test.each([
   [68_400, 'EUR', '€68,400'],
@@ -26,4 +26,11 @@ test.each([
   ['2026-06-07T12:00:00', '7 Jun 2026'],
 ])('at noon on 14 June 2027, shows %s as %s', (timestamp, expected) => {
   expect(formatRelativeTime(timestamp, new Date('2027-06-14T12:00:00'))).toBe(expected);
+});
+
+test.each([
+  ['Pacific/Auckland', '8 June 2027, 00:05'],
+  ['America/Los_Angeles', '7 June 2027, 05:05'],
+])('in %s, shows 12:05 UTC on 7 June 2027 as %s', (timeZone, expected) => {
+  expect(formatTimestampInTimeZone('2027-06-07T12:05:00Z', timeZone)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createTimeOffTeam } from '@/test/support/timeOff';
 import { expect, expectAccessible, test } from '../support';
 import { fillFields, selectOption, tapButton } from './controls';
@@ -32,23 +33,27 @@ test('a bulk grant is previewed, and then granted in one action', async ({ page,
   expect(await admin.listAll('/time-off/grants')).toMatchObject(Array(4).fill({ hours: 187.5 }));
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`every section and its form is accessible in ${colorScheme}`, async ({ page, server, openApp }) => {
-    test.slow();
-    const { admin } = await createTimeOffTeam(server);
+async function expectAccessibleInBothSchemes(page: Page) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    await openApp(admin, '/admin');
-    await expect(page.getByRole('heading', { name: 'Needs fixing' })).toBeVisible();
     await expectAccessible(page);
-    for (const title of SECTION_TITLES) {
-      await page.getByRole('link', { name: new RegExp(`^${title}`) }).tap();
-      await expect(page.getByRole('heading', { name: title, level: 1 })).toBeVisible();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      for (const button of await page.getByRole('button', { name: /^(Add |Grant created)/ }).all())
-        await button.tap();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await expectAccessible(page);
-      await tapButton(page, 'Back');
-    }
-  });
+  }
 }
+
+test('every section and its form is accessible', async ({ page, server, openApp }) => {
+  test.slow();
+  const { admin } = await createTimeOffTeam(server);
+  await openApp(admin, '/admin');
+  await expect(page.getByRole('heading', { name: 'Needs fixing' })).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
+  for (const title of SECTION_TITLES) {
+    await page.getByRole('link', { name: new RegExp(`^${title}`) }).tap();
+    await expect(page.getByRole('heading', { name: title, level: 1 })).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    for (const button of await page.getByRole('button', { name: /^(Add |Grant created)/ }).all())
+      await button.tap();
+    await expectAccessibleInBothSchemes(page);
+    await tapButton(page, 'Back');
+  }
+});

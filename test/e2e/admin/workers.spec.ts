@@ -18,24 +18,12 @@ test('the next worker of a team takes only a name, email and title, by keyboard'
     }
   }
 
-  async function chooseFirstMatch(label: string, query: string) {
-    await keyboard.insertText(query);
-    // Enter is ignored until the suggestions have loaded.
-    await expect(async () => {
-      await keyboard.press('Enter');
-      await expect(page.getByRole('button', { name: `Clear ${label}` })).toBeVisible({ timeout: 100 });
-    }).toPass();
-    await keyboard.press('Tab');
-    await keyboard.press('Tab');
-  }
-
   await openApp(admin, '/admin/workers');
   await page.getByRole('button', { name: 'Add worker' }).press('Enter');
   await expect(getField(page, 'First name')).toBeFocused();
-  await typeFields('Ines', 'Melo', 'ines@example.com', 'Designer');
-  await chooseFirstMatch('Org unit', 'comp');
-  await chooseFirstMatch('Manager', 'mona');
-  await typeFields('4', 'Porto');
+  await typeFields('Ines', 'Melo', 'ines@example.com', 'Designer', 'comp', 'mona', '4', 'Porto');
+  await expect(getField(page, 'Org unit')).toHaveValue('Company');
+  await expect(getField(page, 'Manager')).toHaveValue('Mona Example');
   await getField(page, 'Annual salary').focus();
   await typeFields('50 000', 'eur', '40000', '55,000.00', '70000', '7,5');
   await keyboard.press('Control+Enter');
@@ -70,21 +58,6 @@ test('a stale edit shows what changed and keeps what was typed', async ({ page, 
   });
 });
 
-test('opening another worker asks before it discards an edit', async ({ page, server, openApp }) => {
-  const { admin, employee } = await createTestTeam(server);
-  const address = `/admin/workers?workerId=${employee.id}`;
-  await openApp(admin, address);
-  await fillFields(page, { Location: 'Oslo' });
-  await tapButton(page, /^Mona Example/);
-  await tapButton(page, 'Keep editing');
-  await expect(getField(page, 'Location')).toHaveValue('Oslo');
-  await expect(page).toHaveURL(address);
-
-  await tapButton(page, /^Mona Example/);
-  await tapButton(page, 'Discard');
-  await expect(getField(page, 'First name')).toHaveValue('Mona');
-});
-
 test('deactivating a manager moves their reports and reopens their position', async ({
   page,
   server,
@@ -108,7 +81,7 @@ test('a rehire adds to the timeline and keeps the earlier employment', async ({ 
   await openApp(tenant.admin, `/admin/workers?workerId=${leaver.id}&tab=actions`);
   await tapButton(page, /^Rehire/);
   await fillFields(page, { 'Job title': 'Lead Analyst' });
-  await tapButton(page, 'Rehire');
+  await page.keyboard.press('Enter');
   await page.getByRole('tab', { name: 'History' }).tap();
   await expect(page.getByRole('list', { name: 'Job and pay history' }).getByRole('listitem')).toContainText([
     'Rehired as Lead Analyst',

@@ -38,7 +38,7 @@ function BulkActionCard(): ReactElement {
   );
 }
 
-export function OverviewSection(): ReactElement {
+export function Overview(): ReactElement {
   const { tenant } = useSignedInWorker();
   const setupStatus = useRouteQuery(setupRoutes.getSetupStatus, {});
   const refetchVisibleQueries = useRefetchVisibleQueries();

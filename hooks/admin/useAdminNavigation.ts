@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { AdminParams, AdminSectionName, AdminSectionParams, AdminStackParamList } from '@/types/admin';
+
+interface AdminNavigation {
+  /** Pushes a screen, so the current one keeps its filters and unsaved form until the user goes back. */
+  openSection: (section: AdminSectionName, params?: AdminParams) => void;
+  setParams: (params: AdminParams) => void;
+  replaceParams: (params: AdminSectionParams) => void;
+  goBack: () => void;
+}
+
+export function useAdminNavigation(): AdminNavigation {
+  const { push, setParams, replaceParams, goBack } =
+    useNavigation<NativeStackNavigationProp<AdminStackParamList, 'AdminSection'>>();
+  return {
+    openSection: (section, params) => push('AdminSection', { section, ...params }),
+    setParams,
+    replaceParams,
+    goBack,
+  };
+}
