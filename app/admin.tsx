@@ -13,6 +13,7 @@ import { RatingsSection } from '@/components/admin/ratings/RatingsSection';
 import { TenantSection } from '@/components/admin/tenant/TenantSection';
 import { TimeOffTypesSection } from '@/components/admin/timeOffTypes/TimeOffTypesSection';
 import { WorkersSection } from '@/components/admin/workers/WorkersSection';
+import { renderScreenLayout, STACK_SCREEN_OPTIONS } from '@/components/navigation/ScreenLayout';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import type { AdminSectionName, AdminSectionParams, AdminStackParamList } from '@/types/admin';
 import { NotFoundScreen } from './notFound';
@@ -55,7 +56,10 @@ function AdminSectionScreen({
 
 export function AdminScreen(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, title: 'Admin' }}>
+    <Stack.Navigator
+      screenOptions={{ ...STACK_SCREEN_OPTIONS, title: 'Admin' }}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="AdminOverview" component={Overview} />
       <Stack.Screen name="AdminSection" component={AdminSectionScreen} />
     </Stack.Navigator>

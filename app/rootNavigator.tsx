@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { createLazyScreen } from '@/components/navigation/createLazyScreen';
-import { renderScreenLayout } from '@/components/navigation/ScreenLayout';
+import { renderScreenLayout, STACK_SCREEN_OPTIONS } from '@/components/navigation/ScreenLayout';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { useSessionStore } from '@/store/session';
 import type { StackParamList } from '@/types/navigation';
@@ -52,7 +52,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       onReady={onReady}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={STACK_SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}
         layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
       >

@@ -30,7 +30,7 @@ export type StackParamList = {
 };
 
 export type TabName = keyof TabParamList;
-export type ScreenName = TabName | keyof StackParamList;
+export type ScreenName = TabName | keyof StackParamList | keyof AdminStackParamList;
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,

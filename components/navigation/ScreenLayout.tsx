@@ -1,11 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useContext, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
 import type { ScreenName } from '@/types/navigation';
 import { canOpenScreen } from '@/utils/screenAccess';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { UnavailableScreen } from './UnavailableScreen';
+
+// In a browser, the default presentation gives covered screens `display: none`. A list then measures every
+// row as 0 high, renders all of them and loses its scroll position.
+export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 interface ScreenLayoutProps {
   route: { name: ScreenName; params?: object };
@@ -29,7 +37,7 @@ function GuardedScreen({ route, children }: ScreenLayoutProps): ReactElement {
 function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
   return (
-    // A browser only stacks a hidden tab behind the active one, where its controls could still take the focus.
+    // A browser only stacks a hidden screen behind the active one, where its controls could still take the focus.
     <View
       className={`flex-1 ${isFocused ? '' : 'web:invisible'}`}
       // A tap that no control takes closes the keyboard, for which an iPhone has no key.
