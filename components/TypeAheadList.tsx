@@ -50,7 +50,7 @@ export function TypeAheadList({
     <View
       // The input keeps the focus, because its blur would close the list before the click arrives.
       onMouseDown={(event) => event.preventDefault()}
-      className={`mt-1.5 rounded-control border border-border bg-card p-1 ${floating ? 'absolute inset-x-0 top-full shadow-lg' : ''}`}
+      className={`mt-1.5 rounded-control border border-border bg-card p-1 ${floating ? 'absolute inset-x-0 top-full min-w-72 shadow-lg' : ''}`}
     >
       {options.length === 0 ? (
         <AppText role="status" color="muted" className="px-3 py-2.5">

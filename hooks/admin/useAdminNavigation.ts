@@ -11,10 +11,13 @@ interface AdminNavigation {
 }
 
 export function useAdminNavigation(): AdminNavigation {
-  const { push, setParams, replaceParams, goBack } =
+  const { push, isFocused, setParams, replaceParams, goBack } =
     useNavigation<NativeStackNavigationProp<AdminStackParamList, 'AdminSection'>>();
   return {
-    openSection: (section, params) => push('AdminSection', { section, ...params }),
+    openSection: (section, params) => {
+      // The second tap of a double tap arrives after the screen has lost the focus.
+      if (isFocused()) push('AdminSection', { section, ...params });
+    },
     setParams,
     replaceParams,
     goBack,

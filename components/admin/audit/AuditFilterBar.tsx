@@ -50,10 +50,11 @@ function PersonFilter({ workerId, onChange, ...fieldProps }: PersonFilterProps):
 
 interface AuditFilterBarProps {
   filters: AuditFilters;
+  isRangeReversed: boolean;
   onChange: (filters: AuditFilters) => void;
 }
 
-export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps): ReactElement {
+export function AuditFilterBar({ filters, isRangeReversed, onChange }: AuditFilterBarProps): ReactElement {
   const isInline = useLayout() === 'tabletLandscape';
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const fields = (
@@ -87,6 +88,7 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps): Reac
       <DateField
         clearable
         label="To"
+        error={isRangeReversed ? 'This is before the From date' : undefined}
         value={filters.to ?? null}
         onChange={(to) => onChange({ ...filters, to: to ?? undefined })}
       />

@@ -10,6 +10,7 @@ import { auditRoutes, type AuditLogEntry } from '@/domain/api/audit';
 import { dateField } from '@/domain/api/fields';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { formatTimestampInTimeZone } from '@/utils/formatTimes';
@@ -33,14 +34,14 @@ export function AuditSection(): ReactElement {
   const { params, selectedId, selectRecord } = useAdminLocation();
   const { setParams } = useAdminNavigation();
   const { timeZone } = useSignedInWorker().tenant;
+  const isPhone = useLayout() === 'phone';
   const [localFilters, setLocalFilters] = useState<AuditFilters>({});
   const filters = { ...localFilters, workerId: params.workerId };
   // A date that is still being typed does not filter.
-  const query = {
-    ...filters,
-    from: dateField.safeParse(filters.from).data,
-    to: dateField.safeParse(filters.to).data,
-  };
+  const from = dateField.safeParse(filters.from).data;
+  const to = dateField.safeParse(filters.to).data;
+  const isRangeReversed = from !== undefined && to !== undefined && to < from;
+  const query = { ...filters, from, to: isRangeReversed ? undefined : to };
   const entries = usePagedRouteQuery(auditRoutes.listAuditEntries, { query }, { keepPrevious: true });
   const selectedEntry = entries.data?.items.find(({ id }) => id === selectedId);
 
@@ -59,7 +60,9 @@ export function AuditSection(): ReactElement {
   );
   return (
     <SectionScreen hasOpenRecord={Boolean(selectedEntry)}>
-      <AuditFilterBar filters={filters} onChange={changeFilters} />
+      {!(isPhone && selectedEntry) && (
+        <AuditFilterBar filters={filters} isRangeReversed={isRangeReversed} onChange={changeFilters} />
+      )}
       <SplitView
         list={list}
         detail={selectedEntry && <AuditEntryPane key={selectedEntry.id} entry={selectedEntry} />}

@@ -35,7 +35,7 @@ export function CompensationEditor({ record }: EditorProps<CompensationRecord>):
     schema: compensationFormSchema,
     defaultValues: { workerId: params.workerId ?? null, effectiveDate: today, ...EMPTY_PAY },
     keptFields: ['effectiveDate', 'currency', 'rangeMin', 'rangeMid', 'rangeMax'],
-    firstField: 'workerId',
+    firstField: params.workerId ? 'baseSalary' : 'workerId',
     saveRecord: (body) =>
       record
         ? updateRecord({ params: { id: record.id }, body })

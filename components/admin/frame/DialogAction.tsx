@@ -47,7 +47,7 @@ export function DialogAction({
           onPress={openDialog}
         />
       ) : (
-        <Pill label={label} icon={icon} disabled={!openDialog} onPress={openDialog} />
+        <Pill className="grow" label={label} icon={icon} disabled={!openDialog} onPress={openDialog} />
       )}
       {isOpen && isScreenVisible && renderDialog(() => setIsOpen(false))}
     </>

@@ -65,7 +65,12 @@ export function RecordBrowser<Item>({
   const headerActions = (
     <>
       {actions}
-      <WriteButton icon="add" label={`Add ${noun}`} onPress={() => selectRecord(NEW_RECORD_ID)} />
+      <WriteButton
+        icon="add"
+        className="max-w-full grow"
+        label={`Add ${noun}`}
+        onPress={() => selectRecord(NEW_RECORD_ID)}
+      />
     </>
   );
 

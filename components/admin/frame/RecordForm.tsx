@@ -2,18 +2,20 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { formatFieldChange, type FieldChange } from '@/components/admin/fieldChanges';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
+import { Button } from '@/components/Button';
 import { FormFields } from '@/components/form/FormFields';
 import { FormFooter } from '@/components/form/FormFooter';
 import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import { PaneContent } from '@/components/PaneContent';
-import { SubmitButton, WriteButton } from '@/components/WriteButton';
+import { SubmitButton } from '@/components/WriteButton';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayout } from '@/hooks/useLayout';
 import { DeletionDialog, type Deletion } from './DeletionDialog';
 import type { RecordEditor } from './useRecordEditor';
 
-const SHORTCUT_HINT = 'Enter saves. Ctrl+Enter saves and adds another.';
+const SHORTCUT_HINT = 'Enter saves. Ctrl+Enter adds another.';
 
 interface RecordFormProps {
   editor: RecordEditor;
@@ -38,6 +40,7 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
   const { section, selectedId, selectRecord } = useAdminLocation();
   const { noun } = ADMIN_SECTIONS[section];
   const isPhone = useLayout() === 'phone';
+  const isOnline = useIsOnline();
   const [isDeleting, setIsDeleting] = useState(false);
 
   function closeForm(): void {
@@ -75,16 +78,20 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
         error={isStaleEditExplained ? null : submission.errorMessage}
         onCancel={selectedId && !isNew ? closeForm : undefined}
       >
-        <View className="flex-row flex-wrap gap-3">
-          {isNew && (
-            <WriteButton
+        <View className="flex-row flex-wrap justify-end gap-3">
+          {isNew && isOnline && (
+            <Button
               variant="outlinePrimary"
               label="Save and add another"
               onPress={saveAndAddAnother}
               className="max-w-full grow"
             />
           )}
-          <SubmitButton label="Save" submission={submission} className="max-w-full grow" />
+          <SubmitButton
+            label="Save"
+            submission={submission}
+            className={`grow ${selectedId || isPhone ? 'max-w-full' : 'max-w-[50%]'}`}
+          />
         </View>
       </FormFooter>
     </View>

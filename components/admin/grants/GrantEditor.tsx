@@ -30,7 +30,7 @@ export function GrantEditor({ record }: EditorProps<Grant>): ReactElement {
     schema: newGrantSchema,
     defaultValues: { workerId, typeId: null, year, hours: null },
     keptFields: ['typeId', 'year', 'hours'],
-    firstField: 'workerId',
+    firstField: workerId ? 'typeId' : 'workerId',
     saveRecord: (body) => (record ? updateGrant({ params: { id: record.id }, body }) : createGrant({ body })),
   });
   const { control } = editor.form;

@@ -22,7 +22,7 @@ const STATE_TONES: Record<PositionState, Tone> = { open: 'info', filled: 'succes
 function describePosition({ title, orgUnitName, jobLevel, workerName, state }: Position): ListRowProps {
   return {
     title,
-    subtitle: compact([workerName, orgUnitName, `Level ${jobLevel}`]).join(' · '),
+    subtitle: compact([workerName, orgUnitName, `Level\u00a0${jobLevel}`]).join(' · '),
     leading: <IconTile icon="briefcase-outline" tone={STATE_TONES[state]} />,
     trailing: <StatusChip label={upperFirst(state)} tone={STATE_TONES[state]} />,
   };

@@ -34,7 +34,7 @@ export function RatingEditor({ record }: EditorProps<Rating>): ReactElement {
     schema: ratingFormSchema,
     defaultValues: { workerId, period, performance: null, potential: null },
     keptFields: ['period'],
-    firstField: 'workerId',
+    firstField: workerId ? 'period' : 'workerId',
     saveRecord: (body) =>
       record
         ? updateRating({ params: { id: record.id }, body })

@@ -13,6 +13,7 @@ import { formatCount } from '@/domain/rules/text';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { getErrorMessage } from '@/lib/apiError';
+import { formatNumber } from '@/utils/formatNumbers';
 import { showToast } from '@/utils/toast';
 
 const SAMPLE_SIZE = 5;
@@ -57,7 +58,7 @@ function BulkInvitationDialog({ onClose }: ClosableProps): ReactElement {
   const footer = (
     <FormFooter error={invitation.error && getErrorMessage(invitation.error)}>
       <WriteButton
-        label={workerCount > 0 ? `Invite ${formatCount(workerCount, 'worker')}` : 'Invite'}
+        label={workerCount > 0 ? `Invite ${formatNumber(workerCount)}` : 'Invite'}
         disabled={workerCount === 0}
         loading={invitation.isPending}
         onPress={() => invitation.mutate({})}

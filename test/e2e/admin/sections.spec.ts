@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
 import { createTimeOffTeam } from '@/test/support/timeOff';
-import { expect, expectAccessible, test } from '../support';
+import { expect, expectAccessibleInBothSchemes, test } from '../support';
 import { fillFields, selectOption, tapButton } from './controls';
 
 const SECTION_TITLES = [
@@ -33,14 +32,6 @@ test('a bulk grant is previewed, and then granted in one action', async ({ page,
   expect(await admin.listAll('/time-off/grants')).toMatchObject(Array(4).fill({ hours: 187.5 }));
 });
 
-async function expectAccessibleInBothSchemes(page: Page) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
-}
-
 test('every section and its form is accessible', async ({ page, server, openApp }) => {
   test.slow();
   const { admin } = await createTimeOffTeam(server);
@@ -53,6 +44,7 @@ test('every section and its form is accessible', async ({ page, server, openApp 
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     for (const button of await page.getByRole('button', { name: /^(Add |Grant created)/ }).all())
       await button.tap();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     await expectAccessibleInBothSchemes(page);
     await tapButton(page, 'Back');
   }
