@@ -17,20 +17,14 @@ interface BalanceTilesProps {
 
 export function NoGrantState(): ReactElement {
   const isAdmin = useSignedInWorker().role === 'admin';
-  const { openTab } = useAppNavigation();
+  const { openAdminSection } = useAppNavigation();
   return (
     <EmptyState
       icon="calendar-clear-outline"
       title="No time off granted"
       message="An administrator grants hours for each type and year."
     >
-      {isAdmin && (
-        <Button
-          variant="outline"
-          label="Open grants"
-          onPress={() => openTab('Admin', { section: 'grants' })}
-        />
-      )}
+      {isAdmin && <Button variant="outline" label="Open grants" onPress={() => openAdminSection('grants')} />}
     </EmptyState>
   );
 }
