@@ -35,13 +35,13 @@ export interface TypeAheadFieldProps<Item>
   floating?: boolean;
 }
 
-/** The index of the only option, or of the only one whose title is `text`. */
+/** The index of the only option, or of the only one whose title is `text`. Otherwise -1. */
 function findUnambiguousIndex(options: OptionDescription[], text: string): number {
   if (options.length === 1) return 0;
   const titles = options.map(({ title }) => title.toLowerCase());
   const typedTitle = text.trim().toLowerCase();
   const index = titles.indexOf(typedTitle);
-  return index === titles.lastIndexOf(typedTitle) ? index : NO_ACTIVE_INDEX;
+  return index === titles.lastIndexOf(typedTitle) ? index : -1;
 }
 
 /** Typed text is never dropped: on blur it becomes its only match, or stays with an error. */
@@ -72,7 +72,7 @@ export function TypeAheadField<Item>({
   const matches = searchError ? [] : options.map(describeOption);
   const isExpanded = isOpen && matches.length > 0;
   const hasUnresolvedText = isTextCommitted && typedText !== '' && !isSearching;
-  const resolvedIndex = hasUnresolvedText ? findUnambiguousIndex(matches, typedText) : NO_ACTIVE_INDEX;
+  const resolvedItem = hasUnresolvedText ? options[findUnambiguousIndex(matches, typedText)] : undefined;
 
   function closeList(): void {
     setIsOpen(false);
@@ -89,11 +89,14 @@ export function TypeAheadField<Item>({
     if (item === undefined) return;
     closeList();
     changeValue(item);
-    if (Platform.OS !== 'web' && isOpen) Keyboard.dismiss();
+    if (Platform.OS !== 'web') Keyboard.dismiss();
   }
 
-  const selectResolvedOption = useEffectEvent(selectOption);
-  useEffect(() => selectResolvedOption(resolvedIndex), [resolvedIndex]);
+  if (resolvedItem !== undefined && isOpen) closeList();
+  const reportResolvedItem = useEffectEvent(changeValue);
+  useEffect(() => {
+    if (resolvedItem !== undefined) reportResolvedItem(resolvedItem);
+  }, [resolvedItem]);
 
   function handleChangeText(text: string): void {
     const isBlank = text.trim() === '';
@@ -141,7 +144,7 @@ export function TypeAheadField<Item>({
     matches.length > 0
       ? 'Several match. Choose one from the list'
       : 'Nothing matches. Change or clear the text';
-  const showsUnresolvedMessage = hasUnresolvedText && resolvedIndex === NO_ACTIVE_INDEX && !isOpen;
+  const showsUnresolvedMessage = hasUnresolvedText && resolvedItem === undefined && !isOpen;
   const clearButton = (value !== null || typedText !== '') && !fieldProps.disabled && (
     <IconButton
       icon="close"
