@@ -151,7 +151,7 @@ export function TypeAheadField<Item>({
       label={`Clear ${fieldProps.label}`}
       color="muted"
       // With a keyboard, deleting the text does the same.
-      tabIndex={Platform.OS === 'web' ? -1 : undefined}
+      tabIndex={-1}
       onPress={() => changeValue(null)}
     />
   );

@@ -51,10 +51,7 @@ const SIGNED_IN_SCREENS = [
   ['/analytics?panel=talent', 'Analytics'],
   ['/settings', 'Settings'],
   ['/admin', 'Set up your company'],
-  ...ADMIN_SECTION_NAMES.filter((name) => name !== 'overview').map((name) => [
-    `/admin/${name}`,
-    ADMIN_SECTIONS[name].title,
-  ]),
+  ...ADMIN_SECTION_NAMES.map((name) => [`/admin/${name}`, ADMIN_SECTIONS[name].title]),
   ['/admin/workers?workerId=new', 'New worker'],
   ['/no/such/page', 'Page not found'],
 ];

@@ -5,6 +5,7 @@ import type { EditorProps } from '@/components/admin/frame/RecordBrowser';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
+import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { RosterDetail } from '@/domain/api/roster';
 import { formatFullName } from '@/domain/rules/names';
@@ -36,26 +37,28 @@ export function WorkerPane({ record: worker }: EditorProps<RosterDetail>): React
   const activeTab = WORKER_TABS.find(({ value }) => value === params.tab) ?? WORKER_TABS[0];
   return (
     <>
-      <View className="flex-row items-center gap-3 px-5 pb-1 pt-5">
-        <Avatar person={worker} size={56} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="section" numberOfLines={2} className="shrink">
-              {formatFullName(worker)}
+      <KeyboardCollapsible>
+        <View className="flex-row items-center gap-3 px-5 pb-1 pt-5">
+          <Avatar person={worker} size={56} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <AppText variant="section" numberOfLines={2} className="shrink">
+                {formatFullName(worker)}
+              </AppText>
+              <EmploymentChip worker={worker} today={today} />
+            </View>
+            <AppText variant="caption" numberOfLines={2}>
+              {compact([worker.jobTitle, worker.orgUnitName]).join(' · ')}
             </AppText>
-            <EmploymentChip worker={worker} today={today} />
           </View>
-          <AppText variant="caption" numberOfLines={2}>
-            {compact([worker.jobTitle, worker.orgUnitName]).join(' · ')}
-          </AppText>
+          <IconButton
+            icon="person-outline"
+            label="Open profile"
+            variant="outline"
+            onPress={() => openWorkerProfile(worker.id)}
+          />
         </View>
-        <IconButton
-          icon="person-outline"
-          label="Open profile"
-          variant="outline"
-          onPress={() => openWorkerProfile(worker.id)}
-        />
-      </View>
+      </KeyboardCollapsible>
       <UnderlineTabs
         label="Worker"
         options={WORKER_TABS}
