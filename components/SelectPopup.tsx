@@ -31,6 +31,7 @@ import { formatChoiceLabel } from '@/utils/choices';
 const MIN_WIDTH = 240;
 const MAX_HEIGHT = 340;
 const WINDOW_MARGIN = 12;
+const MODAL_DISMISSAL_MS = 100;
 const HIDDEN_STYLE = { display: 'none' } as const;
 
 export interface SelectionProps<Value extends ChoiceValue> {
@@ -94,7 +95,9 @@ export function SelectPopup<Value extends ChoiceValue>({
     onDismiss: () => setIsOpen(false),
     onSelect: () => {
       setIsOpen(false);
-      onChange(option.value);
+      // iOS refuses a dialog that `onChange` opens while the list's modal is still presented.
+      if (Platform.OS === 'ios') setTimeout(() => onChange(option.value), MODAL_DISMISSAL_MS);
+      else onChange(option.value);
     },
   }));
   const width = Math.max(anchor.width, MIN_WIDTH);
