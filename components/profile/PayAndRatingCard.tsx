@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
@@ -7,7 +8,6 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { compensationRoutes } from '@/domain/api/compensation';
 import { ratingRoutes } from '@/domain/api/ratings';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { CurrentPay } from './CurrentPay';
@@ -35,7 +35,8 @@ function PayAndRating({ workerId }: { workerId: string }): ReactElement {
 /** Fetches and shows nothing until asked, and hides again when the screen or the app is left. */
 export function PayAndRatingCard({ workerId }: { workerId: string }): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-  useLeaveEffect(useIsScreenVisible(), () => setIsRevealed(false));
+  // `useIsScreenVisible` renders as a transition, which a quick return skips.
+  useLeaveEffect(useIsFocused(), () => setIsRevealed(false));
 
   const toggleLabel = isRevealed ? 'Hide' : 'Show';
   const toggle = (

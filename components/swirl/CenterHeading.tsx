@@ -8,22 +8,10 @@ import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { describeCenter } from './describeCenter';
 
 const VARIANTS = {
-  stacked: {
-    avatarSize: 96,
-    titleVariant: 'title',
-    lineCount: undefined,
-    classes: '',
-    textClasses: 'text-center',
-  },
-  row: { avatarSize: 64, titleVariant: 'title', lineCount: 2, classes: 'flex-1 flex-row', textClasses: '' },
-  compact: {
-    avatarSize: 40,
-    titleVariant: 'rowTitle',
-    lineCount: 1,
-    classes: 'flex-1 flex-row',
-    textClasses: '',
-  },
-} as const;
+  stacked: { avatarSize: 96, classes: '', textClasses: 'text-center' },
+  row: { avatarSize: 64, classes: 'flex-1 flex-row', textClasses: '' },
+  compact: { avatarSize: 40, classes: 'flex-1 flex-row', textClasses: '' },
+};
 
 export function CenterHeading({
   view,
@@ -33,7 +21,9 @@ export function CenterHeading({
   variant: keyof typeof VARIANTS;
 }): ReactElement {
   const { title, subtitle } = describeCenter(view, useSignedInWorker().tenant.name);
-  const { avatarSize, titleVariant, lineCount, classes, textClasses } = VARIANTS[variant];
+  const { avatarSize, classes, textClasses } = VARIANTS[variant];
+  const isCompact = variant === 'compact';
+  const lineCount = isCompact ? 1 : undefined;
   return (
     <View className={`items-center gap-3 ${classes}`}>
       {view.center ? (
@@ -43,7 +33,7 @@ export function CenterHeading({
       )}
       <View className="max-w-full shrink">
         <AppText
-          variant={titleVariant}
+          variant={isCompact ? 'rowTitle' : 'title'}
           role="heading"
           aria-level={2}
           numberOfLines={lineCount}
@@ -52,7 +42,7 @@ export function CenterHeading({
           {title}
         </AppText>
         <AppText
-          variant={variant === 'compact' ? 'caption' : 'body'}
+          variant={isCompact ? 'caption' : 'body'}
           color="muted"
           numberOfLines={lineCount}
           className={textClasses}

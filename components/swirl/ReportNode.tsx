@@ -108,6 +108,8 @@ export function ReportNode({
           ...describeOverlay(entry),
         ].join(', ')}
         disabled={isLeaving}
+        // A ring unfolds from the tapped position.
+        ignoresSecondTap
         className="flex-1 rounded-full"
       >
         <ReportFace entry={entry} node={node} centerOrgUnitId={centerOrgUnitId} />

@@ -63,7 +63,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
           }}
         >
           {placement === 'expanded' && (
-            <View className="-mb-4 z-10 items-start px-6 pt-2">
+            <View className="items-start px-5 pt-2">
               <Button variant="link" icon="chevron-down" label="Back to the swirl" onPress={collapsePane} />
             </View>
           )}
