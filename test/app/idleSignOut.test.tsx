@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { useSessionStore } from '@/store/session';
 import { setSharedDevice } from '@/store/sharedDevice';
@@ -57,12 +58,19 @@ test('a launch after the timeout never resumes the session', async () => {
   expect(listRequests(sessionRoutes.getSignedInWorker)).toEqual([]);
 });
 
+async function fireBubblingEvent(element, eventName: string) {
+  // fireEvent drops an event below a view that declines to be the responder, as a screen does without a keyboard.
+  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  await act(async () => fireEvent(element, eventName));
+  isKeyboardVisible.mockRestore();
+}
+
 test.each(['touchStart', 'change'])('a %s event inside a dialog restarts the timeout', async (eventName) => {
   await openSharedDevice();
   await pressControl(/Change password/);
   const field = await screen.findByLabelText('Current password');
   advanceClock(4);
-  await act(async () => fireEvent(field, eventName));
+  await fireBubblingEvent(field, eventName);
   advanceClock(4);
   await returnToForeground();
   expect(isSignedIn()).toBe(true);
@@ -71,7 +79,7 @@ test.each(['touchStart', 'change'])('a %s event inside a dialog restarts the tim
 test('a touch after the timeout does not extend the session', async () => {
   await openSharedDevice();
   advanceClock(5);
-  await act(async () => fireEvent(screen.getByText('Appearance'), 'touchStart'));
+  await fireBubblingEvent(screen.getByText('Appearance'), 'touchStart');
   expect(isSignedIn()).toBe(false);
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays, formatLongDate, getFirstDayOf, parseDate } from '@/domain/rules/dates';
 import { FUTURE_MONDAY, FUTURE_YEAR, getUtcToday } from '@/test/support/futureDates';
-import { APPROVE, buildDecisionPath, createTimeOffTeam } from '@/test/support/timeOff';
+import { createTimeOffTeam } from '@/test/support/timeOff';
 import { expect, expectAccessible, expectAccessibleInBothSchemes, test as baseTest } from './support';
 
 const [WEDNESDAY, THURSDAY, FRIDAY] = [2, 3, 4].map((offset) => addDays(FUTURE_MONDAY, offset));
