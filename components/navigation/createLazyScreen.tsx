@@ -4,9 +4,8 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { QueryPlaceholder } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
+import { useIsFirstLoadComplete } from '@/hooks/useIsFirstLoadComplete';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-const IDLE_POLL_INTERVAL_MS = 200;
 
 const preloadFunctions: ((queryClient: QueryClient) => Promise<void>)[] = [];
 
@@ -47,17 +46,12 @@ export function createLazyScreen<Props extends object>(
   };
 }
 
-/** Waits until no query is in flight, so that the downloads do not delay the first screen's data. */
 export function useScreenPreloading(): void {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isFirstLoadComplete = useIsFirstLoadComplete();
   useEffect(() => {
-    if (!isOnline) return undefined;
-    const interval = setInterval(() => {
-      if (queryClient.isFetching() > 0) return;
-      clearInterval(interval);
-      for (const preloadScreen of preloadFunctions) void preloadScreen(queryClient);
-    }, IDLE_POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [queryClient, isOnline]);
+    if (!isOnline || !isFirstLoadComplete) return;
+    for (const preloadScreen of preloadFunctions) void preloadScreen(queryClient);
+  }, [queryClient, isOnline, isFirstLoadComplete]);
 }

@@ -22,7 +22,13 @@ export function BrandPanel({ layout }: { layout: Layout }): ReactElement {
       <GradientFill />
       <View className="flex-row items-center gap-2.5">
         <BrandMark color="onFill" />
-        <AppText aria-hidden variant="figure" color="onFill" maxFontSizeMultiplier={1}>
+        <AppText
+          aria-hidden
+          variant="figure"
+          color="onFill"
+          maxFontSizeMultiplier={1}
+          className="web:!text-[24px]"
+        >
           Orrery
         </AppText>
       </View>
