@@ -12,9 +12,9 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
   for (const [label, value] of Object.entries(valuesByLabel)) await getField(page, label).fill(value);
 }
 
-export async function searchAndChoose(page: Page, label: string, query: string, optionName = query) {
+export async function searchAndChoose(page: Page, label: string, query: string) {
   await getField(page, label).fill(query);
-  await page.getByRole('option', { name: new RegExp(`^${optionName}`) }).tap();
+  await page.getByRole('option', { name: new RegExp(`^${query}`) }).tap();
 }
 
 export async function selectOption(page: Page, label: string, optionName: string) {

@@ -1,47 +1,54 @@
-import { createTestTeam } from '@/test/support/tenant';
 import { createTimeOffTeam } from '@/test/support/timeOff';
 import { expect, test } from '../support';
-import { fillFields, getField, searchAndChoose, tapButton } from './controls';
+import { fillFields, getField, searchAndChoose, selectOption, tapButton } from './controls';
 
-test('a reporting cycle is refused beside the manager', async ({ page, server, openApp }) => {
-  const { admin, director } = await createTestTeam(server);
+test('each refusal is shown in place with its cause', async ({ page, server, openApp }) => {
+  const { admin, director, manager } = await createTimeOffTeam(server);
   await openApp(admin, `/admin/workers?workerId=${director.id}`);
-  await searchAndChoose(page, 'Manager', 'Emil');
-  await tapButton(page, 'Save');
-  await expect(getField(page, 'Manager')).toHaveAccessibleDescription(/Emil Example.*Dora Example/);
-  await expect(getField(page, 'Manager')).toHaveValue('Emil Example');
-});
 
-test('a duplicate email is refused beside its field', async ({ page, server, openApp }) => {
-  const { admin, employee, manager } = await createTestTeam(server);
-  await openApp(admin, `/admin/workers?workerId=${employee.id}`);
-  await fillFields(page, { Email: manager.email.toUpperCase() });
-  await page.keyboard.press('Enter');
-  await expect(getField(page, 'Email')).toHaveAccessibleDescription(/Mona Example/);
-  await expect(getField(page, 'Email')).toHaveValue(manager.email.toUpperCase());
-});
+  await test.step('a duplicate email', async () => {
+    await fillFields(page, { Email: manager.email.toUpperCase() });
+    await page.keyboard.press('Enter');
+    await expect(getField(page, 'Email')).toHaveAccessibleDescription(/Mona Example/);
+    await expect(getField(page, 'Email')).toHaveValue(manager.email.toUpperCase());
+  });
 
-test('demoting the last admin is refused in view', async ({ page, tenant, openApp }) => {
-  await openApp(tenant.admin, `/admin/workers?workerId=${tenant.admin.id}`);
-  await page.getByRole('radio', { name: 'Employee' }).tap();
-  await getField(page, 'First name').press('Enter');
-  await expect(page.getByRole('alert').filter({ hasText: /admin who can sign in/ })).toBeInViewport();
-});
+  await test.step('a reporting cycle', async () => {
+    await fillFields(page, { Email: director.email });
+    await searchAndChoose(page, 'Manager', 'Emil');
+    await tapButton(page, 'Save');
+    await expect(getField(page, 'Manager')).toHaveAccessibleDescription(/Emil Example.*Dora Example/);
+    await expect(getField(page, 'Manager')).toHaveValue('Emil Example');
+  });
 
-test('deleting an org unit that is in use is refused with the way out', async ({ page, tenant, openApp }) => {
-  const { orgUnitId } = await tenant.createWorker('Emil');
-  await openApp(tenant.admin, `/admin/org-units?recordId=${orgUnitId}`);
-  await tapButton(page, 'Delete org unit');
-  await tapButton(page, 'Delete');
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/still has 1 active worker\. Move/);
-});
+  await test.step('demoting the last admin', async () => {
+    await tapButton(page, /^Ada Admin/);
+    await tapButton(page, 'Discard');
+    await page.getByRole('radio', { name: 'Employee' }).tap();
+    await getField(page, 'First name').press('Enter');
+    await expect(page.getByRole('alert').filter({ hasText: /admin who can sign in/ })).toBeInViewport();
+  });
 
-test('deleting a time off type that is in use offers to deactivate it', async ({ page, server, openApp }) => {
-  const { admin, typeId } = await createTimeOffTeam(server);
-  await openApp(admin, `/admin/time-off-types?recordId=${typeId}`);
-  await tapButton(page, 'Delete time off type');
-  await tapButton(page, 'Delete');
-  await expect(page.getByRole('dialog')).toContainText('Vacation has grants');
-  await tapButton(page, 'Deactivate');
-  await expect(page.getByRole('switch', { name: 'Active' })).not.toBeChecked();
+  await test.step('deleting an org unit that is in use', async () => {
+    await selectOption(page, 'Go to section', 'Org units');
+    await tapButton(page, 'Discard');
+    await tapButton(page, /^Company/);
+    await tapButton(page, 'Delete org unit');
+    await tapButton(page, 'Delete');
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+      /still has \d active workers\. Move/,
+    );
+    await page.keyboard.press('Escape');
+  });
+
+  await test.step('deleting a time off type that is in use, with the offer to deactivate it', async () => {
+    await selectOption(page, 'Go to section', 'Time off types');
+    await tapButton(page, /^Vacation/);
+    await tapButton(page, 'Delete time off type');
+    await tapButton(page, 'Delete');
+    await expect(page.getByRole('dialog')).toContainText('Vacation has grants');
+    // A second tap at the same point would be ignored as a double tap.
+    await page.getByRole('button', { name: 'Deactivate' }).press('Enter');
+    await expect(page.getByRole('switch', { name: 'Active' })).not.toBeChecked();
+  });
 });
