@@ -11,7 +11,7 @@ export interface ReceivedMail {
   html: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   smtpUrl: string;
   stop(): Promise<void>;
 }

@@ -19,10 +19,10 @@ const migrateCommand = defineCommand({
   summary: 'bring the database up to date',
   options: z.object({}),
   async run(services) {
-    const applied = await migrateDatabase(services);
+    const migrationNames = await migrateDatabase(services);
     return {
-      text: `Applied ${formatCount(applied.length, 'migration')}. The database is up to date.`,
-      json: { applied },
+      text: `Applied ${formatCount(migrationNames.length, 'migration')}. The database is up to date.`,
+      json: { applied: migrationNames },
     };
   },
 });

@@ -7,7 +7,7 @@ import type { RequestObserver } from './platform/requestLog';
 import type { Services } from './platform/services';
 import { jobs } from './registry';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   metricsPort?: number;
   /** Finishes the requests and jobs in flight, then closes the connection pool. */

@@ -5,7 +5,7 @@ import { hasAtMostTwoDecimals } from '@/domain/rules/decimals';
 import { ROLES } from '@/domain/rules/permissions';
 import { countCodePoints } from '@/domain/rules/text';
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2999;
 const MAX_MONEY_AMOUNT = 999_999_999_999;

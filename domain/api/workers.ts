@@ -37,7 +37,7 @@ const workerProfileSchema = workerSchema.extend({
 });
 export type WorkerProfile = z.output<typeof workerProfileSchema>;
 
-// A search runs on each keystroke, and its user types on sooner than scrolls.
+// A search runs on each keystroke, and users refine the query more often than they scroll.
 const SEARCH_PAGE_SIZE = 20;
 
 export const workerRoutes = {

@@ -7,7 +7,7 @@ export type AnalyticsPanel = (typeof ANALYTICS_PANELS)[number];
 
 /** How a worker's cell in the talent grid differs from the year before, by performance plus potential. */
 export const TALENT_MOVEMENTS = ['up', 'down', 'sideways', 'unchanged', 'newlyRated'] as const;
-export type TalentMovement = (typeof TALENT_MOVEMENTS)[number];
+type TalentMovement = (typeof TALENT_MOVEMENTS)[number];
 
 export const TALENT_MOVEMENT_LABELS: Record<TalentMovement, string> = {
   up: 'Moved up',

@@ -6,7 +6,7 @@ import moment from 'moment';
 const ISO_DATE = 'YYYY-MM-DD';
 const LAST_ISO_WEEKDAY = 5;
 
-export type CalendarUnit = 'isoWeek' | 'month' | 'quarter' | 'year';
+type CalendarUnit = 'isoWeek' | 'month' | 'quarter' | 'year';
 
 export function parseDate(date: string): moment.Moment {
   return moment.utc(date, ISO_DATE, true);

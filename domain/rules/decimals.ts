@@ -12,7 +12,7 @@ export function hasAtMostTwoDecimals(value: number): boolean {
   return fromHundredths(toHundredths(value)) === value;
 }
 
-export type ParsedDecimal = { success: true; value: number } | { success: false; message: string };
+type ParsedDecimal = { success: true; value: number } | { success: false; message: string };
 
 const AMBIGUOUS_POINT = /^-?[1-9]\d{0,2}\.\d{3}$/;
 

@@ -1,7 +1,7 @@
 export const POSITION_STATES = ['open', 'filled', 'closed'] as const;
 export type PositionState = (typeof POSITION_STATES)[number];
 
-export interface Staffing {
+interface Staffing {
   state: PositionState;
   workerId: string | null;
 }

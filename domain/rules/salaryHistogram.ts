@@ -12,7 +12,7 @@ export interface SalaryBucket {
 }
 
 /** The number of salaries in `from <= salary < to`. */
-export interface SalaryBin extends SalaryBucket {
+interface SalaryBin extends SalaryBucket {
   to: number;
 }
 

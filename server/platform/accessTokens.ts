@@ -3,10 +3,10 @@ import { jwtVerify, SignJWT } from 'jose';
 import memoize from 'lodash/memoize';
 import { LRUCache } from 'lru-cache';
 import type { Role } from '@/domain/rules/permissions';
-import { SECOND_MS } from './durations';
+import { MINUTE_MS, SECOND_MS } from './durations';
 import { UnauthenticatedError } from './errors';
 
-const ACCESS_TOKEN_LIFETIME_MS = 10 * 60_000;
+const ACCESS_TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 const ALGORITHM = 'HS256';
 const MAX_CACHED_TOKENS = 5000;
 

@@ -25,7 +25,7 @@ export interface CommandGroup {
   commands: (OperatorCommand | CommandGroup)[];
 }
 
-export interface CommandEnvironment extends Required<Pick<OutputConfiguration, 'writeOut' | 'writeErr'>> {
+interface CommandEnvironment extends Required<Pick<OutputConfiguration, 'writeOut' | 'writeErr'>> {
   /** Called only when a command runs, so that `--help` needs no settings. */
   createServices(): Services;
 }

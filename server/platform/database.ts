@@ -36,7 +36,7 @@ interface PoolOverrides extends PoolConfig {
   sessionSettings?: Record<string, string>;
 }
 
-export const DATABASE_UNAVAILABLE_MESSAGE = 'Orrery cannot reach its database. Try again in a moment.';
+const DATABASE_UNAVAILABLE_MESSAGE = 'Orrery cannot reach its database. Try again in a moment.';
 
 function createTypeParsers(): TypeOverrides {
   const parseTimestamp: (text: string) => Date = types.getTypeParser(types.builtins.TIMESTAMPTZ);
@@ -157,7 +157,7 @@ export function matchAnyId(ids: string[] | Sql): Sql {
   return sql`ANY(${ids}::uuid[])`;
 }
 
-export interface TransactionOptions {
+interface TransactionOptions {
   /** Null runs as the database owner, across tenants and without row security. */
   tenantId: string | null;
   readOnly?: boolean;
@@ -196,8 +196,8 @@ export async function runInTransaction<Result>(
   };
   try {
     // BEGIN waits for no lock, so a timeout means that the pooled connection died without a reset.
-    const begin = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
-    const [, result] = await Promise.all([client.query(begin), work(db)]);
+    const beginQuery = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
+    const [, result] = await Promise.all([client.query(beginQuery), work(db)]);
     if (options.readOnly) {
       // The result of a read does not depend on its commit.
       void endAndRelease('COMMIT');

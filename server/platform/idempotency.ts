@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { TenantContext } from './context';
 import { RuleError } from './errors';
 
-export interface ReservedId {
+interface ReservedId {
   id: string;
   /** The same create has already committed: return its record and write nothing. */
   isRepeat: boolean;
@@ -30,10 +30,10 @@ export async function reserveRecordId(
     ON CONFLICT DO NOTHING`);
   if (insertedCount === 1) return { id, isRepeat: false };
 
-  const stored = await db.queryRow<{ requestHash: Buffer }>(
+  const storedKey = await db.queryRow<{ requestHash: Buffer }>(
     sql`SELECT request_hash FROM idempotency_keys WHERE tenant_id = ${tenantId} AND id = ${id}`,
   );
-  if (!stored.requestHash.equals(requestHash)) {
+  if (!storedKey.requestHash.equals(requestHash)) {
     throw new RuleError(
       'id_reused',
       'An earlier attempt was already saved with different details. Check it before you save again.',

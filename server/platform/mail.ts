@@ -71,7 +71,7 @@ export async function sendMail(
 
 /** A mail that holds a secret gets its own job, whose `prepareContent` creates it, so that no row stores it. */
 export function defineMailJob(name: string, prepareContent: PrepareContent): Job {
-  async function run(services: Services, rawPayload: unknown, attemptNumber: number): Promise<void> {
+  async function runDelivery(services: Services, rawPayload: unknown, attemptNumber: number): Promise<void> {
     const payload = payloadSchema.parse(rawPayload);
     const message = await runInTenantIfExists(services, payload.tenantId, (context) =>
       prepareMessage(context, payload.messageId, prepareContent),
@@ -89,7 +89,7 @@ export function defineMailJob(name: string, prepareContent: PrepareContent): Job
     }
     await setDeliveryStatus(services, payload, 'sent', null);
   }
-  return { name, run };
+  return { name, run: runDelivery };
 }
 
 export const sendMailJob = defineMailJob('send_mail', async (_context, { content }) => content);

@@ -8,7 +8,7 @@ export interface MailContent {
   footnote?: string;
 }
 
-export interface RenderedMail {
+interface RenderedMail {
   subject: string;
   text: string;
   html: string;

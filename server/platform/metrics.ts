@@ -7,7 +7,7 @@ import type { RequestObserver } from './requestLog';
 
 const DURATION_BUCKETS_SECONDS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 15];
 
-export interface Metrics {
+interface Metrics {
   /** Serves `/metrics`. It has no authentication, so it gets a listener of its own. */
   app: Express;
   observeRequest: RequestObserver;

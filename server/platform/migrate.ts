@@ -45,7 +45,7 @@ export async function migrateDatabase({ pool, log }: Pick<Services, 'pool' | 'lo
     await client.query("SELECT pg_advisory_lock(hashtextextended('orrery.migrate', 0))");
     await client.query(CREATE_REQUEST_ROLE);
     await runMigrations({ pgPool: pool, logger: createJobLogger(log) });
-    const applied = await runner({
+    const appliedMigrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
@@ -55,7 +55,7 @@ export async function migrateDatabase({ pool, log }: Pick<Services, 'pool' | 'lo
       log: (message) => log.debug(message),
     });
     await client.query(GRANT_REQUEST_PRIVILEGES);
-    return applied.map(({ name }) => name);
+    return appliedMigrations.map(({ name }) => name);
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);

@@ -12,7 +12,7 @@ import { findAccountByEmail, lockAccount, type Account } from './queries';
 import { clearAttempts, countAttempt, revertAttempt } from './throttle';
 
 /** The result of a correct password. */
-export interface Identity {
+interface Identity {
   /** The worker with the address, as read before the check. A directory entry may have none. */
   account: Account | undefined;
   /** Null when the local password matched. */

@@ -4,21 +4,31 @@ import { queueMail } from '@/server/platform/mail';
 import type { MailContent } from '@/server/platform/mailTemplate';
 import { writeAccountAuditEntry, type Account } from './queries';
 
-const IF_NOT_YOU = 'If this was not you, reset your password and tell your administrator right away.';
+const UNRECOGNIZED_CHANGE_WARNING =
+  'If this was not you, reset your password and tell your administrator right away.';
 
 /** By the action under which each event is audited. */
 const SECURITY_NOTICES = {
   passwordChanged: {
     subject: 'Your Orrery password was changed',
-    paragraphs: ['Your password was just changed, and your other devices were signed out.', IF_NOT_YOU],
+    paragraphs: [
+      'Your password was just changed, and your other devices were signed out.',
+      UNRECOGNIZED_CHANGE_WARNING,
+    ],
   },
   secondFactorEnabled: {
     subject: 'Two-step verification is on',
-    paragraphs: ['From now on, signing in also takes a code from your authenticator app.', IF_NOT_YOU],
+    paragraphs: [
+      'From now on, signing in also takes a code from your authenticator app.',
+      UNRECOGNIZED_CHANGE_WARNING,
+    ],
   },
   secondFactorRemoved: {
     subject: 'Two-step verification was turned off',
-    paragraphs: ['Your authenticator app and recovery codes were removed from your account.', IF_NOT_YOU],
+    paragraphs: [
+      'Your authenticator app and recovery codes were removed from your account.',
+      UNRECOGNIZED_CHANGE_WARNING,
+    ],
   },
   secondFactorReset: {
     subject: 'Your two-step verification was reset',
@@ -31,12 +41,15 @@ const SECURITY_NOTICES = {
     subject: 'One of your recovery codes was used',
     paragraphs: [
       'A recovery code was just used instead of your authenticator app, and will not work again. You can get new codes in Settings.',
-      IF_NOT_YOU,
+      UNRECOGNIZED_CHANGE_WARNING,
     ],
   },
   recoveryCodesReplaced: {
     subject: 'You have new recovery codes',
-    paragraphs: ['New recovery codes were just created. Your earlier ones no longer work.', IF_NOT_YOU],
+    paragraphs: [
+      'New recovery codes were just created. Your earlier ones no longer work.',
+      UNRECOGNIZED_CHANGE_WARNING,
+    ],
   },
 } satisfies Record<string, MailContent>;
 

@@ -42,14 +42,14 @@ export async function loadUnitBars(
   const buildBars = (rows: UnitRow[], parentId: string | undefined): UnitBar[] =>
     rows
       .map((unit) => {
-        const direct = unit.id === parentId;
+        const isDirect = unit.id === parentId;
         return {
           orgUnitId: unit.id,
           name: unit.name,
           archived: unit.archived,
-          direct,
-          headcount: direct ? countMembers(unit) : countSubtree(unit),
-          hasSubUnits: !direct && unit.id in staffedChildren,
+          direct: isDirect,
+          headcount: isDirect ? countMembers(unit) : countSubtree(unit),
+          hasSubUnits: !isDirect && unit.id in staffedChildren,
         };
       })
       .filter((bar) => !bar.archived || bar.headcount > 0)

@@ -48,13 +48,13 @@ async function loadRowIdPage(
   const after = decodeCursor(cursor, z.tuple([schema, idField, z.int()]));
   const usesIndexOrder = total >= MIN_ROWS_FOR_INDEX_ORDER;
   const population = usesIndexOrder ? { ...selection.population, accessPath } : selection.population;
-  const follows = raw(order === 'asc' ? '>' : '<');
+  const comparisonOperator = raw(order === 'asc' ? '>' : '<');
   // The first comparison is implied by the second, and gives the index its start position.
   const afterCursor =
     after &&
     sql`
-    WHERE (sort_key, worker_id) ${follows}= (${after[0]}, ${after[1]})
-      AND (sort_key, worker_id, row_id) ${follows} (${join(after)})`;
+    WHERE (sort_key, worker_id) ${comparisonOperator}= (${after[0]}, ${after[1]})
+      AND (sort_key, worker_id, row_id) ${comparisonOperator} (${join(after)})`;
   // OFFSET 0 stops the planner from reading the tenant's whole index for the order of a short list.
   const statement = sql`
     SELECT sort_key::text AS sort_value, worker_id, row_id FROM (

@@ -97,8 +97,8 @@ export async function approveRequests(
   const refusals = new Map(
     requests.map((request) => [request.id, findRefusal(request, context.viewer.id, approval)]),
   );
-  const approvable = requests.filter(({ id, status }) => status === 'pending' && !refusals.get(id));
-  if (approvable.length > 0) await saveDecisions(context, approvable, approval);
+  const approvableRequests = requests.filter(({ id, status }) => status === 'pending' && !refusals.get(id));
+  if (approvableRequests.length > 0) await saveDecisions(context, approvableRequests, approval);
   return ids.map((id) => ({
     id,
     error: refusals.has(id) ? (refusals.get(id) ?? null) : createUnknownRequestError(),

@@ -23,7 +23,7 @@ import {
   updateCompensationRow,
 } from './queries';
 
-// Also knows withdrawn currencies, which old records need. Hermes lacks this API, so only the server checks.
+// Includes withdrawn currencies, which old records need. Hermes lacks this API, so only the server checks.
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' });
 const PLACEHOLDER_CURRENCIES = ['XXX', 'XTS'];
 

@@ -15,7 +15,7 @@ const BIND_REFUSAL_CODES = {
   unwillingToPerform: 53,
 };
 
-export interface DirectoryEntry {
+interface DirectoryEntry {
   id: string;
   dn: string;
 }

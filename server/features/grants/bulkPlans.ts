@@ -25,7 +25,7 @@ type BulkTarget = Pick<BulkGrant, 'year' | 'orgUnitId' | 'overwrite'>;
 
 /**
  * `proposals` gives the type, hours and carry-over for one `worker`. OFFSET 0 keeps each lookup an index
- * probe per worker: after a bulk write, the table statistics know nothing of the new year.
+ * probe per worker: after a bulk write, the table statistics do not cover the new year.
  */
 function buildPlanQuery(
   { tenantId, today }: TenantContext,

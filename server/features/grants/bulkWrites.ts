@@ -80,10 +80,10 @@ export async function applyBulkAction<Input extends { id?: string | null }>(
   await lockOrganization(context);
   const { id, isRepeat } = await reserveRecordId(context, 'bulkGrant', input);
   if (isRepeat) {
-    const stored = await db.queryRow<{ result: BulkGrantResult }>(
+    const storedAction = await db.queryRow<{ result: BulkGrantResult }>(
       sql`SELECT result FROM bulk_grant_results WHERE tenant_id = ${tenantId} AND id = ${id}`,
     );
-    return stored.result;
+    return storedAction.result;
   }
   const plan = await buildPlan(context, input);
   const { changesViewer, ...result } = await writeGrants(context, plan);

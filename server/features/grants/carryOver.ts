@@ -33,7 +33,10 @@ function selectLinkedGrants(tenantId: string, { workerIds, typeId, firstYear }: 
       ${typeId ? sql`AND target.type_id = ${typeId}` : empty}`;
 }
 
-function runPass({ db, tenantId, actorId, now }: TenantContext, filter: GrantFilter): Promise<PassResult> {
+function runReconciliationPass(
+  { db, tenantId, actorId, now }: TenantContext,
+  filter: GrantFilter,
+): Promise<PassResult> {
   return db.queryRow<PassResult>(sql`
     WITH linked AS MATERIALIZED (${selectLinkedGrants(tenantId, filter)}),
     changed AS (
@@ -60,7 +63,7 @@ function runPass({ db, tenantId, actorId, now }: TenantContext, filter: GrantFil
  * Returns false when one of them has booked hours that its previous year no longer covers.
  */
 export async function reconcileCarryOver(context: TenantContext, filter: GrantFilter): Promise<boolean> {
-  const { changedCount, overdrawnCount } = await runPass(context, filter);
+  const { changedCount, overdrawnCount } = await runReconciliationPass(context, filter);
   // A changed grant can be the source of a further year, which the next pass reaches.
   return changedCount > 0 ? reconcileCarryOver(context, filter) : overdrawnCount === 0;
 }

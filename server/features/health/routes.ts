@@ -10,7 +10,7 @@ export const healthEndpoints: Endpoint[] = [
       await runInTransaction(services.pool, { tenantId: null }, (db) => db.execute(sql`SELECT 1`));
       return { status: 'ok' as const };
     },
-    // A load balancer would take a 429 for an outage.
+    // A load balancer would treat a 429 as an outage.
     { isRateLimited: false },
   ),
 ];

@@ -5,14 +5,14 @@ import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 
 export const inboxDeliveryEndpoints: Endpoint[] = [
   defineEndpoint(inboxRoutes.listPreferences, async ({ db, tenantId, viewer }) => {
-    const stored = await db.queryRows<NotificationPreference>(sql`
+    const storedPreferences = await db.queryRows<NotificationPreference>(sql`
       SELECT category, push_enabled, email_enabled FROM notification_preferences
       WHERE tenant_id = ${tenantId} AND worker_id = ${viewer.id}`);
     const items = NOTIFICATION_CATEGORIES.map((category) => ({
       category,
       pushEnabled: true,
       emailEnabled: true,
-      ...stored.find((preference) => preference.category === category),
+      ...storedPreferences.find((preference) => preference.category === category),
     }));
     return { items, nextCursor: null };
   }),

@@ -24,12 +24,12 @@ export const inboxEndpoints: Endpoint[] = [
     const item = await lockOwnInboxItem(context, params.id);
     // An approval item exists only while its request is pending, and cannot be dismissed.
     const changes = body.dismissed && item.category === 'approval' ? { read: true, dismissed: false } : body;
-    const read = changes.read ?? item.read;
+    const isRead = changes.read ?? item.read;
     const dismissed = changes.dismissed ?? item.dismissed;
     await context.db.execute(sql`
-      UPDATE notifications SET read = ${read}, dismissed = ${dismissed}
+      UPDATE notifications SET read = ${isRead}, dismissed = ${dismissed}
       WHERE tenant_id = ${context.tenantId} AND id = ${item.id}`);
-    return { ...item, read, dismissed };
+    return { ...item, read: isRead, dismissed };
   }),
 
   defineEndpoint(inboxRoutes.markInboxRead, async ({ db, tenantId, viewer }, { body }) => {

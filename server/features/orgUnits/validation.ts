@@ -45,14 +45,14 @@ export async function assertValidHead(context: TenantContext, headWorkerId: stri
 export async function assertOrgUnitUnused(context: TenantContext, unit: OrgUnit): Promise<void> {
   const openPositionCount = await countOpenPositions(context, unit.id);
   const usages = [
-    { count: unit.workerCount, noun: 'active worker', remedy: 'Move or deactivate its workers.' },
-    { count: openPositionCount, noun: 'open position', remedy: 'Move or close its open positions.' },
-    { count: unit.childCount, noun: 'sub-unit', remedy: 'Move or delete its sub-units.' },
+    { count: unit.workerCount, noun: 'active worker', resolutionHint: 'Move or deactivate its workers.' },
+    { count: openPositionCount, noun: 'open position', resolutionHint: 'Move or close its open positions.' },
+    { count: unit.childCount, noun: 'sub-unit', resolutionHint: 'Move or delete its sub-units.' },
   ].filter(({ count }) => count > 0);
   if (usages.length === 0) return;
   const causes = new Intl.ListFormat('en-GB').format(
     usages.map(({ count, noun }) => formatCount(count, noun)),
   );
-  const remedies = usages.map(({ remedy }) => remedy).join(' ');
-  throw new RuleError('in_use', `${unit.name} still has ${causes}. ${remedies}`);
+  const resolutionHints = usages.map(({ resolutionHint }) => resolutionHint).join(' ');
+  throw new RuleError('in_use', `${unit.name} still has ${causes}. ${resolutionHints}`);
 }

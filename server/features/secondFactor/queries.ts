@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { TenantContext } from '@/server/platform/context';
 import { decryptSecret, encryptSecret } from '@/server/platform/encryption';
 
-export interface SecondFactor {
+interface SecondFactor {
   workerId: string;
   encryptedKey: Buffer;
   lastUsedCounter: number;

@@ -7,7 +7,7 @@ import { runInTransaction } from '@/server/platform/database';
 import { RuleError } from '@/server/platform/errors';
 import type { Services } from '@/server/platform/services';
 
-export interface NewTenant {
+interface NewTenant {
   code: string;
   name: string;
   timeZone: string;
@@ -16,7 +16,7 @@ export interface NewTenant {
   adminLastName: string;
 }
 
-export interface CreatedTenant {
+interface CreatedTenant {
   tenantId: string;
   adminId: string;
   /** The first admin sets their password with it. */

@@ -19,8 +19,12 @@ import {
 async function assertUniqueName(context: TenantContext, id: string, name: string): Promise<void> {
   const duplicate = await findDuplicateType(context, id, name);
   if (!duplicate) return;
-  const advice = duplicate.active ? 'Choose another name.' : 'Reactivate it, or choose another name.';
-  throw new RuleError('duplicate_type', `A type named ${duplicate.name} already exists. ${advice}`, 'name');
+  const resolutionHint = duplicate.active ? 'Choose another name.' : 'Reactivate it, or choose another name.';
+  throw new RuleError(
+    'duplicate_type',
+    `A type named ${duplicate.name} already exists. ${resolutionHint}`,
+    'name',
+  );
 }
 
 async function assertTypeUnused(context: TenantContext, { id, name }: TimeOffType): Promise<void> {

@@ -24,9 +24,12 @@ export async function deleteWorker(context: TenantContext, worker: WorkerRow): P
   await assertNotLastAdmin(context, worker);
   if (await hasHistory(context, id)) {
     // The message never says which history, since that would disclose that a private note exists.
-    const remedy =
+    const resolutionHint =
       worker.status === 'active' ? 'Deactivate them instead.' : 'A leaver can be anonymized instead.';
-    throw new RuleError('has_history', `${worker.fullName} has history and cannot be deleted. ${remedy}`);
+    throw new RuleError(
+      'has_history',
+      `${worker.fullName} has history and cannot be deleted. ${resolutionHint}`,
+    );
   }
   await clearUnitHead(context, worker);
   await reopenPositions(context, worker);

@@ -169,14 +169,14 @@ export async function editWorker(
     await reassignPendingApprovals(context, [before.id]);
   }
 
-  const saved = await loadWorker(context, before.id);
+  const savedWorker = await loadWorker(context, before.id);
   await writeAuditEntry(context, {
     entityType: 'worker',
-    entityId: saved.id,
-    workerId: saved.id,
+    entityId: savedWorker.id,
+    workerId: savedWorker.id,
     action,
     before: { ...buildWorkerAuditValues(before), ...exitPlan?.before },
-    after: { ...buildWorkerAuditValues(saved), ...exitPlan?.after },
+    after: { ...buildWorkerAuditValues(savedWorker), ...exitPlan?.after },
   });
-  return saved;
+  return savedWorker;
 }

@@ -15,7 +15,7 @@ import { listWorkersByName, matchesAnyName, searchWorkersByName } from './lists'
 import { loadWorker, selectWorkerColumns, type WorkerRow } from './queries';
 import { createUnknownWorkerError } from './relation';
 import { listReportIds } from './reportingLines';
-import { startsWith } from './search';
+import { matchesPrefix } from './search';
 
 // A larger unit fills a page sooner from the name index than by sorting its workers.
 const MAX_SORTED_WORKER_COUNT = 2000;
@@ -71,7 +71,7 @@ async function listRosterRows(context: TenantContext, query: RosterQuery): Promi
   }
   if (await matchesAnyName(context, query.q))
     return searchWorkersByName(context, { columns, condition }, query);
-  const matchesEmail = startsWith(sql`worker.email`, sql`${query.q.toLowerCase()}`);
+  const matchesEmail = matchesPrefix(sql`worker.email`, sql`${query.q.toLowerCase()}`);
   return listWorkersByName(
     context,
     { columns, condition: sql`${condition} AND ${matchesEmail}`, filterFirst: true },

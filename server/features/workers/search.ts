@@ -2,7 +2,7 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 /** A prefix match as a range, which keeps its index under row security. `column` has the C collation. */
-export function startsWith(column: Sql, prefix: Sql): Sql {
+export function matchesPrefix(column: Sql, prefix: Sql): Sql {
   // chr(1114111) is the highest code point.
   return sql`(${column} >= ${prefix} AND ${column} < ${prefix} || chr(1114111))`;
 }
@@ -24,7 +24,7 @@ function selectLongestWord(query: string): Sql {
 export function matchesNameWord(alias: string, query: string): Sql {
   const word = raw(`${alias}.word`);
   const searchText = raw(`coalesce(${alias}.search_text, build_search_text(${alias}.full_name) COLLATE "C")`);
-  return sql`(${startsWith(word, selectLongestWord(query))} AND ${matchesAllWords(searchText, query)}
+  return sql`(${matchesPrefix(word, selectLongestWord(query))} AND ${matchesAllWords(searchText, query)}
     AND strpos(${searchText}, ' ' || ${word}) = strpos(${searchText}, ' ' || ${selectLongestWord(query)}))`;
 }
 

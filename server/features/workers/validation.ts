@@ -1,4 +1,4 @@
-// Each refusal names its cause and its remedy, on the input field that it concerns.
+// Each refusal names its cause and its resolution, on the input field that it concerns.
 import sql from 'sql-template-tag';
 import { formatLongDate } from '@/domain/rules/dates';
 import { MAX_HIERARCHY_DEPTH } from '@/domain/rules/organization';
