@@ -57,22 +57,22 @@ describe('sign-in through the directory', () => {
 });
 
 describe('the link between a worker and an entry', () => {
-  async function giveEmployeeAddressOfAnotherEntry({ admin, addEntry, buildEmail, employee, startSession }) {
+  async function assignAddressOfAnotherEntry({ admin, addEntry, buildEmail, employee, startSession }) {
     const email = buildEmail('Other');
     await addEntry(email);
     await (await startSession(admin.email)).patch(`/workers/${employee.id}`, { email });
     return email;
   }
 
-  test('an edited address does not hand over a linked account', async () => {
+  test('an edited address does not transfer a linked account', async () => {
     const tenant = await createConnectedTenant(server);
     await tenant.signIn(tenant.employee.email);
-    expect((await tenant.signIn(await giveEmployeeAddressOfAnotherEntry(tenant))).status).toBe(403);
+    expect((await tenant.signIn(await assignAddressOfAnotherEntry(tenant))).status).toBe(403);
   });
 
-  test('an edited address does not hand over an account that was last used with a local password', async () => {
+  test('an edited address does not transfer an account that was last used with a local password', async () => {
     const tenant = await createConnectedTenant(server);
-    expect((await tenant.signIn(await giveEmployeeAddressOfAnotherEntry(tenant))).status).toBe(403);
+    expect((await tenant.signIn(await assignAddressOfAnotherEntry(tenant))).status).toBe(403);
   });
 
   test('one entry with two addresses cannot open two workers', async () => {

@@ -5,7 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Client } from 'ldapts';
-import { waitUntil } from '@/test/support/wait';
+import { waitUntil } from '@/dev/wait';
 
 export const SUFFIX = 'dc=example';
 export const SERVICE_DN = `cn=service,${SUFFIX}`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addDays, getYear, isWeekday, parseDate } from '@/domain/rules/dates';
 import {
   calculateAvailableAfter,
@@ -100,18 +100,30 @@ test('a holiday on a weekend splits nothing', () => {
   expect(splitDateRange(dateRange, ['2027-06-12'])).toEqual([dateRange]);
 });
 
-test('the parts of a split cover each working day once, and none crosses a year end', () => {
+describe('the parts of any split', () => {
   const dateArbitrary = fc.nat(40).map((offset) => addDays('2027-12-10', offset));
-  fc.assert(
-    fc.property(dateArbitrary, fc.nat(30), fc.array(dateArbitrary), (startDate, dayCount, holidays) => {
-      const dateRange = { startDate, endDate: addDays(startDate, dayCount) };
-      const parts = splitDateRange(dateRange, holidays);
-      expect(parts.flatMap(listWeekdays)).toEqual(
-        listWeekdays(dateRange).filter((date) => !holidays.includes(date)),
-      );
-      expect(parts.filter((part) => getYear(part.startDate) !== getYear(part.endDate))).toEqual([]);
-    }),
-  );
+  const dateRangeArbitrary = fc
+    .tuple(dateArbitrary, fc.nat(30))
+    .map(([startDate, dayCount]) => ({ startDate, endDate: addDays(startDate, dayCount) }));
+
+  test('cover each working day once', () => {
+    fc.assert(
+      fc.property(dateRangeArbitrary, fc.array(dateArbitrary), (dateRange, holidays) => {
+        expect(splitDateRange(dateRange, holidays).flatMap(listWeekdays)).toEqual(
+          listWeekdays(dateRange).filter((date) => !holidays.includes(date)),
+        );
+      }),
+    );
+  });
+
+  test('cross no year end', () => {
+    fc.assert(
+      fc.property(dateRangeArbitrary, fc.array(dateArbitrary), (dateRange, holidays) => {
+        const parts = splitDateRange(dateRange, holidays);
+        expect(parts.filter((part) => getYear(part.startDate) !== getYear(part.endDate))).toEqual([]);
+      }),
+    );
+  });
 });
 
 test.each([

@@ -25,20 +25,20 @@ test('requests get a 503 during an outage and succeed after it', async () => {
       admin.send('POST', '/org-units', { name: 'Sales' }),
     ]);
 
-  proxy.cutConnections();
+  proxy.dropConnections();
   expect(await sendRequests()).toMatchObject(Array(5).fill(UNAVAILABLE_REPLY));
 
   proxy.resumeForwarding();
   expect((await sendRequests()).map(({ status }) => status)).toEqual([200, 200, 204, 200, 201]);
 });
 
-test('a write whose connection is cut gets a 503 and stores nothing', async () => {
+test('a write whose connection is dropped gets a 503 and stores nothing', async () => {
   const { deployment, proxy, admin } = await startBehindDatabaseProxy();
   const { waitForBlockedWrite, releaseLock } = await deployment.lockTable('audit_entries');
   const reply = admin.send('POST', '/org-units', { name: 'Sales' });
   await waitForBlockedWrite();
 
-  proxy.cutConnections();
+  proxy.dropConnections();
   expect(await reply).toMatchObject(UNAVAILABLE_REPLY);
 
   await releaseLock();
@@ -69,7 +69,7 @@ test('jobs run again after an outage in which the outcome of a job could not be 
   await createWorker('Emil', { invite: true });
   await mailServer.waitForMessage();
 
-  proxy.cutConnections();
+  proxy.dropConnections();
   mailServer.confirmMessages();
   await server.waitForLogEntry('job runner failed');
   proxy.resumeForwarding();

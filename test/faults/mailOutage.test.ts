@@ -9,7 +9,7 @@ const INVITATION_JOB = "SELECT * FROM graphile_worker.jobs WHERE task_identifier
 async function failInvitationRepeatedly() {
   const deployment = await createDeployment();
   const proxy = await startTcpProxy(deployment.mailbox.smtpUrl);
-  proxy.cutConnections();
+  proxy.dropConnections();
   const tenant = await deployment.createTenant(await deployment.startServer({ SMTP_URL: proxy.url }));
   await deployment.pool.query('ALTER TABLE graphile_worker._private_jobs ALTER attempts SET DEFAULT 6');
   const worker = await tenant.createWorker('Emil', { invite: true });

@@ -5,7 +5,7 @@ import { createDeployment, startStalledMailServer } from './support/deployment';
 import { SERVER_COMMAND } from './support/processes';
 import { startTcpProxy } from './support/tcpProxy';
 
-test('writes are neither lost nor doubled when one of two servers is killed', async () => {
+test('writes are neither lost nor duplicated when one of two servers is killed', async () => {
   const deployment = await createDeployment();
   const [killedServer, otherServer] = await Promise.all([deployment.startServer(), deployment.startServer()]);
   const { admin } = await deployment.createTenant(killedServer);

@@ -31,7 +31,7 @@ async function expectWorkingServer(databaseUrl: string) {
 
 test('an unreachable database stops the start with a message that names the setting', async () => {
   const proxy = await startTcpProxy(await createTemporaryDatabase());
-  proxy.cutConnections();
+  proxy.dropConnections();
   expect(await runOnDatabase(SERVER_COMMAND, proxy.url)).toEqual({
     exitCode: 1,
     output: expect.stringContaining('Cannot connect to PostgreSQL at DATABASE_URL'),
@@ -59,7 +59,7 @@ test('two simultaneous migrations apply each file once', async () => {
   expect(appliedNames.map((name) => `${name}.sql`)).toEqual(readdirSync('server/migrations').sort());
 });
 
-test('migrate brings back the grants that a restore left out', async () => {
+test('migrate recreates the privileges that a restore omitted', async () => {
   const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseName'));
   for (const objectType of ['TABLES', 'SEQUENCES', 'FUNCTIONS']) {
     await queryDatabase(databaseUrl, `REVOKE ALL ON ALL ${objectType} IN SCHEMA public FROM orrery_request`);

@@ -1,5 +1,5 @@
 import { startMailCatcher, type ReceivedMail } from '@/dev/mailCatcher';
-import { waitUntil } from './wait';
+import { waitUntil } from '@/dev/wait';
 
 export async function startMailbox() {
   const messages: ReceivedMail[] = [];

@@ -34,12 +34,12 @@ function expectValidJobPeriods(worker, periods, today) {
 }
 
 function expectValidTeamCounts(teamCounts, workers) {
-  const counted = workers.filter((worker) => worker.exit_date === null);
+  const countedWorkers = workers.filter((worker) => worker.exit_date === null);
   for (const { id, path } of [{ id: null, path: '' }, ...workers]) {
-    const stored = teamCounts.find((team) => team.path_segment === (path.split('.').at(-2) ?? ''));
-    expect(stored ?? { report_count: 0, team_size: 0 }).toMatchObject({
-      report_count: counted.filter((worker) => worker.manager_id === id).length,
-      team_size: counted.filter((worker) => worker.id !== id && worker.path.startsWith(path)).length,
+    const storedCounts = teamCounts.find((team) => team.path_segment === (path.split('.').at(-2) ?? ''));
+    expect(storedCounts ?? { report_count: 0, team_size: 0 }).toMatchObject({
+      report_count: countedWorkers.filter((worker) => worker.manager_id === id).length,
+      team_size: countedWorkers.filter((worker) => worker.id !== id && worker.path.startsWith(path)).length,
     });
   }
 }

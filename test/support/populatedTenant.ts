@@ -25,7 +25,7 @@ async function addOrganizationRecords({ admin, createWorker }, manager, employee
     exitDate: '2027-09-01',
     newManagerId: manager.id,
   });
-  // An exit that is dated before a job change sets that job period aside.
+  // An exit that is dated before a job change excludes that job period.
   const pastLeaver = await createWorker('Pia');
   await admin.patch(`/workers/${pastLeaver.id}`, { jobLevel: 4 });
   await admin.post(`/workers/${pastLeaver.id}/deactivation`, { exitDate: '2027-01-01' });

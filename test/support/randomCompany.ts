@@ -66,7 +66,7 @@ async function applyEvent(admin, { date, kind, ...event }, unitIds: string[], wo
 }
 
 /** Enters a company through the API. Each viewer comes with the workers in their scope. */
-export async function enterRandomCompany(server: TestServer, company) {
+export async function createRandomCompany(server: TestServer, company) {
   const events = company.events.toSorted((first, second) => first.date.localeCompare(second.date));
   server.clock.setTime(`${events[0].date}T08:00:00Z`);
   const { admin, createWorker, signInAs } = await createTestTenant(server);

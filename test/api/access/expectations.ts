@@ -4,7 +4,7 @@ export const SUCCESS = 'success';
 
 export const TENANT_VIEWERS = ['self', 'colleague', 'outsideManager', 'manager', 'director', 'admin'];
 
-function allowOnly(allowedViewers: string[], refusalStatus = 403) {
+function buildExpectedStatuses(allowedViewers: string[], refusalStatus = 403) {
   const statuses = TENANT_VIEWERS.map((name) => [
     name,
     allowedViewers.includes(name) ? SUCCESS : refusalStatus,
@@ -12,11 +12,11 @@ function allowOnly(allowedViewers: string[], refusalStatus = 403) {
   return { ...Object.fromEntries(statuses), signedOut: 401 };
 }
 
-const EVERYONE = allowOnly(TENANT_VIEWERS);
+const EVERYONE = buildExpectedStatuses(TENANT_VIEWERS);
 const PUBLIC = { ...EVERYONE, signedOut: SUCCESS };
-const ADMINS = allowOnly(['admin']);
-const MANAGERS = allowOnly(['outsideManager', 'manager', 'director', 'admin']);
-const IN_SCOPE = allowOnly(['manager', 'director', 'admin']);
+const ADMINS = buildExpectedStatuses(['admin']);
+const MANAGERS = buildExpectedStatuses(['outsideManager', 'manager', 'director', 'admin']);
+const IN_SCOPE = buildExpectedStatuses(['manager', 'director', 'admin']);
 const SELF_AND_MANAGERS = { ...MANAGERS, self: SUCCESS };
 const SELF_AND_IN_SCOPE = { ...IN_SCOPE, self: SUCCESS };
 
@@ -57,10 +57,10 @@ export const expectedStatuses = Object.fromEntries([
     'GET /time-off/types',
     'GET /holidays',
   ]),
-  ...buildRows(allowOnly(['self'], 404), 404, ['DELETE /me/sessions/:id']),
-  ...buildRows(allowOnly(['self']), 404, ['PATCH /inbox/items/:id']),
+  ...buildRows(buildExpectedStatuses(['self'], 404), 404, ['DELETE /me/sessions/:id']),
+  ...buildRows(buildExpectedStatuses(['self']), 404, ['PATCH /inbox/items/:id']),
   // Nobody else can use the subject's codes or spend their grant.
-  ...buildRows(allowOnly(['self'], 422), 422, [
+  ...buildRows(buildExpectedStatuses(['self'], 422), 422, [
     'POST /me/second-factor/confirmation',
     'POST /me/second-factor/recovery-codes',
     'POST /me/second-factor/removal',
@@ -72,15 +72,15 @@ export const expectedStatuses = Object.fromEntries([
   ...buildRows(SELF_AND_MANAGERS, 404, ['GET /workers/:id', 'GET /workers/:id/feedback']),
   ...buildRows(IN_SCOPE, 404, ['GET /workers/:id/compensation', 'GET /workers/:id/ratings']),
   ...buildRows({ ...MANAGERS, self: 422 }, 404, ['POST /workers/:id/feedback']),
-  ...buildRows(allowOnly(['manager']), 404, ['PATCH /feedback/:id', 'DELETE /feedback/:id']),
+  ...buildRows(buildExpectedStatuses(['manager']), 404, ['PATCH /feedback/:id', 'DELETE /feedback/:id']),
   ...buildRows(MANAGERS, 404, ['GET /workers/:id/notes', 'POST /workers/:id/notes']),
-  ...buildRows(allowOnly(['manager'], 404), 404, ['PATCH /notes/:id', 'DELETE /notes/:id']),
+  ...buildRows(buildExpectedStatuses(['manager'], 404), 404, ['PATCH /notes/:id', 'DELETE /notes/:id']),
 
   // Time off.
   ...buildRows(SELF_AND_IN_SCOPE, 422, ['GET /time-off/balances', 'GET /time-off/requests']),
   ...buildRows(SELF_AND_IN_SCOPE, 404, ['GET /time-off/requests/:id', 'GET /approvals/:id']),
-  ...buildRows(allowOnly(['self']), 404, ['POST /time-off/requests/:id/cancel']),
-  ...buildRows(allowOnly(['manager']), 404, ['POST /approvals/:id/decision']),
+  ...buildRows(buildExpectedStatuses(['self']), 404, ['POST /time-off/requests/:id/cancel']),
+  ...buildRows(buildExpectedStatuses(['manager']), 404, ['POST /approvals/:id/decision']),
   // A bulk approval succeeds as a whole and reports a refusal per request.
   ...buildRows(MANAGERS, SUCCESS, ['POST /bulk-approvals', 'GET /time-off/calendar']),
 

@@ -13,7 +13,7 @@ const VALUES_PER_FIELD = Number(process.env.FUZZ_VALUES_PER_FIELD ?? 3);
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const WRONG_TYPES = [null, true, 7, 'text', '', [], [null], {}];
-const TEXTS = [
+const EDGE_STRINGS = [
   'a\0b',
   '\uD800',
   ' ',
@@ -36,7 +36,7 @@ const DATES = [
   '0000-01-01T00:00:00.000Z',
   '2027-02-30T00:00:00.000Z',
 ];
-const NUMBERS = [
+const EDGE_NUMBERS = [
   0,
   -1,
   0.01,
@@ -76,9 +76,9 @@ beforeAll(async () => {
 function listEdgeValues({ type, format, enum: options = [] }, { subject }) {
   if (format === 'uuid') return [UNKNOWN_ID, subject.id, tenant.admin.id, tenant.orgUnitId];
   if (format === 'date') return DATES;
-  if (type === 'number' || type === 'integer') return NUMBERS;
+  if (type === 'number' || type === 'integer') return EDGE_NUMBERS;
   if (type === 'boolean') return [true, false];
-  return options.length > 0 ? options : [...TEXTS, ...PERIODS];
+  return options.length > 0 ? options : [...EDGE_STRINGS, ...PERIODS];
 }
 
 let drawCount = 0;
@@ -139,7 +139,7 @@ test.each(
   const sortKey = await findAcceptedSortKey(requestPage);
   const forgedKeys = sortKey.flatMap((part, index) =>
     drawValues(
-      typeof part === 'number' ? NUMBERS : [...TEXTS, ...DATES, ...NUMBERS.map(String)],
+      typeof part === 'number' ? EDGE_NUMBERS : [...EDGE_STRINGS, ...DATES, ...EDGE_NUMBERS.map(String)],
       VALUES_PER_FIELD,
     ).map((value) => sortKey.with(index, value)),
   );

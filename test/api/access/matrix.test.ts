@@ -22,7 +22,7 @@ beforeAll(async () => {
   await tenant.createWorker('Olga', { managerId: tenant.outsideManager.id });
 });
 
-async function sendAs(viewerName: string, route, { subject, input }) {
+async function sendRequestAs(viewerName: string, route, { subject, input }) {
   const user = {
     ...tenant,
     self: subject,
@@ -55,7 +55,7 @@ test.each(samples.map((sample) => [formatRoute(sample.route), sample]))(
     let request;
     for (const viewerName of VIEWERS) {
       request ??= await prepareRequest(tenant, sample);
-      const { status } = await sendAs(viewerName, route, request);
+      const { status } = await sendRequestAs(viewerName, route, request);
       statuses[viewerName] = status === getSuccessStatus(route) ? SUCCESS : status;
       if (route.method !== 'GET' && status < 300) request = undefined;
     }
@@ -78,7 +78,7 @@ test('across all reads, a confidential value reaches exactly the viewers who may
     await manager.post(`${workerPath}/feedback`, { body: 'For managers', visibility: 'managerOnly' });
     await manager.post(`${workerPath}/notes`, { body: 'A private note' });
     for (const viewerName of VIEWERS) {
-      const { text } = await sendAs(viewerName, sample.route, request);
+      const { text } = await sendRequestAs(viewerName, sample.route, request);
       JSON.parse(text, (_key, value) => void readers[value]?.add(viewerName));
     }
   }
@@ -118,6 +118,6 @@ test('a bulk approval by anyone but the direct manager leaves the request pendin
     samples.find((sample) => sample.route === route),
   );
   for (const viewerName of VIEWERS.filter((name) => name !== 'manager'))
-    await sendAs(viewerName, route, request);
+    await sendRequestAs(viewerName, route, request);
   expect((await tenant.admin.get(`/time-off/requests/${request.input.body.ids[0]}`)).status).toBe('pending');
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { waitUntil } from '@/dev/wait';
 import { deleteExpiredRecordsJob } from '@/server/features/accounts/cleanup';
 import { createTenantWithAuth } from '@/test/support/accounts';
 import { setUpServer } from '@/test/support/apiFixture';
 import { TEST_PASSWORD } from '@/test/support/tenant';
 import { readTenantTables } from '@/test/support/tenantTables';
-import { waitUntil } from '@/test/support/wait';
 
 const server = setUpServer();
 

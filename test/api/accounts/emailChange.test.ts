@@ -34,7 +34,7 @@ describe('the address of a worker who has signed in', () => {
     expect(server.mailbox.messages.filter(({ to }) => to === newEmail)).toEqual([]);
   });
 
-  test('signing in with the new address voids the codes that went to the previous one', async () => {
+  test('signing in with the new address invalidates the codes that went to the previous one', async () => {
     const { auth, admin, user, previousEmail, newEmail } = await changeUserEmail();
     await admin.post(`/workers/${user.id}/invitation`);
     const code = await auth.takeMailedCode(previousEmail);
@@ -65,13 +65,13 @@ describe('a mistyped address that was invited', () => {
     };
   }
 
-  test('correcting it voids the mailed code', async () => {
+  test('correcting it invalidates the mailed code', async () => {
     const { auth, mailedCode, correctAddress } = await inviteMistypedAddress();
     await correctAddress();
     expect((await auth.setPassword(mailedCode)).status).toBe(422);
   });
 
-  test('correcting it voids a password that its owner has set', async () => {
+  test('correcting it invalidates a password that its owner has set', async () => {
     const { auth, mailedCode, correctAddress, correctEmail } = await inviteMistypedAddress();
     await auth.setPassword(mailedCode);
     await correctAddress();

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { waitUntil } from '@/dev/wait';
 import { sendInvitationJob } from '@/server/features/accounts/codeMail';
 import { createTenantWithAuth } from '@/test/support/accounts';
 import { setUpServer } from '@/test/support/apiFixture';
 import { runCommand } from '@/test/support/operator';
-import { waitUntil } from '@/test/support/wait';
 
 const server = setUpServer();
 
@@ -141,7 +141,7 @@ describe('undelivered mail', () => {
 });
 
 describe('bulk invitation', () => {
-  test('the preview leaves out workers who are invited, signed in, disabled or gone', async () => {
+  test('the preview leaves out workers who are invited, signed in, disabled or exited', async () => {
     const { admin, createUser, createWorker, sendInvitation } = await createTenantWithWorker();
     await sendInvitation();
     await createUser('Uma');
@@ -166,7 +166,7 @@ describe('bulk invitation', () => {
     expect(results.map(({ workerCount }) => workerCount).sort()).toEqual([0, 1]);
   });
 
-  test('a reset mail overtakes a bulk invitation', async () => {
+  test('a reset mail is sent before queued bulk invitations', async () => {
     const { auth, admin, id } = await createTenantWithAuth(server);
     const { pool } = server.services;
     await pool.query(

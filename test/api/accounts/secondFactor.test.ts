@@ -111,12 +111,12 @@ describe('recovery codes', () => {
 
   test('new codes replace the earlier ones', async () => {
     const { admin, signInWithCode, recoveryCodes, generateNextCode } = await createEnrolledAdmin();
-    const replaced = await admin.post('/me/second-factor/recovery-codes', {
+    const replacementReply = await admin.post('/me/second-factor/recovery-codes', {
       currentPassword: TEST_PASSWORD,
       secondFactorCode: generateNextCode(),
     });
     expect((await signInWithCode(recoveryCodes[0])).status).toBe(422);
-    expect((await signInWithCode(replaced.recoveryCodes[0])).status).toBe(200);
+    expect((await signInWithCode(replacementReply.recoveryCodes[0])).status).toBe(200);
   });
 });
 

@@ -83,7 +83,7 @@ describe('tokens', () => {
     expect((await admin.send('GET', '/me')).status).toBe(200);
   });
 
-  test('a new TOKEN_SECRET voids access tokens and keeps sessions', async () => {
+  test('a new TOKEN_SECRET invalidates access tokens and keeps sessions', async () => {
     const { code, tokens } = await startSession();
     const auth = createAuthClient(await startSecondServer(server, { TOKEN_SECRET: 'b'.repeat(32) }), code);
     expect((await auth.getSignedInWorker(tokens.accessToken)).status).toBe(401);

@@ -60,7 +60,7 @@ describe('sign-in', () => {
     });
   });
 
-  test('a deactivated worker is out on the next request', async () => {
+  test('a deactivated worker is refused on the next request', async () => {
     const { auth, admin, createUser } = await createTenantWithAuth(server);
     const { id, email } = await createUser('Emil');
     const { body: tokens } = await auth.signIn(email);

@@ -71,7 +71,7 @@ describe('operator commands', () => {
     adminLastName: 'Byron',
   };
 
-  test('"tenant create" prints a code with which the first admin gets in', async () => {
+  test('"tenant create" prints a code with which the first admin signs in', async () => {
     const { setupCode } = await runCommand(server, 'tenant create', { ...newTenant, code: 'ACME' });
     const auth = createAuthClient(server, 'acme');
     await auth.setPassword(setupCode);
@@ -101,7 +101,7 @@ describe('operator commands', () => {
     );
   });
 
-  test('a suspended tenant is not found and lets nobody in', async () => {
+  test('a suspended tenant is not found and refuses every sign-in', async () => {
     const { auth, admin, code } = await createTenantWithAuth(server);
     await runCommand(server, 'tenant suspend', { code });
     expect((await server.anonymous.send('GET', `/tenants/${code}`)).status).toBe(404);
@@ -109,18 +109,24 @@ describe('operator commands', () => {
     expect((await auth.signIn(admin.email)).status).toBe(401);
   });
 
-  test('a resumed tenant takes new sign-ins, and its earlier sessions stay ended', async () => {
+  test('a resumed tenant accepts new sign-ins', async () => {
     const { auth, admin, code } = await createTenantWithAuth(server);
     await runCommand(server, 'tenant suspend', { code });
     await runCommand(server, 'tenant resume', { code });
     expect((await auth.signIn(admin.email)).status).toBe(200);
+  });
+
+  test('resuming a tenant restores no session', async () => {
+    const { admin, code } = await createTenantWithAuth(server);
+    await runCommand(server, 'tenant suspend', { code });
+    await runCommand(server, 'tenant resume', { code });
     expect((await admin.send('GET', '/me')).status).toBe(401);
   });
 
   test('"user issue-code" lets a locked-out user set a password', async () => {
     const { auth, admin, code } = await createTenantWithAuth(server);
-    const issued = await runCommand(server, 'user issue-code', { tenant: code, email: admin.email });
-    expect((await auth.setPassword(issued.code)).status).toBe(204);
+    const commandOutput = await runCommand(server, 'user issue-code', { tenant: code, email: admin.email });
+    expect((await auth.setPassword(commandOutput.code)).status).toBe(204);
   });
 
   test('"mail test" sends a message', async () => {

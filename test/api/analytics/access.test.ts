@@ -63,7 +63,7 @@ test.each([
   expect((await admin.send('GET', `/analytics/${path}`)).status).toBe(422);
 });
 
-test('a cached figure ends with the day', async () => {
+test('a cached figure expires when the date changes', async () => {
   const { admin, createWorker } = await createTestTenant(server);
   await createWorker('Finn', { hireDate: '2027-03-02' });
   expect(await loadHeadcount(admin)).toBe(0);

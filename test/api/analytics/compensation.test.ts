@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addPay, listFirstNames } from '@/test/support/analytics';
 import { setUpServer } from '@/test/support/apiFixture';
 import { createTestTenant } from '@/test/support/tenant';
@@ -26,16 +26,24 @@ test('a tenant without pay records has an empty panel', async () => {
   });
 });
 
-test('each currency has its own median, and the most used is the default', async () => {
-  const yen = { baseSalary: 6_000_000, currency: 'JPY' };
-  const admin = await createPaidWorkers({ Ana: { baseSalary: 60_000 }, Ben: yen, Cai: yen });
-  expect(await admin.get('/analytics/compensation')).toMatchObject({
-    currency: 'JPY',
-    levels: [{ median: 6_000_000, count: 2 }],
+describe('with two currencies', () => {
+  const yenPay = { baseSalary: 6_000_000, currency: 'JPY' };
+  const payByFirstName = { Ana: { baseSalary: 60_000 }, Ben: yenPay, Cai: yenPay };
+
+  test('the most used one is the default', async () => {
+    const admin = await createPaidWorkers(payByFirstName);
+    expect(await admin.get('/analytics/compensation')).toMatchObject({
+      currency: 'JPY',
+      levels: [{ median: 6_000_000, count: 2 }],
+    });
   });
-  expect(await admin.get('/analytics/compensation?currency=usd')).toMatchObject({
-    currency: 'USD',
-    levels: [{ median: 60_000, count: 1 }],
+
+  test('a median counts only the selected one', async () => {
+    const admin = await createPaidWorkers(payByFirstName);
+    expect(await admin.get('/analytics/compensation?currency=usd')).toMatchObject({
+      currency: 'USD',
+      levels: [{ median: 60_000, count: 1 }],
+    });
   });
 });
 

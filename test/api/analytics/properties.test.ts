@@ -7,7 +7,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpServer } from '@/test/support/apiFixture';
-import { companyArbitrary, enterRandomCompany } from '@/test/support/randomCompany';
+import { companyArbitrary, createRandomCompany } from '@/test/support/randomCompany';
 
 const COMPANY_COUNT = 3;
 
@@ -19,7 +19,11 @@ async function listFigures(viewer, period: string, orgUnitId?: string) {
   const [workforce, pay, talent] = await Promise.all(
     ['workforce', 'compensation', 'talent'].map((panel) => viewer.get(`/analytics/${panel}?${filters}`)),
   );
-  const buildFigure = (count: number, panel: string, tapped = '') => [count, panel, `${filters}&${tapped}`];
+  const buildFigure = (count: number, panel: string, listFilter = '') => [
+    count,
+    panel,
+    `${filters}&${listFilter}`,
+  ];
   return [
     buildFigure(workforce.headcount, 'workforce'),
     buildFigure(workforce.hires, 'workforce', 'hiredIn=all'),
@@ -82,7 +86,7 @@ describe.each(fc.sample(companyArbitrary, COMPANY_COUNT))('random company %#', (
   const listBranchIds = (workerId: string) => [workerId, ...map(listTeam(workerId), 'id')];
 
   beforeAll(async () => {
-    ({ viewers, unitIds, listTeam } = await enterRandomCompany(server, company));
+    ({ viewers, unitIds, listTeam } = await createRandomCompany(server, company));
     for (const { viewer, scope } of viewers) {
       for (const orgUnitId of [undefined, unitIds[0]]) {
         const counts = await listFigures(viewer, company.period, orgUnitId);
@@ -146,27 +150,33 @@ describe.each(fc.sample(companyArbitrary, COMPANY_COUNT))('random company %#', (
     ['workforce', 'exitedIn=all'],
     ['compensation', 'salaryFrom=45000'],
     ['talent', 'unrated=false'],
-  ])('the lit branches of the %s list with %s lead to each of its active workers', async (panel, tapped) => {
-    for (const { viewer } of viewers) {
-      const query = `period=${company.period}&${tapped}`;
-      const listed = uniqBy(await viewer.listAll(`/analytics/${panel}/workers?${query}`), 'id');
-      const activeIds = map(
-        listed.filter(({ status }) => status === 'active'),
-        'id',
-      );
-      async function collectMatches(centerQuery: string) {
-        const { nodes, total, leaverCount } = await viewer.get(
-          `/analytics/${panel}/branches?${query}&${centerQuery}`,
+  ])(
+    'the highlighted branches of the %s list with %s lead to each of its active workers',
+    async (panel, listFilter) => {
+      for (const { viewer } of viewers) {
+        const query = `period=${company.period}&${listFilter}`;
+        const listedWorkers = uniqBy(await viewer.listAll(`/analytics/${panel}/workers?${query}`), 'id');
+        const activeIds = map(
+          listedWorkers.filter(({ status }) => status === 'active'),
+          'id',
         );
-        expect([total, leaverCount]).toEqual([listed.length, listed.length - activeIds.length]);
-        const matchIds = [];
-        for (const { workerId, count, isMatch } of nodes) {
-          expect(count).toBe(intersection(activeIds, listBranchIds(workerId)).length);
-          matchIds.push(...(isMatch ? [workerId] : []), ...(await collectMatches(`centerId=${workerId}`)));
+        async function collectMatches(centerQuery: string) {
+          const { nodes, total, leaverCount } = await viewer.get(
+            `/analytics/${panel}/branches?${query}&${centerQuery}`,
+          );
+          expect([total, leaverCount]).toEqual([
+            listedWorkers.length,
+            listedWorkers.length - activeIds.length,
+          ]);
+          const matchIds = [];
+          for (const { workerId, count, isMatch } of nodes) {
+            expect(count).toBe(intersection(activeIds, listBranchIds(workerId)).length);
+            matchIds.push(...(isMatch ? [workerId] : []), ...(await collectMatches(`centerId=${workerId}`)));
+          }
+          return matchIds;
         }
-        return matchIds;
+        expect((await collectMatches('')).sort()).toEqual(activeIds.toSorted());
       }
-      expect((await collectMatches('')).sort()).toEqual(activeIds.toSorted());
-    }
-  });
+    },
+  );
 });

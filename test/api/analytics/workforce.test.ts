@@ -53,7 +53,7 @@ test('a worker hired twice in one month is two hires and two rows, also across p
   expect(rows.map(({ eventDate }) => eventDate)).toEqual(['2027-01-04', '2027-01-25']);
 });
 
-test('a no-show is a hire and an exit, and in no headcount', async () => {
+test('a worker who exits on the hire date is a hire and an exit, and in no headcount', async () => {
   const { admin, createWorker } = await createTestTenant(server);
   await createWorker('Noa', { hireDate: '2027-01-31', exitDate: '2027-01-31' });
   expect(await loadMonth(admin, '2027-01')).toMatchObject({ hires: 1, exits: 1, headcount: 0 });

@@ -81,7 +81,7 @@ test('feedback is logged without its text', async () => {
   expect(entries.map(({ after }) => after)).toEqual([{ visibility: 'managerOnly' }]);
 });
 
-test('an admin finds no trace of feedback that was hidden from them', async () => {
+test('an admin gets no audit entry for feedback that was hidden from them', async () => {
   const { admin, manager } = await createTestTeam(server);
   const entriesBefore = await admin.listAll('/audit');
   const input = { body: 'Needs coaching', visibility: 'workerAndManager' };

@@ -9,7 +9,7 @@ async function submitRequest({ admin, employee }) {
 }
 
 /** Returns a case that sends each decision on one request of the employee, and returns the last reply. */
-function decideAs(member: string, ...decisions) {
+function buildDecisionCase(member: string, ...decisions) {
   return async (team) => {
     const path = buildDecisionPath(await submitRequest(team));
     let reply;
@@ -19,9 +19,9 @@ function decideAs(member: string, ...decisions) {
 }
 
 /** Returns a case that dismisses the employee's notification of a decision. */
-function dismissAs(member: string) {
+function buildDismissalCase(member: string) {
   return async (team) => {
-    await decideAs('manager', APPROVE)(team);
+    await buildDecisionCase('manager', APPROVE)(team);
     const [item] = await team.employee.listAll('/inbox');
     return team[member].send('PATCH', `/inbox/items/${item.id}`, { dismissed: true });
   };
@@ -43,8 +43,8 @@ testFakeApiContract([
   ['an unknown category', 422, ({ employee }) => employee.send('GET', '/inbox?category=other')],
   ['the inbox summary', 200, ({ employee }) => employee.send('GET', '/inbox/summary')],
   ['marking all read', 204, ({ employee }) => employee.send('POST', '/inbox/mark-read', {})],
-  ['dismissing an own item', 200, dismissAs('employee')],
-  ["dismissing another worker's item", 403, dismissAs('manager')],
+  ['dismissing an own item', 200, buildDismissalCase('employee')],
+  ["dismissing another worker's item", 403, buildDismissalCase('manager')],
   ['an unknown item', 404, ({ employee }) => employee.send('PATCH', `/inbox/items/${randomUUID()}`, {})],
   ['listing preferences', 200, ({ employee }) => employee.send('GET', '/inbox/preferences')],
   [
@@ -60,10 +60,10 @@ testFakeApiContract([
   ],
   ['an approval out of scope', 403, readManagersRequestAsEmployee],
   ['an unknown approval', 404, ({ manager }) => manager.send('GET', `/approvals/${randomUUID()}`)],
-  ['a repeated approval', 200, decideAs('manager', APPROVE, APPROVE)],
-  ['a denial without a reason', 422, decideAs('manager', { decision: 'denied' })],
-  ['a denial after an approval', 422, decideAs('manager', APPROVE, DENY)],
-  ["a decision by the manager's manager", 403, decideAs('director', APPROVE)],
+  ['a repeated approval', 200, buildDecisionCase('manager', APPROVE, APPROVE)],
+  ['a denial without a reason', 422, buildDecisionCase('manager', { decision: 'denied' })],
+  ['a denial after an approval', 422, buildDecisionCase('manager', APPROVE, DENY)],
+  ["a decision by the manager's manager", 403, buildDecisionCase('director', APPROVE)],
   ['approving a cancelled request', 422, approveCancelledRequest],
   [
     'a bulk approval of an unknown request',

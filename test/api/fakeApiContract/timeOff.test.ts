@@ -23,7 +23,7 @@ async function sendRequests(team, ...bodies) {
   return reply;
 }
 
-async function cancelAs(user, team) {
+async function cancelRequestAs(user, team) {
   return user.send('POST', buildCancelPath((await sendRequests(team, WEEK)).body));
 }
 
@@ -59,8 +59,8 @@ testFakeApiContract([
     (team) => sendRequests(team, { hoursPerDay: 4, parts: [WEEK, nextMonday] }),
   ],
   ['a split above the balance', 422, (team) => sendRequests(team, { parts: [WEEK, nextMonday] })],
-  ['cancelling an own request', 200, (team) => cancelAs(team.employee, team)],
-  ["cancelling a report's request", 403, (team) => cancelAs(team.manager, team)],
+  ['cancelling an own request', 200, (team) => cancelRequestAs(team.employee, team)],
+  ["cancelling a report's request", 403, (team) => cancelRequestAs(team.manager, team)],
   ["a manager's team calendar", 200, ({ manager }) => manager.send('GET', CALENDAR_PATH)],
   ["an employee's team calendar", 403, ({ employee }) => employee.send('GET', CALENDAR_PATH)],
 ]);

@@ -42,7 +42,7 @@ test("marking all read changes the viewer's inbox alone", async () => {
   expect(await employee.listAll('/inbox?unreadOnly=true')).toEqual([]);
 });
 
-test('a dismissed item comes back unchanged on undo', async () => {
+test('undo restores a dismissed item unchanged', async () => {
   const { employee, items } = await createTeamWithInboxItems();
   await employee.patch(`/inbox/items/${items[0].id}`, { dismissed: true });
   expect(await employee.listAll('/inbox')).toEqual(items.slice(1));

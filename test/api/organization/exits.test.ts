@@ -43,14 +43,14 @@ describe('an exit today', () => {
     expect(await getManagerId(employee)).toBe(manager.id);
   });
 
-  test('ends sessions, and a rehire revives none', async () => {
+  test('ends sessions permanently, even after a rehire', async () => {
     await deactivate(employee, TODAY);
     expect((await employee.send('GET', '/me')).status).toBe(401);
     await admin.post(`/workers/${employee.id}/rehire`, { hireDate: TODAY });
     expect((await employee.send('GET', '/me')).status).toBe(401);
   });
 
-  test("lets one of the reports take the leaver's place", async () => {
+  test("lets one of the leaver's reports be the successor", async () => {
     const peer = await createWorker('Pia', { managerId: manager.id });
     await deactivate(manager, TODAY, { newManagerId: employee.id });
     expect(await employee.get('/me')).toMatchObject({ managerId: director.id, role: 'manager' });
@@ -138,7 +138,7 @@ describe('a scheduled exit', () => {
     expect(await getManagerId(employee)).toBe(director.id);
   });
 
-  test('lifts a chosen manager who has moved into the team', async () => {
+  test('moves up a chosen manager who has joined the team', async () => {
     await admin.patch(`/workers/${successor.id}`, { managerId: employee.id });
     await runExitJob();
     expect([await getManagerId(successor), await getManagerId(employee)]).toEqual([

@@ -30,14 +30,14 @@ test('the top of the tree counts child units and active workers', async () => {
   ]);
 });
 
-test('child units are paged by name, namesakes included', async () => {
+test('child units are paged by name, including duplicate names', async () => {
   const sales = await createUnit('Sales');
   for (const name of ['West', 'east', 'West', 'Éire']) await createUnit(name, sales);
   const units = await admin.listAll(`/org-unit-tree?parentId=${sales.id}`, 1);
   expect(map(units, 'name')).toEqual(['east', 'Éire', 'West', 'West']);
 });
 
-test('a search tells namesakes apart by their ancestors', async () => {
+test('a search distinguishes units of the same name by their ancestors', async () => {
   const group = await createUnit('Group');
   await createUnit('Opérations', await createUnit('France', group));
   await createUnit('Opérations', await createUnit('Canada', group));
@@ -108,7 +108,7 @@ test('a leaver cannot head a unit', async () => {
   );
 });
 
-test('deleting a unit in use names each cause and the way out', async () => {
+test('deleting a unit in use names each cause and its resolution', async () => {
   const unit = await createUnit('Sales');
   await createUnit('North', unit);
   await tenant.createWorker('Ann', { orgUnitId: unit.id });

@@ -39,9 +39,13 @@ describe('creating a worker', () => {
     expect((await server.mailbox.takeMail(newWorker.email)).text).toContain('/set-password');
   });
 
-  test('a refused grant is named by its index, and no worker is stored', async () => {
+  test('a refused grant is named by its index', async () => {
     const { body } = await sendCreate({ compensation, grants: [grant, { ...grant, typeId: randomUUID() }] });
     expect(Object.keys(body.fields)).toEqual(['grants.1.typeId']);
+  });
+
+  test('a refused grant stores no worker', async () => {
+    await sendCreate({ compensation, grants: [grant, { ...grant, typeId: randomUUID() }] });
     expect((await admin.send('GET', `/workers/${newWorker.id}`)).status).toBe(404);
   });
 
@@ -118,11 +122,11 @@ describe('reporting lines', () => {
   });
 
   test('a moved branch may reach level 100 and no further', async () => {
-    let deepest;
+    let deepestWorker;
     for (let level = 1; level <= 98; level++)
-      deepest = await createWorker(`Level${level}`, { managerId: deepest?.id });
-    await admin.patch(`/workers/${top.id}`, { managerId: deepest.managerId });
-    await expectRefusal(sendEdit(top, { managerId: deepest.id }), 'too_deep', 'managerId');
+      deepestWorker = await createWorker(`Level${level}`, { managerId: deepestWorker?.id });
+    await admin.patch(`/workers/${top.id}`, { managerId: deepestWorker.managerId });
+    await expectRefusal(sendEdit(top, { managerId: deepestWorker.id }), 'too_deep', 'managerId');
   });
 
   test('a change of manager is audited with both names', async () => {
@@ -181,7 +185,7 @@ describe('editing a worker', () => {
     );
   });
 
-  test('enabling a user again revives no session', async () => {
+  test('enabling a user again restores no session', async () => {
     const user = await tenant.createUser('Uma');
     await admin.patch(`/workers/${user.id}`, { userEnabled: false });
     await admin.patch(`/workers/${user.id}`, { userEnabled: true });

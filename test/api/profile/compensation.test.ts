@@ -110,7 +110,7 @@ test('deleting a record extends the one before it', async () => {
   expect(await listValidity()).toEqual([['2024-01-01', 'infinity']]);
 });
 
-test('pay is read only from above', async () => {
+test('pay is read only by those who oversee the worker', async () => {
   const peer = await team.createUser('Pia', { role: 'manager', managerId: team.director.id });
   const viewers = [admin, team.director, team.manager, peer, team.employee];
   const replies = await Promise.all(viewers.map((viewer) => viewer.send('GET', path)));

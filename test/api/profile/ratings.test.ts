@@ -67,7 +67,7 @@ test('deleting a rating extends the one before it', async () => {
   expect(await listValidity()).toEqual(['2022-9999']);
 });
 
-test('ratings are read only from above', async () => {
+test('ratings are read only by those who oversee the worker', async () => {
   const viewers = [admin, team.director, team.manager, team.employee];
   const replies = await Promise.all(
     viewers.map((viewer) => viewer.send('GET', `/workers/${team.manager.id}/ratings`)),

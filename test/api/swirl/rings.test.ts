@@ -72,8 +72,8 @@ describe('a company with two top-level workers, a future hire and a leaver', () 
   });
 
   test("a leaver, the unplaced admin and another tenant's worker cannot be the center", async () => {
-    const stranger = await (await createTestTenant(server)).createWorker('Sam');
-    for (const { id } of [leaver, team.admin, stranger]) {
+    const otherTenantWorker = await (await createTestTenant(server)).createWorker('Sam');
+    for (const { id } of [leaver, team.admin, otherTenantWorker]) {
       expect((await team.admin.send('GET', `/swirl?centerId=${id}`)).body.code).toBe('not_in_org_chart');
     }
   });

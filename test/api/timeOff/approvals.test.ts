@@ -57,7 +57,7 @@ test('approving on two devices counts and notifies once', async () => {
   expect(await listInboxTitles(employee, 'notification')).toEqual(['Your time off was approved']);
 });
 
-test('the first decision stands', async () => {
+test('a later decision does not replace the first', async () => {
   const { manager, submitRequest } = await createTimeOffTeam(server);
   const path = buildDecisionPath(await submitRequest());
   await manager.post(path, APPROVE);
@@ -87,9 +87,9 @@ test('a bulk approval reports a result for each request', async () => {
   const { manager, employee, submitRequest, grantAndSubmit, getBalance } = await createTimeOffTeam(server);
   const pending = await submitRequest('2027-06-07');
   const cancelled = await employee.post(buildCancelPath(await submitRequest('2027-06-08')));
-  const own = await grantAndSubmit(manager);
+  const ownRequest = await grantAndSubmit(manager);
   const { items } = await manager.post('/bulk-approvals', {
-    ids: [pending.id, cancelled.id, own.id, randomUUID()],
+    ids: [pending.id, cancelled.id, ownRequest.id, randomUUID()],
   });
   expect(items.map(({ error }) => error?.message)).toEqual([
     undefined,

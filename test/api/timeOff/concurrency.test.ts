@@ -66,9 +66,9 @@ function expectConsistentBalance({ typeId, granted, used, pending, available }, 
 }
 
 function expectNoOverlap(requests) {
-  const live = requests.filter(({ status }) => status === 'pending' || status === 'approved');
-  const overlapping = live.filter((first) =>
-    live.some(
+  const liveRequests = requests.filter(({ status }) => status === 'pending' || status === 'approved');
+  const overlapping = liveRequests.filter((first) =>
+    liveRequests.some(
       (second) => first !== second && first.startDate <= second.endDate && second.startDate <= first.endDate,
     ),
   );

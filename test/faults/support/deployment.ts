@@ -1,12 +1,12 @@
 import { inject, onTestFinished } from 'vitest';
 import { startMailCatcher } from '@/dev/mailCatcher';
+import { waitUntil } from '@/dev/wait';
 import { createServices } from '@/server/platform/services';
 import { parseSettings } from '@/server/platform/settings';
 import { createDatabase } from '@/test/support/database';
 import { startMailbox } from '@/test/support/mailbox';
 import { buildEnvironment } from '@/test/support/server';
 import { createTestTenant } from '@/test/support/tenant';
-import { waitUntil } from '@/test/support/wait';
 import { startServerProcess } from './processes';
 
 /** A database and a mailbox for the current test. Only the servers that the test starts run jobs. */

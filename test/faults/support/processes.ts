@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
-import { waitUntil } from '@/test/support/wait';
+import { waitUntil } from '@/dev/wait';
 
 export const SERVER_COMMAND = [process.execPath, 'server/dist/main.js'];
 export const CLI_COMMAND = [process.execPath, 'server/dist/cli.js'];

@@ -33,12 +33,12 @@ export async function startTcpProxy(targetUrl: string) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  function cutConnections() {
+  function dropConnections() {
     mode = 'refuse';
     for (const socket of sockets) socket.destroy();
   }
   onTestFinished(() => {
-    cutConnections();
+    dropConnections();
     server.close();
   });
 
@@ -47,7 +47,7 @@ export async function startTcpProxy(targetUrl: string) {
   return {
     url: url.href,
     /** Closes the open connections and refuses new ones. */
-    cutConnections,
+    dropConnections,
     /** New connections deliver their request, and are closed when the reply starts. */
     dropReplies: () => (mode = 'dropReplies'),
     resumeForwarding: () => (mode = 'forward'),

@@ -7,10 +7,10 @@ export function addAuthoredRecord(records, author: Worker, worker: Worker, field
   const existingRecord = records.find(({ id }) => id === fields.id);
   if (existingRecord) return existingRecord;
   const createdAt = fields.createdAt ?? new Date().toISOString();
-  const people = { author, authorId: author.id, worker, workerId: worker.id };
+  const workerFields = { author, authorId: author.id, worker, workerId: worker.id };
   records.unshift({
     ...fields,
-    ...people,
+    ...workerFields,
     id: fields.id ?? randomUUID(),
     createdAt,
     updatedAt: createdAt,

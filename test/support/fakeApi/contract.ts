@@ -32,7 +32,7 @@ async function startFakeTeam() {
 type ContractTeam = Awaited<ReturnType<typeof startFakeTeam>>;
 
 /** A name, the expected status, and the calls that lead to it. */
-export type ContractCase = [string, number, (team: ContractTeam) => Promise<{ status: number }>];
+type ContractCase = [string, number, (team: ContractTeam) => Promise<{ status: number }>];
 
 /** Runs each case on a new team of the real server and on a new fake. */
 export function testFakeApiContract(cases: ContractCase[]) {
