@@ -1,4 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import sumBy from 'lodash/sumBy';
 import { expect, test } from './support';
+
+// By zlib. The build's own gzip is 25 kB smaller, and fonts, styles and data take the rest of the 800 kB.
+const MAX_INITIAL_SCRIPT_BYTES = 720_000;
+
+test("the page's initial scripts fit the first load", () => {
+  const scriptPaths = readFileSync('dist/web/index.html', 'utf8').match(/(?<=<script src=")[^"]+/g);
+  expect(scriptPaths).not.toBeNull();
+  const gzippedBytes = sumBy(
+    scriptPaths,
+    (scriptPath) => gzipSync(readFileSync(`dist/web${scriptPath}`)).length,
+  );
+  expect(gzippedBytes).toBeLessThanOrEqual(MAX_INITIAL_SCRIPT_BYTES);
+});
 
 test('the everyday screens open offline once Home has loaded', async ({ page, context, tenant, openApp }) => {
   await openApp(tenant.admin);
