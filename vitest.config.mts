@@ -8,6 +8,8 @@ export default defineConfig({
     setupFiles: 'test/support/propertyTestSetup.ts',
     // Each file has its own database and server, so files can share loaded modules.
     isolate: false,
+    // The default leaves one of two cores idle, and on many cores exhausts PostgreSQL's connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
