@@ -27,11 +27,11 @@ export function usePendingLink(navigationRef: NavigationContainerRefWithCurrent<
   const wasSignedIn = useRef(isSignedIn);
 
   useEffect(() => {
-    function rememberLink(url: string | null): void {
+    function storePendingLink(url: string | null): void {
       if (!useSessionStore.getState().isVerified) pendingLink.current = parseSignedInLink(url);
     }
-    void Linking.getInitialURL().then(rememberLink);
-    const subscription = Linking.addEventListener('url', ({ url }) => rememberLink(url));
+    void Linking.getInitialURL().then(storePendingLink);
+    const subscription = Linking.addEventListener('url', ({ url }) => storePendingLink(url));
     return () => subscription.remove();
   }, []);
 

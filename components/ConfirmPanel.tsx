@@ -25,7 +25,7 @@ export interface Confirmation {
   onCancel: () => void;
 }
 
-export const DISCARD_QUESTION = {
+export const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
   message: 'What you entered has not been saved.',
   confirmLabel: 'Discard',

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { ConfirmPanel, DISCARD_QUESTION, type Confirmation } from '@/components/ConfirmPanel';
+import { ConfirmPanel, DISCARD_CONFIRMATION, type Confirmation } from '@/components/ConfirmPanel';
 import { IconButton } from '@/components/IconButton';
 import { ModalFrame, type DialogSize } from '@/components/ModalFrame';
 import { PaneContent, type PaneContentProps } from '@/components/PaneContent';
@@ -54,7 +54,7 @@ export function Dialog({
   }
 
   const question: Confirmation | null | undefined = isAskingToDiscard
-    ? { ...DISCARD_QUESTION, onConfirm: onClose, onCancel: () => setIsAskingToDiscard(false) }
+    ? { ...DISCARD_CONFIRMATION, onConfirm: onClose, onCancel: () => setIsAskingToDiscard(false) }
     : confirmation;
 
   return (

@@ -42,7 +42,7 @@ export function DrillDownList<Item extends DrillDownItem>({
   const refetchVisibleQueries = useRefetchVisibleQueries();
   const countText = query.data && formatCount(query.data.total, noun);
   useAnnouncement(countText && `${title}: ${countText} listed`);
-  // Spares keyboard users the remaining figures on their way to the list and back.
+  // Moves the keyboard focus into the list and back, skipping the remaining figures.
   useFocusReturn();
   const regionRef = useInitialFocus();
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StatusChip } from '@/components/StatusChip';
 import type { Worker } from '@/domain/api/workers';
 
-/** Marks what sets a worker apart, and renders nothing for the usual active one. */
+/** Shows an exceptional employment status, and renders nothing for an ordinary active worker. */
 export function EmploymentChip({ worker, today }: { worker: Worker; today: string }): ReactElement | null {
   if (worker.status === 'inactive') return <StatusChip label="Left" />;
   if (worker.exitDate) return <StatusChip label="Leaving" tone="warning" />;

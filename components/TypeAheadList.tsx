@@ -8,7 +8,7 @@ const MAX_UNSCROLLED_OPTION_COUNT = 5;
 
 export interface OptionDescription {
   title: string;
-  /** Tells options with the same title apart. */
+  /** Distinguishes options with the same title. */
   subtitle?: string;
   leading?: ReactNode;
 }

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useUnloadPrompt } from '@/hooks/useUnloadPrompt';
 import { ConfirmDialog } from './ConfirmDialog';
-import { DISCARD_QUESTION } from './ConfirmPanel';
+import { DISCARD_CONFIRMATION } from './ConfirmPanel';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
@@ -22,7 +22,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardPr
 
   return (
     <ConfirmDialog
-      {...DISCARD_QUESTION}
+      {...DISCARD_CONFIRMATION}
       visible={blockedAction !== null}
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}

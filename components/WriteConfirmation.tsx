@@ -32,8 +32,8 @@ export function WriteConfirmation({
       showToast(successMessage);
     },
     onError: (error) => {
-      const offer = error instanceof ApiError && alternatives?.[error.code];
-      if (offer) setAlternative({ ...offer, message: error.message });
+      const alternativeWrite = error instanceof ApiError && alternatives?.[error.code];
+      if (alternativeWrite) setAlternative({ ...alternativeWrite, message: error.message });
     },
   });
   const errorMessage = mutation.error && getErrorMessage(mutation.error);

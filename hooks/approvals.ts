@@ -32,7 +32,7 @@ export interface Decisions {
   /** Rejects with the server's refusal, for a form to show. */
   sendDecision: (approval: Approval, decision: Decision) => Promise<unknown>;
   /** Reports failures through `errorMessage`, and resolves to false when the call itself failed. */
-  approve: (approvals: Approval[]) => Promise<boolean>;
+  submitApprovals: (approvals: Approval[]) => Promise<boolean>;
   approvingIds: string[];
   errorMessage: string | null;
   clearError: () => void;
@@ -94,7 +94,7 @@ export function useDecisions(onDecided: (requestIds: string[]) => void): Decisio
     setErrorMessage(refusals.join('\n') || null);
   }
 
-  async function approve(approvals: Approval[]): Promise<boolean> {
+  async function submitApprovals(approvals: Approval[]): Promise<boolean> {
     const ids = approvals.map(({ id }) => id);
     const onlyApproval = approvals.length === 1 ? approvals[0] : undefined;
     setErrorMessage(null);
@@ -113,5 +113,11 @@ export function useDecisions(onDecided: (requestIds: string[]) => void): Decisio
     }
   }
 
-  return { sendDecision, approve, approvingIds, errorMessage, clearError: () => setErrorMessage(null) };
+  return {
+    sendDecision,
+    submitApprovals,
+    approvingIds,
+    errorMessage,
+    clearError: () => setErrorMessage(null),
+  };
 }

@@ -87,12 +87,13 @@ export function useTeamAbsences(
 
 /** Returns a function that submits one request for each part, all or none. */
 export function useSubmitRequests(): (body: SplitRequest) => Promise<TimeOffRequest[]> {
-  const single = useRouteMutation(submitRequest, { invalidates: AFFECTED_READS });
-  const split = useRouteMutation(submitSplitRequest, { invalidates: AFFECTED_READS });
+  const singleSubmission = useRouteMutation(submitRequest, { invalidates: AFFECTED_READS });
+  const splitSubmission = useRouteMutation(submitSplitRequest, { invalidates: AFFECTED_READS });
   return async ({ parts, ...fields }) => {
     const [part] = parts;
-    if (part && parts.length === 1) return [await single.mutateAsync({ body: { ...fields, ...part } })];
-    return (await split.mutateAsync({ body: { ...fields, parts } })).items;
+    if (part && parts.length === 1)
+      return [await singleSubmission.mutateAsync({ body: { ...fields, ...part } })];
+    return (await splitSubmission.mutateAsync({ body: { ...fields, parts } })).items;
   };
 }
 

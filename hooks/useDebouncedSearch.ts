@@ -17,9 +17,9 @@ export function useDebouncedSearch(text: string, onSearch: (query: string) => vo
 
   useEffect(() => {
     if (query === reportedQuery) return undefined;
-    const reportAfterPause = debounce(() => reportQuery(), query ? DEBOUNCE_MS : 0);
-    reportAfterPause();
-    return reportAfterPause.cancel;
+    const reportQueryDebounced = debounce(() => reportQuery(), query ? DEBOUNCE_MS : 0);
+    reportQueryDebounced();
+    return reportQueryDebounced.cancel;
   }, [query, reportedQuery]);
 
   return query !== reportedQuery;

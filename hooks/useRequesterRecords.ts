@@ -25,9 +25,9 @@ function useYearQueries(year: number): YearQueries {
 export function useRequesterRecords(firstYear: number, secondYear: number): RequesterRecordsResult {
   const today = useToday();
   const { hireDate } = useSignedInWorker();
-  const first = useYearQueries(firstYear);
-  const second = useYearQueries(secondYear);
-  const years = firstYear === secondYear ? [first] : [first, second];
+  const firstYearQueries = useYearQueries(firstYear);
+  const secondYearQueries = useYearQueries(secondYear);
+  const years = firstYear === secondYear ? [firstYearQueries] : [firstYearQueries, secondYearQueries];
   return {
     records: {
       today,

@@ -5,10 +5,10 @@ import { Platform } from 'react-native';
 export function useUnloadPrompt(isEnabled: boolean): void {
   useEffect(() => {
     if (Platform.OS !== 'web' || !isEnabled) return undefined;
-    function askBeforeUnload(event: Event): void {
+    function handleBeforeUnload(event: Event): void {
       event.preventDefault();
     }
-    window.addEventListener('beforeunload', askBeforeUnload);
-    return () => window.removeEventListener('beforeunload', askBeforeUnload);
+    window.addEventListener('beforeunload', handleBeforeUnload);
+    return () => window.removeEventListener('beforeunload', handleBeforeUnload);
   }, [isEnabled]);
 }

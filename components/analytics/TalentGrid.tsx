@@ -60,10 +60,10 @@ function CellBackgrounds({ cells }: { cells: GridCell[] }): ReactElement {
 function CellButton({ cell, ratedCount }: { cell: GridCell; ratedCount: number }): ReactElement {
   const { performance, potential, count, selected, onPress } = cell;
   const name = getCellName(performance, potential);
-  const share = formatPercent(count / ratedCount);
+  const percentageText = formatPercent(count / ratedCount);
   return (
     <Touchable
-      aria-label={`${name}. ${describeScores(performance, potential)}: ${formatCount(count, 'worker')}, ${share}`}
+      aria-label={`${name}. ${describeScores(performance, potential)}: ${formatCount(count, 'worker')}, ${percentageText}`}
       selected={selected}
       onPress={onPress}
       className="flex-1 items-center rounded-control p-2"
@@ -75,7 +75,7 @@ function CellButton({ cell, ratedCount }: { cell: GridCell; ratedCount: number }
       </View>
       <AppText variant="figure">{formatNumber(count)}</AppText>
       <AppText variant="caption" color="foreground" className="flex-1">
-        {share}
+        {percentageText}
       </AppText>
     </Touchable>
   );

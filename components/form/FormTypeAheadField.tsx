@@ -29,7 +29,7 @@ export function FormTypeAheadField<Input extends FieldValues, Output, Item exten
     if (text) onChange(UNRESOLVED_ID);
   }
 
-  function chooseItem(item: Item | null): void {
+  function selectItem(item: Item | null): void {
     setChosenItem(item);
     onChange(item?.id ?? null);
   }
@@ -39,7 +39,7 @@ export function FormTypeAheadField<Input extends FieldValues, Output, Item exten
       {...typeAheadProps}
       ref={ref}
       value={[chosenItem, knownItem].find((item) => item?.id === value) ?? null}
-      onChange={chooseItem}
+      onChange={selectItem}
       typedText={value === UNRESOLVED_ID ? typedText : ''}
       onChangeText={handleChangeText}
       onBlur={onBlur}

@@ -12,10 +12,12 @@ const TITLE = 'Pending approvals';
 
 function describeWait(oldestCreatedAt: string | null | undefined, now: Date): string {
   if (!oldestCreatedAt) return 'Nobody is waiting for you';
-  const wait = moment.duration(moment(now).diff(oldestCreatedAt));
-  if (wait.asHours() < 1) return 'Sent within the last hour';
+  const waitDuration = moment.duration(moment(now).diff(oldestCreatedAt));
+  if (waitDuration.asHours() < 1) return 'Sent within the last hour';
   const waitText =
-    wait.asDays() < 1 ? formatCount(wait.hours(), 'hour') : formatCount(Math.floor(wait.asDays()), 'day');
+    waitDuration.asDays() < 1
+      ? formatCount(waitDuration.hours(), 'hour')
+      : formatCount(Math.floor(waitDuration.asDays()), 'day');
   return `The oldest has waited ${waitText}`;
 }
 

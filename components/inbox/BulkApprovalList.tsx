@@ -40,7 +40,7 @@ export function BulkApprovalList({
   const isOverLimit = selection.length > MAX_PAGE_SIZE;
 
   async function approveSelection(): Promise<void> {
-    if (await controls.approve(selection)) onClose();
+    if (await controls.submitApprovals(selection)) onClose();
   }
 
   function renderRow(approval: PendingApproval): ReactElement {

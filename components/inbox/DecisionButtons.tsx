@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useToday';
 
 const MIN_BUTTON_WIDTH = 104;
 
-export interface DecisionControls extends Pick<Decisions, 'approve' | 'approvingIds'> {
+export interface DecisionControls extends Pick<Decisions, 'submitApprovals' | 'approvingIds'> {
   startDenial: (approval: Approval) => void;
 }
 
@@ -52,7 +52,7 @@ export function DecisionButtons({
           disabled={isDisabled}
           loading={isApproving}
           ignoresSecondTap
-          onPress={() => controls.approve([approval])}
+          onPress={() => controls.submitApprovals([approval])}
         />
       </Columns>
       <OfflineCaption />

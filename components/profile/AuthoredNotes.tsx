@@ -21,7 +21,7 @@ export function AuthoredNotes({ onRefresh }: { onRefresh: RefreshHandler }): Rea
     { keepPrevious: true },
   );
   const [selection, setSelection] = useRecordSelection(query.data?.items);
-  const empty = searchText ? (
+  const emptyState = searchText ? (
     <EmptyState
       icon="search-outline"
       title="No matching notes"
@@ -44,7 +44,7 @@ export function AuthoredNotes({ onRefresh }: { onRefresh: RefreshHandler }): Rea
         getKey={(note) => note.id}
         separator="gap"
         columnCount={columnCount}
-        empty={empty}
+        empty={emptyState}
         onRefresh={onRefresh}
       />
       {selection && <NoteActionDialog {...selection} onClose={() => setSelection(null)} />}

@@ -33,17 +33,21 @@ function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
 }
 
 export function CurrentPay({ records }: { records: CompensationRecord[] }): ReactElement {
-  const current = records.find(({ status }) => status === 'current');
+  const currentRecord = records.find(({ status }) => status === 'current');
   // Records are sorted newest first, so the last scheduled one takes effect next.
-  const next = records.filter(({ status }) => status === 'scheduled').at(-1);
+  const nextRecord = records.filter(({ status }) => status === 'scheduled').at(-1);
   return (
     <View className="gap-3">
-      {current ? <PayDetails record={current} /> : <AppText color="muted">No pay record in effect</AppText>}
-      {next && (
+      {currentRecord ? (
+        <PayDetails record={currentRecord} />
+      ) : (
+        <AppText color="muted">No pay record in effect</AppText>
+      )}
+      {nextRecord && (
         <StatusChip
           tone="info"
           icon="time-outline"
-          label={`Scheduled: ${formatMoney(next.baseSalary, next.currency)} from ${formatLongDate(next.effectiveDate)}`}
+          label={`Scheduled: ${formatMoney(nextRecord.baseSalary, nextRecord.currency)} from ${formatLongDate(nextRecord.effectiveDate)}`}
         />
       )}
     </View>

@@ -9,7 +9,7 @@ import { PersonHeading } from './PersonHeading';
 import { RecordFooter } from './RecordFooter';
 import type { RecordSelection } from './useRecordSelection';
 
-// A large pastel area glares on a black page, so the dark scheme uses the deep shade at 40% opacity.
+// A large pastel area is too bright on black, so the dark scheme uses the deep shade at 40% opacity.
 const DARK_SURFACE_ALPHA = '66';
 
 interface NoteTileProps {

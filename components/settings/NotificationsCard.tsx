@@ -26,12 +26,13 @@ interface ChannelToggleProps {
 
 function ChannelToggle({ preference, channel }: ChannelToggleProps): ReactElement {
   const offlineReason = useOfflineReason();
-  const update = useUpdatePreference();
+  const updatePreference = useUpdatePreference();
   const { category } = preference;
 
   function saveValue(isEnabled: boolean): void {
     // Two requests in flight could commit in either order.
-    if (!update.isPending) update.mutate({ params: { category }, body: { [channel]: isEnabled } });
+    if (!updatePreference.isPending)
+      updatePreference.mutate({ params: { category }, body: { [channel]: isEnabled } });
   }
 
   return (
@@ -39,7 +40,9 @@ function ChannelToggle({ preference, channel }: ChannelToggleProps): ReactElemen
       <ToggleRow
         label={CHANNEL_LABELS[channel]}
         aria-label={`${CATEGORIES[category].label}: ${CHANNEL_LABELS[channel]}`}
-        value={update.isPending ? Boolean(update.variables.body[channel]) : preference[channel]}
+        value={
+          updatePreference.isPending ? Boolean(updatePreference.variables.body[channel]) : preference[channel]
+        }
         disabled={offlineReason !== null}
         onChange={saveValue}
       />

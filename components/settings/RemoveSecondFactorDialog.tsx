@@ -6,13 +6,13 @@ import { signOut } from '@/store/session';
 import { showToast } from '@/utils/toast';
 import { BothFactorsForm } from './BothFactorsForm';
 
-const MOVE_WORDING = {
+const MOVE_TEXTS = {
   title: 'Move to a new authenticator',
   subtitle: 'You will sign in again and set up the new one.',
   submitButton: { label: 'Continue' },
 };
 
-const TURN_OFF_WORDING = {
+const TURN_OFF_TEXTS = {
   title: 'Turn off two-step verification',
   subtitle: 'Your password alone will sign you in.',
   submitButton: { label: 'Turn off', variant: 'danger' },
@@ -29,7 +29,7 @@ export function RemoveSecondFactorDialog({
   onClose,
 }: RemoveSecondFactorDialogProps): ReactElement {
   const removal = useSecondFactorMutation(secondFactorRoutes.removeSecondFactor);
-  const { title, subtitle, submitButton } = isRequired ? MOVE_WORDING : TURN_OFF_WORDING;
+  const { title, subtitle, submitButton } = isRequired ? MOVE_TEXTS : TURN_OFF_TEXTS;
 
   async function removeSecondFactor(body: BothFactors): Promise<void> {
     await removal.mutateAsync({ body });

@@ -22,7 +22,7 @@ export function SecondFactorDialog({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   if (!recoveryCodes) return <Dialog {...stepProps} visible size="small" onClose={onClose} />;
 
-  const closeQuestion: Confirmation = {
+  const closeConfirmation: Confirmation = {
     title: 'Have you saved the codes?',
     message: 'They cannot be shown again.',
     confirmLabel: 'Yes, close',
@@ -37,7 +37,7 @@ export function SecondFactorDialog({
       title="Your recovery codes"
       subtitle="Two-step verification is on."
       size="small"
-      confirmation={isConfirmingClose ? closeQuestion : null}
+      confirmation={isConfirmingClose ? closeConfirmation : null}
       onClose={() => setIsConfirmingClose(true)}
     >
       <RecoveryCodes codes={recoveryCodes} onDone={onClose} />

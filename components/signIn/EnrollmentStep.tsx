@@ -22,7 +22,7 @@ export function EnrollmentStep({ credentials, enrollment, onCancel }: Enrollment
   const [result, setResult] = useState<{ tokens: Tokens; recoveryCodes: string[] } | null>(null);
   const sessionStart = useMutation({
     mutationFn: startSession,
-    // A failed start revokes the tokens, so the only way on is a new sign-in.
+    // A failed start revokes the tokens, so the user must sign in again.
     onError: (error) => {
       onCancel();
       showToast(getErrorMessage(error), { tone: 'error' });

@@ -14,12 +14,12 @@ import { describeQueryStatus } from './describeQueryStatus';
 /** Accounts for every worker of the list who is not in a highlighted branch on screen. */
 function describeMatches({ total, leaverCount, teamCount, isCenterMatch, nodes }: BranchMatches): string {
   const otherPageCount = teamCount - sumBy(nodes, 'count');
-  const elsewhereCount = total - leaverCount - teamCount - Number(isCenterMatch);
+  const outsideTeamCount = total - leaverCount - teamCount - Number(isCenterMatch);
   return [
     formatCount(total, 'worker'),
     isCenterMatch && '1 in the center',
     otherPageCount > 0 && `${formatNumber(otherPageCount)} on other pages`,
-    elsewhereCount > 0 && `${formatNumber(elsewhereCount)} outside this team`,
+    outsideTeamCount > 0 && `${formatNumber(outsideTeamCount)} outside this team`,
     leaverCount > 0 && `${formatNumber(leaverCount)} no longer employed`,
   ]
     .filter(Boolean)

@@ -72,7 +72,7 @@ export function ReportNode({
   const { turn, radiusRatio, scale } = isOtherCenter
     ? { turn: 0, radiusRatio: 0, scale: hub.centerDisc.width / node.disc.width }
     : ABSENT_POSES[relation];
-  // The other view's center disc takes over early, so that the enlarged label does not linger.
+  // The other view's center disc takes over early, which hides the enlarged label sooner.
   const fadeEnd = isOtherCenter ? 0.45 : 0.7;
   const animatedStyle = useAnimatedStyle(() => {
     const absence = 1 - ringPresence.get();

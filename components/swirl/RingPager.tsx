@@ -15,9 +15,9 @@ export function RingPager({ page, total, onChange }: RingPagerProps): ReactEleme
   const pageCount = countRingPages(total);
 
   function formatPage(shownPage: number): string {
-    const first = formatNumber((shownPage - 1) * RING_PAGE_SIZE + 1);
-    const last = formatNumber(Math.min(shownPage * RING_PAGE_SIZE, total));
-    return `${first === last ? first : `${first}–${last}`} of ${formatNumber(total)}`;
+    const firstPosition = formatNumber((shownPage - 1) * RING_PAGE_SIZE + 1);
+    const lastPosition = formatNumber(Math.min(shownPage * RING_PAGE_SIZE, total));
+    return `${firstPosition === lastPosition ? firstPosition : `${firstPosition}–${lastPosition}`} of ${formatNumber(total)}`;
   }
 
   return (

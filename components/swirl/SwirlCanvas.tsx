@@ -53,11 +53,11 @@ export const SwirlCanvas = memo(function SwirlCanvas({
   const { width, height, onLayout } = useMeasuredSize();
   const canvas = useMemo(() => (height > 0 ? fitCanvas({ width, height }) : undefined), [width, height]);
   const anchor = useSharedValue<DiscPose>({ x: 0, y: 0, size: 0 });
-  const current = useMemo(
+  const currentContent = useMemo(
     () => ({ view, entries, isCenterHighlighted }),
     [view, entries, isCenterHighlighted],
   );
-  const outgoing = useOutgoingValue(current, getSceneKey(current));
+  const outgoing = useOutgoingValue(currentContent, getSceneKey(currentContent));
 
   return (
     <View role="region" aria-label="Org chart" className="flex-1 overflow-hidden" onLayout={onLayout}>
@@ -72,13 +72,13 @@ export const SwirlCanvas = memo(function SwirlCanvas({
           }}
         >
           <Glow size={Math.min(canvas.width, canvas.height)} />
-          {(outgoing ? [outgoing, current] : [current]).map((content) => (
+          {(outgoing ? [outgoing, currentContent] : [currentContent]).map((content) => (
             <Scene
               key={getSceneKey(content)}
               {...content}
               canvas={canvas}
-              otherView={content === current ? outgoing?.view : view}
-              isLeaving={content !== current}
+              otherView={content === currentContent ? outgoing?.view : view}
+              isLeaving={content !== currentContent}
               anchor={anchor}
               actions={actions}
             />

@@ -43,7 +43,7 @@ export interface Dial {
   gesture: PanGesture;
   /** Small turns add up until they reach the next detent. */
   turnBy: (angle: number) => void;
-  /** Takes the shorter way round. */
+  /** Rotates by the smaller angle. */
   turnTo: (angle: number) => void;
   /** True while the current touch belongs to the dial. */
   isPressBlocked: () => boolean;
@@ -64,12 +64,12 @@ function createDial(
   detentAngle: number,
   { rotation, targetRotation, fingerAngle, wasFlicked, pressBlockEndTime }: DialState,
 ): Dial {
-  function getOffsetFromMiddle({ x, y }: Point): Point {
+  function getOffsetFromCenter({ x, y }: Point): Point {
     'worklet';
     return { x: x - width / 2, y: y - height / 2 };
   }
 
-  function settleNear(angle: number, velocity: number): void {
+  function animateToNearestDetent(angle: number, velocity: number): void {
     'worklet';
     targetRotation.set(angle);
     wasFlicked.set(velocity !== 0);
@@ -86,13 +86,13 @@ function createDial(
         wasFlicked.get() && Math.abs(targetRotation.get() - rotation.get()) > MIN_COASTING_ANGLE;
       pressBlockEndTime.set(isCoasting ? Infinity : 0);
       cancelAnimation(rotation);
-      fingerAngle.set(getPointAngle(getOffsetFromMiddle(event)));
+      fingerAngle.set(getPointAngle(getOffsetFromCenter(event)));
     })
     .onStart(() => {
       pressBlockEndTime.set(Infinity);
     })
     .onUpdate((event) => {
-      const offset = getOffsetFromMiddle(event);
+      const offset = getOffsetFromCenter(event);
       const angle = getPointAngle(offset);
       if (Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS)
         rotation.set(rotation.get() + normalizeAngle(angle - fingerAngle.get()));
@@ -100,21 +100,22 @@ function createDial(
     })
     .onFinalize((event, wasDragged) => {
       if (pressBlockEndTime.get() > 0) pressBlockEndTime.set(Date.now() + PRESS_BLOCK_MS);
-      const offset = getOffsetFromMiddle(event);
+      const offset = getOffsetFromCenter(event);
       const releaseVelocity =
         wasDragged && Math.hypot(offset.x, offset.y) >= MIN_DRAG_RADIUS
           ? getAngularVelocity(offset, { x: event.velocityX, y: event.velocityY })
           : 0;
       const isFlick = Math.abs(releaseVelocity) >= MIN_FLICK_VELOCITY;
       const velocity = isFlick ? clamp(releaseVelocity, -MAX_FLICK_VELOCITY, MAX_FLICK_VELOCITY) : 0;
-      settleNear(rotation.get() + velocity / DECAY_RATE, velocity);
+      animateToNearestDetent(rotation.get() + velocity / DECAY_RATE, velocity);
     });
 
   return {
     rotation,
     gesture,
-    turnBy: (angle) => settleNear(targetRotation.get() + angle, 0),
-    turnTo: (angle) => settleNear(targetRotation.get() + normalizeAngle(angle - targetRotation.get()), 0),
+    turnBy: (angle) => animateToNearestDetent(targetRotation.get() + angle, 0),
+    turnTo: (angle) =>
+      animateToNearestDetent(targetRotation.get() + normalizeAngle(angle - targetRotation.get()), 0),
     isPressBlocked: () => Date.now() < pressBlockEndTime.get(),
   };
 }

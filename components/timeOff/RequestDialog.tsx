@@ -62,7 +62,7 @@ export function RequestDialog({ request, placeholder, onClose }: RequestDialogPr
     showToast('Request cancelled');
   }
 
-  function keepRequest(): void {
+  function closeConfirmation(): void {
     cancellation.reset();
     setIsConfirming(false);
   }
@@ -77,7 +77,7 @@ export function RequestDialog({ request, placeholder, onClose }: RequestDialogPr
     error: cancellation.error && getErrorMessage(cancellation.error),
     disabledReason: offlineReason,
     onConfirm: () => cancellation.mutate({ params: { id: request.id } }, { onSuccess: finishCancellation }),
-    onCancel: keepRequest,
+    onCancel: closeConfirmation,
   };
 
   return (

@@ -35,7 +35,7 @@ test('Retry after a lost reply sends the same id', async () => {
   expect(secondId).toBe(firstId);
 });
 
-test('a stale edit keeps the typed name and takes over the other change', async () => {
+test('a stale edit merges the typed name with the concurrent change', async () => {
   const type = findOrAddType(fakeApi.data);
   await openTypeForm(type.id);
   await fillField('Name', 'Annual leave');

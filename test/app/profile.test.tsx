@@ -15,13 +15,13 @@ async function openProfile(viewer, member, search = '') {
 
 function setPayRecords(records) {
   const worker = fakeApi.data.team.employee;
-  const common = { id: 'record', worker, workerId: worker.id, version: 1 };
+  const commonFields = { id: 'record', worker, workerId: worker.id, version: 1 };
   fakeApi.setHandler(compensationRoutes.listWorkerCompensation, () => ({
-    items: records.map((record) => ({ ...common, compaRatio: 1.01, ...record })),
+    items: records.map((record) => ({ ...commonFields, compaRatio: 1.01, ...record })),
     nextCursor: null,
   }));
   fakeApi.setHandler(ratingRoutes.listWorkerRatings, () => ({
-    items: [{ ...common, ...buildRating(), ratedBy: null, ratedByName: null }],
+    items: [{ ...commonFields, ...buildRating(), ratedBy: null, ratedByName: null }],
     nextCursor: null,
   }));
 }

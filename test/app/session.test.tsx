@@ -49,7 +49,7 @@ test('an offline restart shows only the queries that opted in', async () => {
   expect(await dumpAsyncStorage()).not.toContain('Ada');
 });
 
-test('the banner goes and data loads when the connection returns', async () => {
+test('the banner is hidden and data loads when the connection returns', async () => {
   await setConnected(false);
   await renderApp({ as: 'manager' });
   expect(screen.getByText(/You are offline/)).toBeVisible();

@@ -93,7 +93,7 @@ test('the mailed link opens its approval through sign-in', async ({ page, server
   await expect(page.getByText('Family visit')).toBeVisible();
 });
 
-test('the poll each minute brings a new request and its banner', async ({ page, team, openApp }) => {
+test('polling each minute loads a new request and its banner', async ({ page, team, openApp }) => {
   await page.clock.install();
   await openApp(team.manager);
   await expect(page.getByText('Nobody is waiting for you')).toBeVisible();

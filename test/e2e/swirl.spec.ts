@@ -34,25 +34,25 @@ async function waitForRing(page: Page) {
   await expect(page.getByRole('listitem').first()).toHaveCSS('opacity', '1');
 }
 
-async function waitForRest(page: Page) {
+async function waitForRotationEnd(page: Page) {
   await getNode(page, 'Emil').hover({ trial: true });
 }
 
 /** In degrees clockwise from the top of Mona's ring. */
 async function measureAngle(page: Page, firstName: string) {
-  const middle = await getCenter(getCenterNode(page, 'Mona'));
+  const centerPoint = await getCenter(getCenterNode(page, 'Mona'));
   const { x, y } = await getCenter(getNode(page, firstName));
-  return getPointAngle({ x: x - middle.x, y: y - middle.y });
+  return getPointAngle({ x: x - centerPoint.x, y: y - centerPoint.y });
 }
 
 /** The points of a clockwise quarter turn that starts on Emil's node. */
 async function listQuarterTurnPoints(page: Page) {
-  const middle = await getCenter(getCenterNode(page, 'Mona'));
+  const centerPoint = await getCenter(getCenterNode(page, 'Mona'));
   const start = await getCenter(getNode(page, 'Emil'));
-  const offset = { x: start.x - middle.x, y: start.y - middle.y };
+  const offset = { x: start.x - centerPoint.x, y: start.y - centerPoint.y };
   return range(0, 91, 10).map((angle) => {
     const { x, y } = convertPolarToPoint(getPointAngle(offset) + angle, Math.hypot(offset.x, offset.y));
-    return { x: middle.x + x, y: middle.y + y };
+    return { x: centerPoint.x + x, y: centerPoint.y + y };
   });
 }
 
@@ -95,7 +95,7 @@ test('the ring follows a finger that starts on a node, which is no tap', async (
   await expect.poll(() => measureAngle(page, 'Emil')).toBeCloseTo(45 + 90, 0);
   await touch.release();
 
-  await waitForRest(page);
+  await waitForRotationEnd(page);
   await expect(page).toHaveURL(/\/swirl$/);
 });
 
@@ -109,7 +109,7 @@ test('a mouse drag that ends on the node where it began is no click', async ({ p
   for (const { x, y } of points) await page.mouse.move(x, y);
   await page.mouse.up();
 
-  await waitForRest(page);
+  await waitForRotationEnd(page);
   await expect(page).toHaveURL(/\/swirl$/);
 });
 
@@ -184,7 +184,11 @@ test('the time travel slider moves a recent hire out of the ring', async ({ page
   await expect(getNodes(page)).toHaveText([/Emil/, /Nina/]);
 });
 
-test("the way from the Pay lens to a legend row's workers passes axe", async ({ page, server, openApp }) => {
+test("each step from the Pay lens to a legend row's workers passes axe", async ({
+  page,
+  server,
+  openApp,
+}) => {
   const team = await createTestTeam(server);
   await team.admin.post(`/workers/${team.employee.id}/compensation`, buildPay(40_000));
   await openApp(team.director, '/swirl');

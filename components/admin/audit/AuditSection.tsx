@@ -22,10 +22,13 @@ import { AUDIT_ENTITIES, formatAuditActor, formatAuditRecordName, formatAuditTit
 function describeEntry(entry: AuditLogEntry, timeZone: string): ListRowProps {
   const { icon, tone } = AUDIT_ENTITIES[entry.entityType];
   const subject = entry.workerName ?? formatAuditRecordName(entry);
-  const people = compact([subject !== entry.actorName && subject, `By ${formatAuditActor(entry)}`]);
+  const participantLabels = compact([
+    subject !== entry.actorName && subject,
+    `By ${formatAuditActor(entry)}`,
+  ]);
   return {
     title: formatAuditTitle(entry),
-    subtitle: `${people.join(' · ')}\n${formatTimestampInTimeZone(entry.createdAt, timeZone)}`,
+    subtitle: `${participantLabels.join(' · ')}\n${formatTimestampInTimeZone(entry.createdAt, timeZone)}`,
     leading: <IconTile icon={icon} tone={tone} />,
   };
 }

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { DISCARD_QUESTION } from '@/components/ConfirmPanel';
+import { DISCARD_CONFIRMATION } from '@/components/ConfirmPanel';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { AdminLocationContext, type AdminLocation } from '@/context/AdminLocationContext';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
@@ -40,7 +40,7 @@ export function AdminLocationProvider({
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
       {isBlocked && (
         <ConfirmDialog
-          {...DISCARD_QUESTION}
+          {...DISCARD_CONFIRMATION}
           visible
           onConfirm={() => setHasUnsavedChanges(false)}
           onCancel={() => replaceParams(params)}

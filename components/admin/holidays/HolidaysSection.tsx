@@ -33,7 +33,7 @@ export function HolidaysSection(): ReactElement {
     { keepPrevious: true },
   );
   const selection = useSelectedRecord(holidayRoutes.getHoliday);
-  const empty = (
+  const emptyState = (
     <EmptyState
       icon="flag-outline"
       tone="warning"
@@ -49,7 +49,7 @@ export function HolidaysSection(): ReactElement {
       selection={selection}
       Editor={HolidayEditor}
     >
-      <RecordList query={holidays} isFiltered={Boolean(q)} describeRow={describeHoliday} empty={empty} />
+      <RecordList query={holidays} isFiltered={Boolean(q)} describeRow={describeHoliday} empty={emptyState} />
     </RecordBrowser>
   );
 }

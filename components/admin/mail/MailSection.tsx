@@ -39,7 +39,7 @@ function MailRow({ mail }: { mail: UndeliveredMail }): ReactElement {
 export function MailSection(): ReactElement {
   const mail = usePagedRouteQuery(accountRoutes.listUndeliveredMail, { query: {} });
   const refetchVisibleQueries = useRefetchVisibleQueries();
-  const empty = (
+  const emptyState = (
     <EmptyState
       icon="checkmark-done-outline"
       tone="success"
@@ -60,7 +60,7 @@ export function MailSection(): ReactElement {
           query={mail}
           getKey={({ id }) => id}
           renderItem={(item) => <MailRow mail={item} />}
-          empty={empty}
+          empty={emptyState}
           onRefresh={refetchVisibleQueries}
         />
       </Card>

@@ -24,11 +24,11 @@ interface TreePosition {
 function OrgUnitNode({ unit, depth, selectedUnit }: TreePosition & { unit: OrgUnit }): ReactElement {
   const { selectedId, selectRecord } = useAdminLocation();
   const [isExpanded, setIsExpanded] = useState(depth === 0);
-  const holdsSelection = selectedUnit?.ancestors.some(({ id }) => id === unit.id) ?? false;
-  const [heldSelection, setHeldSelection] = useState(false);
-  if (holdsSelection !== heldSelection) {
-    setHeldSelection(holdsSelection);
-    if (holdsSelection) setIsExpanded(true);
+  const containsSelection = selectedUnit?.ancestors.some(({ id }) => id === unit.id) ?? false;
+  const [containedSelection, setContainedSelection] = useState(false);
+  if (containsSelection !== containedSelection) {
+    setContainedSelection(containsSelection);
+    if (containsSelection) setIsExpanded(true);
   }
 
   const hasChildren = unit.childCount > 0;

@@ -53,9 +53,11 @@ function buildPayEvent(
   previousRecord: CompensationRecord | undefined,
 ): TimelineEvent {
   const { effectiveDate, baseSalary, currency, compaRatio } = record;
-  const growth = previousRecord?.currency === currency ? baseSalary / previousRecord.baseSalary - 1 : 0;
+  const salaryChangeRatio =
+    previousRecord?.currency === currency ? baseSalary / previousRecord.baseSalary - 1 : 0;
   const details = compact([
-    growth !== 0 && `${growth > 0 ? 'Up' : 'Down'} ${formatPercent(Math.abs(growth))}`,
+    salaryChangeRatio !== 0 &&
+      `${salaryChangeRatio > 0 ? 'Up' : 'Down'} ${formatPercent(Math.abs(salaryChangeRatio))}`,
     `Compa-ratio ${formatRatio(compaRatio)}`,
   ]);
   return {

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-export async function listAccessibilityViolations(page: Page) {
+async function listAccessibilityViolations(page: Page) {
   // The app has no frames. The default mode opens a second page on every run to combine their results.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await builder.withTags(WCAG_22_AA_TAGS).analyze();

@@ -2,4 +2,4 @@ export { expect } from '@playwright/test';
 export { expectAccessible, expectAccessibleInBothSchemes } from './accessibility';
 export { VIEWPORTS } from './browser';
 export { test } from './fixtures';
-export { drag, flick, getCenter, longPress, startTouch, swipe } from './touch';
+export { flick, getCenter, longPress, startTouch, swipe } from './touch';

@@ -4,10 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 
 const FRAME_MS = 16;
-const REST_MS = 150;
 const DIRECTION_SIGNS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -28,7 +27,7 @@ export async function getCenter(target: Target): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Puts a finger down, for a gesture that the other helpers do not cover. */
+/** Starts a touch that the caller moves and releases. */
 export async function startTouch(page: Page, target: Target) {
   const startPoint = await getCenter(target);
   const session = await page.context().newCDPSession(page);
@@ -54,26 +53,16 @@ function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
-async function moveInLine(page: Page, from: Point, to: Point, stepCount: number) {
+async function moveTouchLinearly(page: Page, from: Point, to: Point, stepCount: number) {
   const touch = await startTouch(page, from);
   for (let step = 1; step <= stepCount; step++)
     await touch.moveTo(interpolatePoint(from, to, step / stepCount));
   return touch;
 }
 
-/** Moves in a straight line and comes to rest before the release, so it leaves no momentum. */
-export async function drag(page: Page, from: Target, to: Target, { stepCount = 12 } = {}) {
-  const endPoint = await getCenter(to);
-  const startPoint = await getCenter(from);
-  // Chromium drops a move to the same point, so the last part of the distance follows the rest.
-  const touch = await moveInLine(page, startPoint, interpolatePoint(startPoint, endPoint, 0.99), stepCount);
-  await touch.moveTo(endPoint, REST_MS);
-  await touch.release(FRAME_MS);
-}
-
 /** Moves quickly in a straight line and releases at full speed. */
 export async function flick(page: Page, from: Target, to: Target, { stepCount = 6 } = {}) {
-  const touch = await moveInLine(page, await getCenter(from), await getCenter(to), stepCount);
+  const touch = await moveTouchLinearly(page, await getCenter(from), await getCenter(to), stepCount);
   await touch.release();
 }
 
