@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { RootNavigator } from '@/app/rootNavigator';
-import { SessionEffects } from '@/components/SessionEffects';
-import { UiProvider } from '@/components/UiProvider';
+import { SessionEffects } from '@/components/providers/SessionEffects';
+import { UiProvider } from '@/components/providers/UiProvider';
 import { PushChannelContext } from '@/context/PushChannelContext';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
-import { useSessionRestoration } from '@/hooks/useSessionRestoration';
+import { useSessionRestoration } from '@/hooks/session/useSessionRestoration';
 import type { PushChannel } from '@/lib/pushChannel';
 import { useSessionStore } from '@/store/session';
 

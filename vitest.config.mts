@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['test/{domain,api,faults}/**/*.test.ts'],
+    include: ['test/{domain,utils,api,faults}/**/*.test.ts'],
     globalSetup: ['test/faults/support/buildServer.ts', 'test/support/globalSetup.ts'],
     setupFiles: 'test/support/propertyTestSetup.ts',
     // Each file has its own database and server, so files can share loaded modules.

@@ -8,8 +8,8 @@ import { SignInLayout } from '@/components/signIn/SignInLayout';
 import { WorkAccountNotice } from '@/components/signIn/WorkAccountNotice';
 import { SubmitButton } from '@/components/WriteButton';
 import { accountRoutes } from '@/domain/api/accounts';
+import { useSelectedTenant } from '@/hooks/session/useSelectedTenant';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSelectedTenant } from '@/hooks/useSelectedTenant';
 import { callRoute } from '@/lib/httpClient';
 import type { StackScreenProps } from '@/types/navigation';
 

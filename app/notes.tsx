@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
 import { AuthoredFeedback } from '@/components/profile/AuthoredFeedback';
 import { AuthoredNotes } from '@/components/profile/AuthoredNotes';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { StackScreenProps } from '@/types/navigation';
 

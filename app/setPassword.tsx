@@ -6,7 +6,7 @@ import { SetPasswordForm } from '@/components/signIn/SetPasswordForm';
 import { SignInLayout } from '@/components/signIn/SignInLayout';
 import { WorkAccountNotice } from '@/components/signIn/WorkAccountNotice';
 import { formatFullName } from '@/domain/rules/names';
-import { useSelectedTenant } from '@/hooks/useSelectedTenant';
+import { useSelectedTenant } from '@/hooks/session/useSelectedTenant';
 import { useSessionStore } from '@/store/session';
 import type { StackParamList, StackScreenProps } from '@/types/navigation';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Columns } from '@/components/Columns';
-import { Screen } from '@/components/Screen';
+import { Columns } from '@/components/layout/Columns';
+import { Screen } from '@/components/layout/Screen';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { BuildInfo } from '@/components/settings/BuildInfo';
 import { DeviceCard } from '@/components/settings/DeviceCard';

@@ -8,7 +8,7 @@ import { SignInForm } from '@/components/signIn/SignInForm';
 import { SignInLayout } from '@/components/signIn/SignInLayout';
 import { TenantCard } from '@/components/signIn/TenantCard';
 import { WORK_ACCOUNT_MESSAGE } from '@/components/signIn/WorkAccountNotice';
-import { useSelectedTenant } from '@/hooks/useSelectedTenant';
+import { useSelectedTenant } from '@/hooks/session/useSelectedTenant';
 import { useSessionStore, type SignOutReason } from '@/store/session';
 import { IDLE_TIMEOUT_MINUTES } from '@/store/sharedDevice';
 import type { StackScreenProps } from '@/types/navigation';

@@ -10,11 +10,11 @@ import { SwirlFooter } from '@/components/swirl/SwirlFooter';
 import { SwirlFrame } from '@/components/swirl/SwirlFrame';
 import { SwirlPlaceholder } from '@/components/swirl/SwirlPlaceholder';
 import { SwirlToolbar } from '@/components/swirl/SwirlToolbar';
+import { useSwirlMode } from '@/hooks/swirl/useSwirlMode';
+import { useSwirlNavigation } from '@/hooks/swirl/useSwirlNavigation';
+import { useSwirlOverlay } from '@/hooks/swirl/useSwirlOverlay';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
-import { useSwirlMode } from '@/hooks/useSwirlMode';
-import { useSwirlNavigation } from '@/hooks/useSwirlNavigation';
-import { useSwirlOverlay } from '@/hooks/useSwirlOverlay';
 import { useTextScale } from '@/hooks/useTextScaledLength';
 import type { TabScreenProps } from '@/types/navigation';
 

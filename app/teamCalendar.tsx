@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryList } from '@/components/QueryList';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
+import { QueryList } from '@/components/query/QueryList';
 import { HolidayList } from '@/components/timeOff/HolidayList';
 import { PeriodStepper } from '@/components/timeOff/PeriodStepper';
 import { TimelineHeader } from '@/components/timeOff/TimelineHeader';
@@ -21,7 +21,7 @@ import {
   parseDate,
 } from '@/domain/rules/dates';
 import type { DateRange } from '@/domain/rules/timeOff';
-import { useTeamAbsences, type TeamScope } from '@/hooks/timeOff';
+import { useTeamAbsences, type TeamScope } from '@/hooks/timeOff/queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/QueryContent';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { NoGrantState } from '@/components/timeOff/BalanceTiles';
 import { RequestForm } from '@/components/timeOff/form/RequestForm';
 import { getYear } from '@/domain/rules/dates';
 import { suggestDraft } from '@/domain/rules/requestPreview';
-import { useRequesterRecords } from '@/hooks/useRequesterRecords';
+import { useRequesterRecords } from '@/hooks/timeOff/useRequesterRecords';
 import { useToday } from '@/hooks/useToday';
 import type { StackScreenProps } from '@/types/navigation';
 

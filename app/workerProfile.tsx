@@ -1,20 +1,20 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/layout/Columns';
+import { Screen } from '@/components/layout/Screen';
 import { ProfileLayout, ProfileSkeleton } from '@/components/profile/ProfileLayout';
 import { ProfileTabs, type ProfileTab } from '@/components/profile/ProfileTabs';
 import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
-import { QueryContent } from '@/components/QueryContent';
-import { Screen } from '@/components/Screen';
+import { QueryContent } from '@/components/query/QueryContent';
 import { WriteButton } from '@/components/WriteButton';
 import type { WorkerProfile } from '@/domain/api/workers';
 import { canGiveFeedback } from '@/domain/rules/feedback';
 import { canAddNote } from '@/domain/rules/notes';
 import type { Relation } from '@/domain/rules/permissions';
+import { useWorkerProfile } from '@/hooks/profile/useWorkerProfile';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
-import { useWorkerProfile } from '@/hooks/useWorkerProfile';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function WorkerProfileScreen({ navigation, route }: StackScreenProps<'WorkerProfile'>): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { analyticsRoutes, type TalentPanel } from '@/domain/api/analytics';
 import { FIGURE_EXPLANATIONS, TALENT_MOVEMENT_LABELS } from '@/domain/rules/analytics';

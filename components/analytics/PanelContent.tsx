@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { InlineMessage } from '@/components/InlineMessage';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import { FIGURE_EXPLANATIONS } from '@/domain/rules/analytics';
-import type { PanelQueries } from '@/hooks/usePanelQueries';
+import type { PanelQueries } from '@/hooks/analytics/usePanelQueries';
 import type { AnalyticsParams } from '@/types/analytics';
 import { CompensationFigures } from './CompensationFigures';
 import type { PanelProps } from './panelProps';

@@ -1,4 +1,4 @@
-import type { GetSelectableProps } from '@/hooks/useAnalyticsSelection';
+import type { GetSelectableProps } from '@/hooks/analytics/useAnalyticsSelection';
 import type { AnalyticsParams } from '@/types/analytics';
 
 export type ChangeParams = (changes: Partial<AnalyticsParams>) => void;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
 import { Pill } from '@/components/Pill';
 import type { OpenEditor } from '@/components/profile/useWorkerEditor';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { AttentionEntry } from '@/domain/api/attention';
 import { formatFullName } from '@/domain/rules/names';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { Touchable } from '@/components/Touchable';
 import { attentionRoutes } from '@/domain/api/attention';
 import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { InlineMessage } from '@/components/InlineMessage';
 import type { OpenEditor } from '@/components/profile/useWorkerEditor';
-import { QueryList } from '@/components/QueryList';
+import { QueryList } from '@/components/query/QueryList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { attentionRoutes } from '@/domain/api/attention';
 import { ATTENTION_TEXTS, type AttentionRule } from '@/domain/rules/attention';

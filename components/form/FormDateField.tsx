@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DateField, type DateFieldProps } from '@/components/DateField';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
+import { DateField, type DateFieldProps } from '@/components/input/DateField';
 
 export function FormDateField<Input extends FieldValues, Output>({
   control,

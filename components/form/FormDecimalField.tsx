@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
-import { TextField, type TextFieldProps } from '@/components/TextField';
+import { TextField, type TextFieldProps } from '@/components/input/TextField';
 import { parseTypedDecimal } from '@/domain/rules/decimals';
 
 interface TypedNumber {

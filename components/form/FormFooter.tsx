@@ -1,8 +1,8 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
 import { InlineMessage } from '@/components/InlineMessage';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/layout/Columns';
 import { DialogCloseContext } from '@/context/DialogCloseContext';
 
 interface FormFooterProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
-import { Select, type SelectProps } from '@/components/Select';
+import { Select, type SelectProps } from '@/components/input/Select';
 import type { ChoiceValue } from '@/types/choice';
 
 export function FormSelect<Input extends FieldValues, Output>({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
-import { TextField, type TextFieldProps } from '@/components/TextField';
+import { TextField, type TextFieldProps } from '@/components/input/TextField';
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,

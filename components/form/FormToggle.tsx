@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
 import { InlineMessage } from '@/components/InlineMessage';
-import { ToggleRow, type ToggleRowProps } from '@/components/ToggleRow';
+import { ToggleRow, type ToggleRowProps } from '@/components/input/ToggleRow';
 
 export function FormToggle<Input extends FieldValues, Output>({
   control,

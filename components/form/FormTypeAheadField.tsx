@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundProp, FieldBinding } from '@/components/form/useSchemaForm';
-import { TypeAheadField, type TypeAheadFieldProps } from '@/components/TypeAheadField';
+import { TypeAheadField, type TypeAheadFieldProps } from '@/components/input/TypeAheadField';
 
 const UNRESOLVED_ID = '';
 

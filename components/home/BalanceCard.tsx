@@ -4,7 +4,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { BalanceTiles } from '@/components/timeOff/BalanceTiles';
 import { getYear } from '@/domain/rules/dates';
 import { formatHours } from '@/domain/rules/timeOff';
-import { useBalances } from '@/hooks/timeOff';
+import { useBalances } from '@/hooks/timeOff/queries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/QueryContent';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
 

@@ -2,7 +2,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { formatCount } from '@/domain/rules/text';
-import { useInboxSummary } from '@/hooks/inbox';
+import { useInboxSummary } from '@/hooks/inbox/items';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClockValue } from '@/hooks/useToday';
 import { HighlightCard } from './HighlightCard';

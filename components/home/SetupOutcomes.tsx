@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
-import { Columns } from '@/components/Columns';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Columns } from '@/components/layout/Columns';
 import { SectionCard } from '@/components/SectionCard';
 import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

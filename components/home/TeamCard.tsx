@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
 import { Skeleton } from '@/components/Skeleton';
 import { AbsenceTimeline } from '@/components/timeOff/AbsenceTimeline';
 import { getWorkWeek } from '@/domain/rules/dates';
-import { useTeamAbsences } from '@/hooks/timeOff';
+import { useTeamAbsences } from '@/hooks/timeOff/queries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { useToday } from '@/hooks/useToday';
 import { AttentionCounts } from './AttentionCounts';

@@ -3,10 +3,10 @@ import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { InboxItemIcon } from '@/components/inbox/InboxItemIcon';
 import { ItemAge } from '@/components/inbox/ItemAge';
-import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
+import { ListRow } from '@/components/list/ListRow';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
-import { useInboxSummary, useOpenInboxItem } from '@/hooks/inbox';
+import { useInboxSummary, useOpenInboxItem } from '@/hooks/inbox/items';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function UnreadCard(): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
+import { Columns } from '@/components/layout/Columns';
 import { OfflineCaption } from '@/components/WriteButton';
 import type { Approval } from '@/domain/api/approvals';
 import { formatDateRange } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
-import type { Decisions } from '@/hooks/approvals';
+import type { Decisions } from '@/hooks/inbox/approvals';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 

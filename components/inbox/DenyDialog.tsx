@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { FormDialog } from '@/components/FormDialog';
 import { approvalRoutes, type Approval } from '@/domain/api/approvals';
 import { MAX_COMMENT_LENGTH } from '@/domain/api/timeOff';
 import { formatFullName } from '@/domain/rules/names';
 import { formatRequestSummary } from '@/domain/rules/timeOff';
-import type { Decisions } from '@/hooks/approvals';
+import type { Decisions } from '@/hooks/inbox/approvals';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useToday } from '@/hooks/useToday';
 

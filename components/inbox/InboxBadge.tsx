@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, SIZE_LIMITED_CAPTION_PROPS } from '@/components/AppText';
-import { useInboxCounts } from '@/hooks/inbox';
+import { useInboxCounts } from '@/hooks/inbox/items';
 
 const MAX_SHOWN_COUNT = 99;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryList } from '@/components/QueryList';
+import { QueryList } from '@/components/query/QueryList';
 import type { InboxItem } from '@/domain/api/inbox';
-import { useInboxItems, useOpenInboxItem } from '@/hooks/inbox';
+import { useInboxItems, useOpenInboxItem } from '@/hooks/inbox/items';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { InboxItemCard } from './InboxItemCard';

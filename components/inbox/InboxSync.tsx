@@ -4,7 +4,7 @@ import { PushChannelContext } from '@/context/PushChannelContext';
 import { approvalRoutes } from '@/domain/api/approvals';
 import { inboxRoutes, type InboxItem } from '@/domain/api/inbox';
 import { timeOffRoutes } from '@/domain/api/timeOff';
-import { INBOX_POLLING, INBOX_READ_ROUTES, useOpenInboxItem } from '@/hooks/inbox';
+import { INBOX_POLLING, INBOX_READ_ROUTES, useOpenInboxItem } from '@/hooks/inbox/items';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { invalidateRoutes } from '@/lib/queryClient';
 import { showToast } from '@/utils/toast';

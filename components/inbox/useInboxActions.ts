@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { InboxItem } from '@/domain/api/inbox';
-import { useMarkInboxRead, useUpdateInboxItem } from '@/hooks/inbox';
+import { useMarkInboxRead, useUpdateInboxItem } from '@/hooks/inbox/items';
 import { getErrorMessage } from '@/lib/apiError';
 import { showToast } from '@/utils/toast';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PendingApproval } from '@/domain/api/approvals';
-import type { PendingApprovalsQuery } from '@/hooks/approvals';
+import type { PendingApprovalsQuery } from '@/hooks/inbox/approvals';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 

@@ -3,11 +3,11 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxSync } from '@/components/inbox/InboxSync';
-import { OfflineBanner } from '@/components/OfflineBanner';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { TabName } from '@/types/navigation';
 import { NavigationRail } from './NavigationRail';
+import { OfflineBanner } from './OfflineBanner';
 
 interface AppFrameProps {
   /** The state of the root stack. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/dialog/Dialog';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
 import { formatFullName } from '@/domain/rules/names';
 import { hasRoleAtLeast } from '@/domain/rules/permissions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

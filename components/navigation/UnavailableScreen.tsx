@@ -3,7 +3,7 @@ import { useContext, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 

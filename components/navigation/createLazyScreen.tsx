@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import uniqueId from 'lodash/uniqueId';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/QueryContent';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
 import { useIsFirstLoadComplete } from '@/hooks/useIsFirstLoadComplete';
 import { useIsOnline } from '@/hooks/useIsOnline';

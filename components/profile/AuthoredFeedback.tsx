@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryList } from '@/components/QueryList';
+import { QueryList } from '@/components/query/QueryList';
 import { feedbackRoutes } from '@/domain/api/feedback';
 import { useLayout } from '@/hooks/useLayout';
 import type { RefreshHandler } from '@/hooks/useRefresh';

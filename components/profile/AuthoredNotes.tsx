@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryList } from '@/components/QueryList';
-import { SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/input/SearchField';
+import { QueryList } from '@/components/query/QueryList';
 import { noteRoutes } from '@/domain/api/notes';
 import { useLayout } from '@/hooks/useLayout';
 import type { RefreshHandler } from '@/hooks/useRefresh';

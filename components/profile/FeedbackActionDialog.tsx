@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { WriteConfirmation } from '@/components/WriteConfirmation';
+import { WriteConfirmation } from '@/components/dialog/WriteConfirmation';
 import type { Feedback } from '@/domain/api/feedback';
 import { formatFullName } from '@/domain/rules/names';
-import { useDeleteFeedback } from '@/hooks/feedback';
+import { useDeleteFeedback } from '@/hooks/profile/feedback';
 import { FeedbackEditor } from './FeedbackEditor';
 import type { RecordSelection } from './useRecordSelection';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { WriteConfirmation } from '@/components/WriteConfirmation';
+import { WriteConfirmation } from '@/components/dialog/WriteConfirmation';
 import type { Note } from '@/domain/api/notes';
 import { formatFullName } from '@/domain/rules/names';
-import { useDeleteNote } from '@/hooks/notes';
+import { useDeleteNote } from '@/hooks/profile/notes';
 import { NoteEditor } from './NoteEditor';
 import type { RecordSelection } from './useRecordSelection';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Person } from '@/components/Avatar';
+import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { FormDialog } from '@/components/FormDialog';
 import { InlineMessage } from '@/components/InlineMessage';
 import { MAX_NOTE_LENGTH, noteFields, type Note } from '@/domain/api/notes';
 import { formatFullName } from '@/domain/rules/names';
-import { useCreateNote, useUpdateNote } from '@/hooks/notes';
+import { useCreateNote, useUpdateNote } from '@/hooks/profile/notes';
 import { useClientId } from '@/hooks/useClientId';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { showToast } from '@/utils/toast';

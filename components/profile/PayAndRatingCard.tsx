@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Pill } from '@/components/Pill';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { compensationRoutes } from '@/domain/api/compensation';

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { QueryContent } from '@/components/QueryContent';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { RouteOutput } from '@/domain/api/route';
 import type { swirlRoutes } from '@/domain/api/swirl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

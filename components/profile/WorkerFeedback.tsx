@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryPages } from '@/components/QueryPages';
+import { QueryPages } from '@/components/query/QueryPages';
 import { feedbackRoutes } from '@/domain/api/feedback';
 import type { Worker } from '@/domain/api/workers';
 import { canReadFeedback } from '@/domain/rules/feedback';

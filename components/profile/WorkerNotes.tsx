@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
-import { QueryPages } from '@/components/QueryPages';
+import { QueryPages } from '@/components/query/QueryPages';
 import { noteRoutes, type Note } from '@/domain/api/notes';
 import type { Worker } from '@/domain/api/workers';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmDialog } from '@/components/dialog/ConfirmDialog';
 import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { PersonRow } from '@/components/PersonRow';
+import { ListRow } from '@/components/list/ListRow';
+import { PersonRow } from '@/components/list/PersonRow';
 import { SectionCard } from '@/components/SectionCard';
 import type { Role } from '@/domain/rules/permissions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

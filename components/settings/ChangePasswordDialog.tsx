@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { FormDialog } from '@/components/FormDialog';
 import { CURRENT_PASSWORD_PROPS, NEW_PASSWORD_PROPS } from '@/components/signIn/inputProps';
 import { accountRoutes } from '@/domain/api/accounts';
 import { sessionRoutes } from '@/domain/api/sessions';

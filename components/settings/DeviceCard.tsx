@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
+import { ToggleRow } from '@/components/input/ToggleRow';
 import { SectionCard } from '@/components/SectionCard';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { ToggleRow } from '@/components/ToggleRow';
 import { useAppearanceStore, type AppearancePreference } from '@/store/appearance';
 import { IDLE_TIMEOUT_MINUTES, setSharedDevice, useSharedDeviceStore } from '@/store/sharedDevice';
 import type { Choice } from '@/types/choice';

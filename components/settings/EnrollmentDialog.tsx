@@ -7,8 +7,8 @@ import { CodeForm } from '@/components/signIn/CodeForm';
 import { CURRENT_PASSWORD_PROPS } from '@/components/signIn/inputProps';
 import { SubmitButton } from '@/components/WriteButton';
 import { secondFactorRoutes } from '@/domain/api/secondFactor';
+import { useSecondFactorMutation } from '@/hooks/settings/useSecondFactorMutation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSecondFactorMutation } from '@/hooks/useSecondFactorMutation';
 import { SecondFactorDialog } from './SecondFactorDialog';
 
 export function EnrollmentDialog({ onClose }: { onClose: () => void }): ReactElement {

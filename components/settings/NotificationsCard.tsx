@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Columns } from '@/components/Columns';
-import { QueryContent } from '@/components/QueryContent';
+import { ToggleRow } from '@/components/input/ToggleRow';
+import { Columns } from '@/components/layout/Columns';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
-import { ToggleRow } from '@/components/ToggleRow';
 import { inboxRoutes, type NotificationCategory, type NotificationPreference } from '@/domain/api/inbox';
+import { useUpdatePreference } from '@/hooks/settings/useUpdatePreference';
 import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import { useUpdatePreference } from '@/hooks/useUpdatePreference';
 
 const CHANNEL_COLUMN_WIDTH = 136;
 const CHANNEL_LABELS = { pushEnabled: 'In app', emailEnabled: 'Email' };

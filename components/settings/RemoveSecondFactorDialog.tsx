@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/dialog/Dialog';
 import { secondFactorRoutes, type BothFactors } from '@/domain/api/secondFactor';
-import { useSecondFactorMutation } from '@/hooks/useSecondFactorMutation';
+import { useSecondFactorMutation } from '@/hooks/settings/useSecondFactorMutation';
 import { signOut } from '@/store/session';
 import { showToast } from '@/utils/toast';
 import { BothFactorsForm } from './BothFactorsForm';

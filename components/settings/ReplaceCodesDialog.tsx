@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { secondFactorRoutes } from '@/domain/api/secondFactor';
-import { useSecondFactorMutation } from '@/hooks/useSecondFactorMutation';
+import { useSecondFactorMutation } from '@/hooks/settings/useSecondFactorMutation';
 import { BothFactorsForm } from './BothFactorsForm';
 import { SecondFactorDialog } from './SecondFactorDialog';
 

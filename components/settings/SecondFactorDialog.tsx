@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { Confirmation } from '@/components/ConfirmPanel';
-import { Dialog } from '@/components/Dialog';
+import type { Confirmation } from '@/components/dialog/ConfirmPanel';
+import { Dialog } from '@/components/dialog/Dialog';
 import { RecoveryCodes } from '@/components/signIn/RecoveryCodes';
 
 interface SecondFactorDialogProps {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
+import { ListRow, type ListRowProps } from '@/components/list/ListRow';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
 import { WORK_ACCOUNT_MESSAGE } from '@/components/signIn/WorkAccountNotice';
 import { SkeletonRows } from '@/components/Skeleton';

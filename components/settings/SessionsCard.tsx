@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { DeviceSessionRow } from '@/components/DeviceSessionRow';
-import { QueryPages } from '@/components/QueryPages';
+import { WriteConfirmation } from '@/components/dialog/WriteConfirmation';
+import { DeviceSessionRow } from '@/components/list/DeviceSessionRow';
+import { QueryPages } from '@/components/query/QueryPages';
 import { SectionCard } from '@/components/SectionCard';
 import { WriteButton } from '@/components/WriteButton';
-import { WriteConfirmation } from '@/components/WriteConfirmation';
 import { sessionRoutes, type DeviceSession } from '@/domain/api/sessions';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';

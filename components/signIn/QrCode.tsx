@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { QueryPlaceholder } from '@/components/QueryContent';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 
 const CODE_SIZE = 152;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/Columns';
 import { CopyButton } from '@/components/CopyButton';
 import { InlineMessage } from '@/components/InlineMessage';
+import { BUTTON_COLUMN_WIDTH, Columns } from '@/components/layout/Columns';
 import { CodeText } from './CodeText';
 
 interface RecoveryCodesProps {

@@ -6,7 +6,7 @@ import type { CenterWorker } from '@/domain/api/swirl';
 import type { WorkerSummary } from '@/domain/api/workers';
 import { formatLongDate } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
-import type { CenterHandler } from '@/hooks/useSwirlNavigation';
+import type { CenterHandler } from '@/hooks/swirl/useSwirlNavigation';
 
 interface CenterFactsProps {
   center: CenterWorker;

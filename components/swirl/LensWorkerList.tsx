@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CompaRatioChip } from '@/components/CompaRatioChip';
-import { DrillDownList } from '@/components/DrillDownList';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
+import { DrillDownList } from '@/components/list/DrillDownList';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
 import { lensRoutes, type LensWorker } from '@/domain/api/lenses';
 import { formatDateRange } from '@/domain/rules/dates';
 import { LENS_BAND_LABELS, type DataLens, type LensBand } from '@/domain/rules/lenses';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Breadcrumbs } from '@/components/Breadcrumbs';
 import type { SwirlView } from '@/domain/api/swirl';
 import { formatFullName } from '@/domain/rules/names';
+import type { CenterHandler } from '@/hooks/swirl/useSwirlNavigation';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
-import type { CenterHandler } from '@/hooks/useSwirlNavigation';
 
 interface ReportingLineProps {
   view: SwirlView | undefined;

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryPlaceholder } from '@/components/QueryContent';
+import { QueryPlaceholder } from '@/components/query/QueryContent';
 import { Skeleton } from '@/components/Skeleton';
 import type { SwirlView } from '@/domain/api/swirl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { DATA_LENSES, LENS_TEXTS } from '@/domain/rules/lenses';
+import type { SwirlMode } from '@/hooks/swirl/useSwirlMode';
+import type { CenterHandler } from '@/hooks/swirl/useSwirlNavigation';
 import { useLayout } from '@/hooks/useLayout';
-import type { SwirlMode } from '@/hooks/useSwirlMode';
-import type { CenterHandler } from '@/hooks/useSwirlNavigation';
 import { WorkerSearch } from './WorkerSearch';
 
 export function SwirlToolbar({ mode, onCenter }: { mode: SwirlMode; onCenter: CenterHandler }): ReactElement {

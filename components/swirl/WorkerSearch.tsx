@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
-import { TypeAheadField } from '@/components/TypeAheadField';
+import { TypeAheadField } from '@/components/input/TypeAheadField';
 import { workerRoutes, type Worker } from '@/domain/api/workers';
 import { formatFullName } from '@/domain/rules/names';
 import { useOfflineReason } from '@/hooks/useIsOnline';

@@ -1,5 +1,5 @@
 import type { TouchableProps } from '@/components/Touchable';
-import type { CenterHandler } from '@/hooks/useSwirlNavigation';
+import type { CenterHandler } from '@/hooks/swirl/useSwirlNavigation';
 
 export interface NodeActions {
   onCenter: CenterHandler;

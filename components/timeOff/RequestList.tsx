@@ -3,12 +3,12 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
+import { ListRow } from '@/components/list/ListRow';
+import { QueryContent } from '@/components/query/QueryContent';
 import type { TimeOffRequest } from '@/domain/api/timeOff';
 import { formatDateRange } from '@/domain/rules/dates';
 import { formatHours } from '@/domain/rules/timeOff';
-import type { RequestsQuery } from '@/hooks/timeOff';
+import type { RequestsQuery } from '@/hooks/timeOff/queries';
 import { useToday } from '@/hooks/useToday';
 import { RequestStatusChip, STATUS_MARKERS } from './RequestStatusChip';
 

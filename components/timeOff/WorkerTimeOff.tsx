@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getYear } from '@/domain/rules/dates';
-import { useBalances, useRequests } from '@/hooks/timeOff';
+import { useBalances, useRequests } from '@/hooks/timeOff/queries';
 import { useToday } from '@/hooks/useToday';
 import { RequestList } from './RequestList';
 import { YearBalances } from './YearBalances';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getYear } from '@/domain/rules/dates';
-import type { BalancesQuery } from '@/hooks/timeOff';
+import type { BalancesQuery } from '@/hooks/timeOff/queries';
 import { useToday } from '@/hooks/useToday';
 import { BalanceTiles } from './BalanceTiles';
 import { PeriodStepper } from './PeriodStepper';

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { InlineMessage } from '@/components/InlineMessage';
-import { QueryList } from '@/components/QueryList';
+import { QueryList } from '@/components/query/QueryList';
 import { SubmitButton } from '@/components/WriteButton';
 import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
 import { clientIdField, nameField } from '@/domain/api/fields';

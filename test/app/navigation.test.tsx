@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { NotesScreen } from '@/app/notes';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '@/components/dialog/UnsavedChangesGuard';
 import { fakeApi } from './support/network';
 import { findActiveTab, pressControl, renderApp, returnToForeground } from './support/renderApp';
 

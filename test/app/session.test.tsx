@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform, Text } from 'react-native';
 import { HomeScreen } from '@/app/home';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { workerRoutes } from '@/domain/api/workers';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { ForbiddenError } from '@/server/platform/errors';

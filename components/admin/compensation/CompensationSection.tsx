@@ -5,7 +5,7 @@ import { FilterSelect } from '@/components/admin/fields/FilterSelect';
 import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import type { Tone } from '@/constants/tokens';
 import {

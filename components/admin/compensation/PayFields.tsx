@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { Columns } from '@/components/Columns';
 import { FormDecimalField } from '@/components/form/FormDecimalField';
 import { FormTextField } from '@/components/form/FormTextField';
 import type { FieldBinding } from '@/components/form/useSchemaForm';
+import { Columns } from '@/components/layout/Columns';
 
 const RANGE_COLUMN_WIDTH = 140;
 

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
-import { Select } from '@/components/Select';
+import { Select } from '@/components/input/Select';
 import { getYear } from '@/domain/rules/dates';
 import { useToday } from '@/hooks/useToday';
 import type { Choice } from '@/types/choice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import type { FieldProps } from '@/components/FieldFrame';
 import { FormTypeAheadField } from '@/components/form/FormTypeAheadField';
 import type { FieldBinding } from '@/components/form/useSchemaForm';
+import type { FieldProps } from '@/components/input/FieldFrame';
 import {
   useOrgUnitOption,
   useOrgUnitPickerSearch,

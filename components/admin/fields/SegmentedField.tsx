@@ -1,9 +1,9 @@
 import { useId, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { FieldFrame, type FieldProps } from '@/components/FieldFrame';
 import type { FieldBinding } from '@/components/form/useSchemaForm';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { FieldFrame, type FieldProps } from '@/components/input/FieldFrame';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
 import type { Choice, ChoiceValue } from '@/types/choice';
 
 interface SegmentedFieldProps extends Pick<FieldProps, 'label' | 'hint'> {

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { DISCARD_CONFIRMATION } from '@/components/ConfirmPanel';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { ConfirmDialog } from '@/components/dialog/ConfirmDialog';
+import { DISCARD_CONFIRMATION } from '@/components/dialog/ConfirmPanel';
+import { UnsavedChangesGuard } from '@/components/dialog/UnsavedChangesGuard';
 import { AdminLocationContext, type AdminLocation } from '@/context/AdminLocationContext';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import type { AdminSectionParams } from '@/types/admin';

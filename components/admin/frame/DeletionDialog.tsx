@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
-import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
+import { WriteConfirmation, type ConfirmedWrite } from '@/components/dialog/WriteConfirmation';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 
 export interface Deletion extends Pick<ConfirmedWrite, 'message' | 'alternatives'> {

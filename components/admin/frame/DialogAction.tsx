@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { WriteConfirmation, type ConfirmedWrite } from '@/components/dialog/WriteConfirmation';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
 import { Pill } from '@/components/Pill';
-import { WriteConfirmation, type ConfirmedWrite } from '@/components/WriteConfirmation';
 import type { Tone } from '@/constants/tokens';
 import { useOfflineReason } from '@/hooks/useIsOnline';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';

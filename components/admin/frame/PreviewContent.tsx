@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { InlineMessage } from '@/components/InlineMessage';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { SkeletonRows } from '@/components/Skeleton';
 import { getErrorMessage, hasErrorStatus } from '@/lib/apiError';
 

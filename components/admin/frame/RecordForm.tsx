@@ -7,7 +7,7 @@ import { FormFields } from '@/components/form/FormFields';
 import { FormFooter } from '@/components/form/FormFooter';
 import { IconButton } from '@/components/IconButton';
 import { InlineMessage } from '@/components/InlineMessage';
-import { PaneContent } from '@/components/PaneContent';
+import { PaneContent } from '@/components/layout/PaneContent';
 import { SubmitButton } from '@/components/WriteButton';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useIsOnline } from '@/hooks/useIsOnline';

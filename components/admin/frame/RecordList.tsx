@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { QueryList } from '@/components/QueryList';
+import { ListRow, type ListRowProps } from '@/components/list/ListRow';
+import { QueryList } from '@/components/query/QueryList';
 import { WriteButton } from '@/components/WriteButton';
 import type { Page } from '@/domain/api/pagination';
 import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ADMIN_SECTION_NAMES, ADMIN_SECTIONS } from '@/components/admin/sections';
-import { Screen } from '@/components/Screen';
-import { Select } from '@/components/Select';
+import { Select } from '@/components/input/Select';
+import { Screen } from '@/components/layout/Screen';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
 import { useLayout } from '@/hooks/useLayout';

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
 import { PreviewContent } from '@/components/admin/frame/PreviewContent';
-import { FormDialog } from '@/components/FormDialog';
+import { FormDialog } from '@/components/dialog/FormDialog';
 import type { BulkGrantPreview, BulkGrantResult } from '@/domain/api/grants';
 import { formatCount } from '@/domain/rules/text';
 import { useClientId } from '@/hooks/useClientId';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SampleList } from '@/components/admin/frame/SampleList';
 import { InlineMessage } from '@/components/InlineMessage';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/list/PersonRow';
 import { StatTile } from '@/components/StatTile';
 import type { BulkGrantPreview, BulkGrantResult } from '@/domain/api/grants';
 import { formatCount } from '@/domain/rules/text';

@@ -5,7 +5,7 @@ import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { grantRoutes, type Grant } from '@/domain/api/grants';
 import { formatFullName } from '@/domain/rules/names';
 import { formatHours } from '@/domain/rules/timeOff';

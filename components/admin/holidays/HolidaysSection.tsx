@@ -4,7 +4,7 @@ import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { holidayRoutes, type Holiday } from '@/domain/api/holidays';
 import { formatLongDate, getYear } from '@/domain/rules/dates';

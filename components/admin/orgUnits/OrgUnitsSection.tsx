@@ -3,7 +3,7 @@ import { formatOrgUnitPath } from '@/components/admin/fields/pickerOptions';
 import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { IconTile } from '@/components/IconTile';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { orgUnitRoutes, type OrgUnit } from '@/domain/api/orgUnits';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';

@@ -5,7 +5,7 @@ import { PROBLEM_DESCRIPTIONS } from '@/components/admin/workers/problems';
 import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
 import { InlineMessage } from '@/components/InlineMessage';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { StatusChip } from '@/components/StatusChip';
 import { accountRoutes } from '@/domain/api/accounts';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { StatusChip } from '@/components/StatusChip';
 import { SETUP_STEPS, type SetupStatus, type SetupStep } from '@/domain/api/setup';

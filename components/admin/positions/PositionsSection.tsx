@@ -7,7 +7,7 @@ import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { POSITION_STATE_OPTIONS } from '@/components/admin/options';
 import { IconTile } from '@/components/IconTile';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import type { Tone } from '@/constants/tokens';
 import { positionRoutes, type Position } from '@/domain/api/positions';

@@ -4,7 +4,7 @@ import { YearFilter } from '@/components/admin/fields/FilterSelect';
 import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { ratingRoutes, type Rating } from '@/domain/api/ratings';
 import { formatFullName } from '@/domain/rules/names';

@@ -3,9 +3,9 @@ import type { Deletion } from '@/components/admin/frame/DeletionDialog';
 import type { EditorProps } from '@/components/admin/frame/RecordBrowser';
 import { RecordForm } from '@/components/admin/frame/RecordForm';
 import { useRecordEditor } from '@/components/admin/frame/useRecordEditor';
+import type { ConfirmedWrite } from '@/components/dialog/WriteConfirmation';
 import { FormTextField } from '@/components/form/FormTextField';
 import { FormToggle } from '@/components/form/FormToggle';
-import type { ConfirmedWrite } from '@/components/WriteConfirmation';
 import { timeOffTypeRoutes, type TimeOffType } from '@/domain/api/timeOffTypes';
 import { useAdminWrite } from '@/hooks/admin/useAdminWrite';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { IconTile } from '@/components/IconTile';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { timeOffTypeRoutes, type TimeOffType } from '@/domain/api/timeOffTypes';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';

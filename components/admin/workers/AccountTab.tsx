@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FieldGroup } from '@/components/admin/fields/FieldGroup';
 import { ConfirmedAction } from '@/components/admin/frame/DialogAction';
-import { PaneContent } from '@/components/PaneContent';
-import { QueryContent } from '@/components/QueryContent';
+import { PaneContent } from '@/components/layout/PaneContent';
+import { QueryContent } from '@/components/query/QueryContent';
 import { accountRoutes } from '@/domain/api/accounts';
 import type { RosterDetail } from '@/domain/api/roster';
 import { secondFactorRoutes } from '@/domain/api/secondFactor';

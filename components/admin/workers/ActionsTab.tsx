@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DeletionDialog } from '@/components/admin/frame/DeletionDialog';
 import { ConfirmedAction, DialogAction } from '@/components/admin/frame/DialogAction';
 import { InlineMessage } from '@/components/InlineMessage';
-import { PaneContent } from '@/components/PaneContent';
+import { PaneContent } from '@/components/layout/PaneContent';
 import type { RosterDetail } from '@/domain/api/roster';
 import { workerAdminRoutes } from '@/domain/api/workerAdmin';
 import { formatLongDate } from '@/domain/rules/dates';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { DialogAction, type ActionRowProps, type ClosableProps } from '@/components/admin/frame/DialogAction';
 import { SampleList } from '@/components/admin/frame/SampleList';
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/dialog/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FormFooter } from '@/components/form/FormFooter';
-import { PersonRow } from '@/components/PersonRow';
-import { QueryContent } from '@/components/QueryContent';
+import { PersonRow } from '@/components/list/PersonRow';
+import { QueryContent } from '@/components/query/QueryContent';
 import { WriteButton } from '@/components/WriteButton';
 import { accountRoutes } from '@/domain/api/accounts';
 import { rosterRoutes } from '@/domain/api/roster';

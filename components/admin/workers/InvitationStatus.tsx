@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Columns } from '@/components/Columns';
 import { Fact } from '@/components/Fact';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { InlineMessage } from '@/components/InlineMessage';
-import { ListRow } from '@/components/ListRow';
+import { Columns } from '@/components/layout/Columns';
+import { ListRow } from '@/components/list/ListRow';
 import { WriteButton } from '@/components/WriteButton';
 import type { Tone } from '@/constants/tokens';
 import { accountRoutes, type AccountSummary, type MailDelivery } from '@/domain/api/accounts';

@@ -6,10 +6,10 @@ import { JobLevelField } from '@/components/admin/fields/JobLevelField';
 import { OrgUnitPicker, WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import { SegmentedField } from '@/components/admin/fields/SegmentedField';
 import { ROLE_OPTIONS } from '@/components/admin/options';
-import { Columns } from '@/components/Columns';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { FormToggle } from '@/components/form/FormToggle';
+import { Columns } from '@/components/layout/Columns';
 import type { workerFields } from '@/domain/api/workerAdmin';
 
 type WorkerValues = z.input<typeof workerFields>;

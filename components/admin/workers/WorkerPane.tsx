@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import type { EditorProps } from '@/components/admin/frame/RecordBrowser';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { EmploymentChip } from '@/components/EmploymentChip';
 import { IconButton } from '@/components/IconButton';
-import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
+import { KeyboardCollapsible } from '@/components/layout/KeyboardCollapsible';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { RosterDetail } from '@/domain/api/roster';
 import { formatFullName } from '@/domain/rules/names';
@@ -16,7 +17,6 @@ import { useToday } from '@/hooks/useToday';
 import { AccountTab } from './AccountTab';
 import { ActionsTab } from './ActionsTab';
 import { DetailsTab } from './DetailsTab';
-import { EmploymentChip } from '@/components/EmploymentChip';
 import { HistoryTab } from './HistoryTab';
 import { NewWorkerForm } from './NewWorkerForm';
 

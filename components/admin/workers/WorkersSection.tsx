@@ -6,7 +6,8 @@ import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
 import { RecordList } from '@/components/admin/frame/RecordList';
 import { ROLE_OPTIONS } from '@/components/admin/options';
 import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/ListRow';
+import { EmploymentChip } from '@/components/EmploymentChip';
+import type { ListRowProps } from '@/components/list/ListRow';
 import { rosterRoutes } from '@/domain/api/roster';
 import { WORKER_PROBLEMS } from '@/domain/api/setup';
 import type { Worker } from '@/domain/api/workers';
@@ -18,7 +19,6 @@ import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { useToday } from '@/hooks/useToday';
 import type { Choice } from '@/types/choice';
 import { BulkInvitationAction } from './BulkInvitationAction';
-import { EmploymentChip } from '@/components/EmploymentChip';
 import { PROBLEM_DESCRIPTIONS } from './problems';
 import { WorkerPane } from './WorkerPane';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { Select } from '@/components/Select';
+import { Select } from '@/components/input/Select';
 import { analyticsRoutes } from '@/domain/api/analytics';
 import type { ListSort } from '@/domain/api/analyticsFilters';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DrillDownList, type DrillDownItem, type DrillDownListProps } from '@/components/DrillDownList';
+import { DrillDownList, type DrillDownItem, type DrillDownListProps } from '@/components/list/DrillDownList';
 import type { AnalyticsPanel } from '@/domain/rules/analytics';
-import type { AnalyticsList } from '@/hooks/useAnalyticsSelection';
+import type { AnalyticsList } from '@/hooks/analytics/useAnalyticsSelection';
+import { useShowInSwirl } from '@/hooks/swirl/useShowInSwirl';
 import { useLayout } from '@/hooks/useLayout';
-import { useShowInSwirl } from '@/hooks/useShowInSwirl';
 
 export interface ListProps<Panel = AnalyticsList['panel']> {
   list: Extract<AnalyticsList, { panel: Panel }>;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/input/SegmentedControl';
 import type { Choice } from '@/types/choice';
 import { EVENT_LISTS, type EventKind } from './eventLists';
 import type { ListProps } from './ListPane';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CompaRatioChip } from '@/components/CompaRatioChip';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
 import { SalaryRangeBar, type SalaryWithRange } from '@/components/SalaryRangeBar';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
 import type { CompensationWorker } from '@/domain/api/analytics';
 import { formatCompactMoney, formatCompactNumber, formatMoney } from '@/utils/formatNumbers';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/list/ListRow';
 import { analyticsRoutes } from '@/domain/api/analytics';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { ListPane, type ListProps } from './ListPane';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
 import { analyticsRoutes, type TalentWorker } from '@/domain/api/analytics';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { getCellName } from '@/utils/ratingLabels';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { WorkerLinkRow } from '@/components/WorkerLinkRow';
+import { WorkerLinkRow } from '@/components/list/WorkerLinkRow';
 import { analyticsRoutes, type WorkforceWorker } from '@/domain/api/analytics';
 import type { WorkforceListFilters } from '@/domain/api/analyticsFilters';
 import { formatLongDate } from '@/domain/rules/dates';

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
-import { DateField } from '@/components/DateField';
 import { FormDecimalField } from '@/components/form/FormDecimalField';
 import { FormTextField } from '@/components/form/FormTextField';
+import { DateField } from '@/components/input/DateField';
+import { Columns } from '@/components/layout/Columns';
 import { MAX_COMMENT_LENGTH } from '@/domain/api/timeOff';
 import { moveStartDate } from '@/domain/rules/requestPreview';
 import { DEFAULT_HOURS_PER_DAY } from '@/domain/rules/timeOff';

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Screen } from '@/components/Screen';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '@/components/dialog/UnsavedChangesGuard';
+import { Screen } from '@/components/layout/Screen';
 import type { Balance } from '@/domain/api/timeOff';
 import type { TypedDraft } from '@/domain/rules/requestPreview';
 import { useLayout } from '@/hooks/useLayout';

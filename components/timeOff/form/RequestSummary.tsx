@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
+import { Columns } from '@/components/layout/Columns';
 import { formatDateRange } from '@/domain/rules/dates';
 import type { RequestPreview } from '@/domain/rules/requestPreview';
 import { formatHours, sumHours, type DateRange } from '@/domain/rules/timeOff';

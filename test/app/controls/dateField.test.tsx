@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import moment from 'moment';
 import { Platform } from 'react-native';
-import { DateField } from '@/components/DateField';
+import { DateField } from '@/components/input/DateField';
 
 // Jest's `process.env` is a copy, and only the real one changes the time zone of Date.
 const realEnvironment: NodeJS.ProcessEnv = runInThisContext('process.env');

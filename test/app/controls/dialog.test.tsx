@@ -3,9 +3,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/dialog/Dialog';
 import { FormFooter } from '@/components/form/FormFooter';
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/input/TextField';
 
 jest.useFakeTimers({ advanceTimers: true });
 

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions, Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { KeyboardCollapsible } from '@/components/KeyboardCollapsible';
+import { KeyboardCollapsible } from '@/components/layout/KeyboardCollapsible';
 
 test.each([
   ['collapses on a tablet in landscape', 820, 400, false],

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ActionSheetIOS, Platform } from 'react-native';
-import { Select } from '@/components/Select';
+import { Select } from '@/components/input/Select';
 import { DeferredLibrariesContext } from '@/context/DeferredLibrariesContext';
 import * as deferredLibraries from '@/lib/deferredLibraries';
 

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { PagedList, type PagedListProps } from '@/components/list/PagedList';
+import type { Page } from '@/domain/api/pagination';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { PagedQueryResult } from '@/hooks/useRouteQuery';
+import { getErrorMessage } from '@/lib/apiError';
+import { QueryPlaceholder } from './QueryContent';
+
+type QueryStateProp = 'items' | 'error' | 'onRetry' | 'hasMore' | 'loadingMore' | 'onLoadMore';
+
+interface QueryListProps<Item> extends Omit<PagedListProps<Item>, QueryStateProp> {
+  query: PagedQueryResult<Page<Item>>;
+}
+
+/** A PagedList that takes its rows, its paging and its states from `usePagedRouteQuery`. */
+export function QueryList<Item>({ query, empty, ...listProps }: QueryListProps<Item>): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <PagedList
+      {...listProps}
+      items={query.data?.items ?? []}
+      empty={query.data ? empty : <QueryPlaceholder query={query} />}
+      error={query.data && query.isError && isOnline ? getErrorMessage(query.error) : null}
+      onRetry={query.isFetchNextPageError ? query.loadNextPage : query.refetch}
+      hasMore={query.hasNextPage}
+      loadingMore={query.isFetchingNextPage}
+      onLoadMore={query.loadNextPage}
+    />
+  );
+}
