@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
+import { useDeferredBlur } from '@/hooks/useDeferredBlur';
 import { usePalette } from '@/hooks/usePalette';
 import type { FieldProps } from './FieldFrame';
 import { TextField, type TextFieldProps } from './TextField';
@@ -118,11 +119,11 @@ export function TypeAheadField<Item>({
     if (typedText) handleChangeText(typedText);
   }
 
-  function handleBlur(): void {
+  const handleBlur = useDeferredBlur(() => {
     closeList();
     setIsTextCommitted(true);
     onBlur?.();
-  }
+  });
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;

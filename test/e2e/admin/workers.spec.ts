@@ -85,3 +85,18 @@ test("a manager's exit moves their reports, reopens their position and stays on 
     'Hired as Analyst',
   ]);
 });
+
+for (const action of ['click', 'tap'] as const) {
+  test(`one ${action} submits a dialog whose suggestion list is open`, async ({ page, server, openApp }) => {
+    const { admin, manager, employee, createWorker } = await createTestTeam(server);
+    const newManager = await createWorker('Nils');
+    await openApp(admin, `/admin/workers?workerId=${manager.id}&tab=actions`);
+    await tapButton(page, /^Deactivate/);
+    await page.getByRole('combobox', { name: /^New manager/ }).fill('Nils');
+    await expect(page.getByRole('option')).toHaveText([/Nils/]);
+    await page.getByRole('button', { name: 'Deactivate now' })[action]();
+
+    await expect(page.getByText(/^Left on/)).toBeVisible();
+    expect(await admin.get(`/workers/${employee.id}`)).toMatchObject({ managerId: newManager.id });
+  });
+}
