@@ -87,7 +87,7 @@ function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
 export function usePagedRouteQuery<R extends PagedRoute>(
   route: R,
   input: RouteInput<R> & { query: object },
-  { mergeFields, ...options }: PagedReadOptions<RouteOutput<R>> = {},
+  { mergeFields, refetchInterval, ...options }: PagedReadOptions<RouteOutput<R>> = {},
 ): PagedQueryResult<RouteOutput<R>> {
   const select = useCallback(
     (data: InfiniteData<Page<unknown>>) => ({
@@ -103,6 +103,8 @@ export function usePagedRouteQuery<R extends PagedRoute>(
       callRoute(route, { ...input, query: { ...input.query, cursor: pageParam } }) as Promise<Page<unknown>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    // A refetch requests every loaded page, so the interval scales to keep the average request rate constant.
+    refetchInterval: ({ state }) => refetchInterval && refetchInterval * (state.data?.pages.length ?? 1),
     select,
   });
 

@@ -25,6 +25,8 @@ import { fillField, pressControl, renderApp } from './support/renderApp';
 
 jest.mock('@/app/home');
 
+const REFETCH_INTERVAL_MS = 70_000;
+
 const sharedFields = { path: '/planets', summary: 'A route for these tests', access: 'employee' } as const;
 const listRoute = defineRoute({
   ...sharedFields,
@@ -39,7 +41,11 @@ const createRoute = defineRoute({
 });
 
 function PlanetsScreen() {
-  const query = usePagedRouteQuery(listRoute, { query: { limit: 2 } });
+  const query = usePagedRouteQuery(
+    listRoute,
+    { query: { limit: 2 } },
+    { refetchInterval: REFETCH_INTERVAL_MS },
+  );
   const mutation = useRouteMutation(createRoute, { invalidates: [listRoute] });
   const { clientId } = useClientId();
   const form = useSchemaForm(createRoute.body, { name: '' });
@@ -110,6 +116,15 @@ describe('reads', () => {
     planets = ['Mercury', 'Venus', 'Earth'];
     await renderApp({ as: 'employee' });
     expect(await screen.findByText('Earth')).toBeOnTheScreen();
+  });
+
+  test("a list's refetch interval scales with its loaded page count", async () => {
+    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+    planets = ['Mercury', 'Venus', 'Earth'];
+    await renderApp({ as: 'employee' });
+    await screen.findByText('Earth');
+    expect(setIntervalSpy).toHaveBeenCalledWith(expect.any(Function), 2 * REFETCH_INTERVAL_MS);
+    setIntervalSpy.mockRestore();
   });
 
   test('a failed read loads on Retry', async () => {
