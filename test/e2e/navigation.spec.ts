@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, expectAccessible, test } from './support';
 
 test('a tab keeps its address when the rail returns to it from a pushed screen', async ({
   page,
@@ -36,3 +36,14 @@ test("a hidden tab's controls cannot take the keyboard focus", async ({ page, te
   await button.focus();
   await expect(button).not.toBeFocused();
 });
+
+for (const [address, title] of [
+  ['/no-such-page', 'Page not found'],
+  ['/admin', 'You do not have access to this page'],
+]) {
+  test(`"${title}" passes axe`, async ({ page, tenant, openApp }) => {
+    await openApp(await tenant.createUser('Emil'), address);
+    await expect(page.getByText(title)).toBeVisible();
+    await expectAccessible(page);
+  });
+}

@@ -44,6 +44,19 @@ test('an invited worker sets a password from the mailed link and signs in', asyn
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
+test('Forgot password and its confirmation pass axe', async ({ page, tenant }) => {
+  await page.goto('/');
+  await submitTenantCode(page, tenant.code);
+  await page.getByRole('button', { name: 'Forgot password?' }).tap();
+  await expect(page.getByRole('heading', { name: 'Forgot password' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('textbox', { name: 'Work email' }).fill(tenant.admin.email);
+  await page.getByRole('button', { name: 'Send link' }).tap();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('a reload keeps the session, with no token readable by scripts', async ({ page, tenant }) => {
   await page.goto('/settings');
   await submitTenantCode(page, tenant.code);
