@@ -58,7 +58,14 @@ export function AuditSection(): ReactElement {
       query={entries}
       isFiltered={Object.values(query).some(Boolean)}
       describeRow={(entry) => describeEntry(entry, timeZone)}
-      empty={<EmptyState icon="document-text-outline" tone="info" title="No changes yet" />}
+      empty={
+        <EmptyState
+          icon="document-text-outline"
+          tone="info"
+          title="No changes yet"
+          message="Each change shows here, with who made it and when."
+        />
+      }
     />
   );
   return (
@@ -74,7 +81,7 @@ export function AuditSection(): ReactElement {
             icon="document-text-outline"
             tone="info"
             title="No change selected"
-            message="Choose one to see the values before and after."
+            message="The values before and after show here when you choose one."
           />
         }
         backLabel="Audit log"

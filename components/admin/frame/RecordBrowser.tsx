@@ -84,7 +84,7 @@ export function RecordBrowser<Item>({
             icon={icon}
             tone={tone}
             title={`No ${noun} selected`}
-            message="Choose one from the list to edit it, or add a new one."
+            message="The form shows here when you choose or add one."
           />
         }
         backLabel={title}

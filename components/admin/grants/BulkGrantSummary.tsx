@@ -17,11 +17,6 @@ export function BulkGrantSummary({ preview }: { preview: BulkGrantPreview }): Re
   const { createdCount, updatedCount, unchangedCount, limitedCount, examples } = preview;
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap gap-3">
-        <StatTile value={formatNumber(createdCount)} label="New" valueColor="primary" />
-        <StatTile value={formatNumber(updatedCount)} label="Changed" />
-        <StatTile value={formatNumber(unchangedCount)} label="Unchanged" />
-      </View>
       {examples.length === 0 && (
         <InlineMessage
           tone="info"
@@ -38,6 +33,11 @@ export function BulkGrantSummary({ preview }: { preview: BulkGrantPreview }): Re
           message={`${formatCount(limitedCount, 'grant')} will stay higher, because more hours are already approved or pending.`}
         />
       )}
+      <View className="flex-row flex-wrap gap-3">
+        <StatTile value={formatNumber(createdCount)} label="New" valueColor="primary" />
+        <StatTile value={formatNumber(updatedCount)} label="Changed" />
+        <StatTile value={formatNumber(unchangedCount)} label="Unchanged" />
+      </View>
       <SampleList totalCount={countChangedGrants(preview)}>
         {examples.map(({ worker, typeName, hours, previousHours, carryOverHours }) => (
           <PersonRow

@@ -9,6 +9,7 @@ import { QueryList } from '@/components/query/QueryList';
 import { StatusChip } from '@/components/StatusChip';
 import { accountRoutes, type UndeliveredMail } from '@/domain/api/accounts';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { formatTimestamp } from '@/utils/formatTimes';
@@ -22,15 +23,16 @@ const KIND_LABELS: Record<UndeliveredMail['kind'], string> = {
 
 function MailRow({ mail }: { mail: UndeliveredMail }): ReactElement {
   const { openSection } = useAdminNavigation();
+  const isPhone = useLayout() === 'phone';
   const hasFailed = mail.status === 'failed';
   const tone = hasFailed ? 'error' : 'warning';
   return (
     <ListRow
       title={`${KIND_LABELS[mail.kind]} for ${mail.workerName}`}
       subtitle={`${mail.recipient} · ${formatTimestamp(mail.createdAt)}\n${mail.lastError ?? ''}`.trim()}
-      leading={<IconTile icon="mail-unread-outline" tone={tone} />}
+      leading={!isPhone && <IconTile icon="mail-unread-outline" tone={tone} />}
       trailing={<StatusChip label={hasFailed ? 'Failed' : 'Retrying'} tone={tone} />}
-      chevron
+      chevron={!isPhone}
       onPress={() => openSection('workers', { workerId: mail.workerId, tab: 'account' })}
     />
   );
