@@ -74,7 +74,7 @@ test('an offline sign-out is not undone by the cookie', async ({ page, context, 
   await expect(page.getByText('Signed in as an administrator')).toBeVisible();
   await context.setOffline(true);
   await expect(page.getByText('You are offline')).toBeVisible();
-  await page.getByRole('button', { name: /^Sign out/ }).tap();
+  await page.getByRole('button', { name: /^Sign out Signed in/ }).tap();
   await expect(page).toHaveURL('/sign-in');
   await page.goto('about:blank');
   await context.setOffline(false);

@@ -33,6 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 70 }),
 }));
 
+// React captures a stack for every element that it creates, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Query results arrive outside the test's own calls, and React expects every update inside act().

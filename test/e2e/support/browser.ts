@@ -7,10 +7,10 @@ export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
 };
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: findChromiumPath(),
     // A request to any other host fails without leaving the machine.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', ...extraArguments],
   };
 }
