@@ -4,6 +4,7 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 // Babel inlines the API address, and Metro's cache key would otherwise not depend on it.
 config.cacheVersion = `apiUrl=${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+config.resolver.assetExts.push('woff2');
 
 // NativeWind's rem defaults to 14 on devices. 16 matches the browser.
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,14 +1,14 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import glyphMap from '@/assets/fonts/Ionicons.json';
-import iconFont from '@/assets/fonts/Ionicons.ttf';
+import { FONT_FILES } from '@/constants/fontFiles';
 import type { ColorName } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 /** To use another of the Ionicons, write its name in the source and run `npm run fonts`. */
 export type IconName = keyof typeof glyphMap;
 
-const Ionicons = createIconSet(glyphMap, 'OrreryIcons', iconFont);
+const Ionicons = createIconSet(glyphMap, 'OrreryIcons', FONT_FILES.icons);
 
 export const ICON_FONT_SOURCE = Ionicons.font;
 

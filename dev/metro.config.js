@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 const repositoryRoot = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+config.resolver.assetExts.push('woff2');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { gzipAsync } from '@gfx/zopfli';
 
-const COMPRESSIBLE_FILE = /\.(css|html|ico|js|json|svg|ttf)$/;
+const COMPRESSIBLE_FILE = /\.(css|html|ico|js|json|svg)$/;
 
 async function compressFile(filePath: string): Promise<void> {
   const content = readFileSync(filePath);

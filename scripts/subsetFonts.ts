@@ -36,8 +36,12 @@ function listStringLiterals(directory: string): string[] {
 
 async function writeSubset(fontModule: string, codePoints: number[]): Promise<void> {
   const font = readFileSync(require.resolve(fontModule));
-  const subset = await subsetFont(font, String.fromCodePoint(...codePoints), SUBSET_OPTIONS);
-  writeFileSync(path.join(OUTPUT_DIRECTORY, path.basename(fontModule)), subset);
+  const text = String.fromCodePoint(...codePoints);
+  const fontName = path.parse(fontModule).name;
+  const deviceFont = await subsetFont(font, text, SUBSET_OPTIONS);
+  const browserFont = await subsetFont(font, text, { ...SUBSET_OPTIONS, targetFormat: 'woff2' });
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${fontName}.ttf`), deviceFont);
+  writeFileSync(path.join(OUTPUT_DIRECTORY, 'woff2', `${fontName}.woff2`), browserFont);
 }
 
 async function main(): Promise<void> {

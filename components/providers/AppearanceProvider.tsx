@@ -7,21 +7,18 @@ import mapValues from 'lodash/mapValues';
 import { vars } from 'nativewind';
 import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
-import DMSans_600SemiBold from '@/assets/fonts/DMSans_600SemiBold.ttf';
-import DMSans_700Bold from '@/assets/fonts/DMSans_700Bold.ttf';
-import Poppins_400Regular from '@/assets/fonts/Poppins_400Regular.ttf';
-import Poppins_500Medium from '@/assets/fonts/Poppins_500Medium.ttf';
 import { ICON_FONT_SOURCE } from '@/components/Icon';
+import { FONT_FILES } from '@/constants/fontFiles';
 import { FONT_FAMILIES, getColorVariable, PALETTES, type ColorScheme } from '@/constants/tokens';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useAppearanceStore, type AppearancePreference } from '@/store/appearance';
 
 const FONT_SOURCES = {
   ...ICON_FONT_SOURCE,
-  [FONT_FAMILIES.body]: Poppins_400Regular,
-  [FONT_FAMILIES.bodyMedium]: Poppins_500Medium,
-  [FONT_FAMILIES.heading]: DMSans_600SemiBold,
-  [FONT_FAMILIES.headingBold]: DMSans_700Bold,
+  [FONT_FAMILIES.body]: FONT_FILES.body,
+  [FONT_FAMILIES.bodyMedium]: FONT_FILES.bodyMedium,
+  [FONT_FAMILIES.heading]: FONT_FILES.heading,
+  [FONT_FAMILIES.headingBold]: FONT_FILES.headingBold,
 };
 
 const COLOR_VARIABLES = mapValues(PALETTES, (palette) =>
