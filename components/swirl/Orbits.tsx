@@ -1,8 +1,10 @@
+import groupBy from 'lodash/groupBy';
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { BAND_COLORS } from '@/constants/swirl';
 import { useActiveColorScheme, usePalette } from '@/hooks/usePalette';
+import type { Point } from '@/utils/dial';
 import { pickPastel } from '@/utils/pastels';
 import { findBandAtIndex, type RingEntry } from '@/utils/ringEntries';
 import { DOT_SIZE, listDotPoints, type SwirlGeometry } from '@/utils/swirlGeometry';
@@ -12,13 +14,18 @@ import type { RingMotion } from './ReportNode';
 // A row of dots tapers at its ends when the worker has more reports than it can hold.
 const TAPERED_DOT_RATIO = 0.55;
 
+function buildCirclePath({ x, y }: Point, radius: number): string {
+  const halfCircleTo = `A ${radius} ${radius} 0 0 0`;
+  return `M ${x - radius} ${y} ${halfCircleTo} ${x + radius} ${y} ${halfCircleTo} ${x - radius} ${y}`;
+}
+
 interface ReportDotsProps {
   entry: RingEntry;
   index: number;
   geometry: SwirlGeometry;
 }
 
-const ReportDots = memo(function ReportDots({ entry, index, geometry }: ReportDotsProps): ReactElement {
+const ReportDots = memo(function ReportDots({ entry, index, geometry }: ReportDotsProps): ReactElement[] {
   const { worker, bands, reportBands = [], matches } = entry;
   const palette = usePalette();
   const isDark = useActiveColorScheme() === 'dark';
@@ -32,16 +39,17 @@ const ReportDots = memo(function ReportDots({ entry, index, geometry }: ReportDo
     return band ? palette[BAND_COLORS[band]] : palette.border;
   }
 
+  const dots = points.map((point, dotIndex) => {
+    const isTapered = reportsPerDot > 1 && (dotIndex === 0 || dotIndex === points.length - 1);
+    const radius = (DOT_SIZE / 2) * (isTapered ? TAPERED_DOT_RATIO : 1);
+    return { color: getDotColor(dotIndex), path: buildCirclePath(point, radius) };
+  });
   const pastelOpacity = isDark ? 0.6 : 0.38;
-  return (
-    <G fillOpacity={bands || matches ? 0.9 : pastelOpacity}>
-      {points.map(({ x, y }, dotIndex) => {
-        const isTapered = reportsPerDot > 1 && (dotIndex === 0 || dotIndex === points.length - 1);
-        const radius = (DOT_SIZE / 2) * (isTapered ? TAPERED_DOT_RATIO : 1);
-        return <Circle key={dotIndex} cx={x} cy={y} r={radius} fill={getDotColor(dotIndex)} />;
-      })}
-    </G>
-  );
+  const opacity = bands || matches ? 0.9 : pastelOpacity;
+  // One element for each color mounts faster than one for each dot.
+  return Object.entries(groupBy(dots, 'color')).map(([color, colorDots]) => (
+    <Path key={color} d={colorDots.map(({ path }) => path).join(' ')} fill={color} fillOpacity={opacity} />
+  ));
 });
 
 interface OrbitsProps {

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RingWorker } from '@/domain/api/swirl';
 import { formatFullName, formatMonogram } from '@/domain/rules/names';
@@ -19,7 +19,7 @@ const NAME_PADDING = 8;
 // The width of an average character of the bold face, relative to the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;
 
-interface ReportFaceProps {
+export interface ReportFaceProps {
   entry: RingEntry;
   node: NodeGeometry;
   centerOrgUnitId: string | undefined;
@@ -100,7 +100,7 @@ function DiscText({
 }
 
 /** A report's disc, count and label, around the middle of the parent. */
-export const ReportFace = memo(function ReportFace(props: ReportFaceProps): ReactElement {
+export function ReportFace(props: ReportFaceProps): ReactElement {
   const { worker, bands, matches } = props.entry;
   const { disc } = props.node;
   const palette = usePalette();
@@ -149,4 +149,4 @@ export const ReportFace = memo(function ReportFace(props: ReportFaceProps): Reac
       )}
     </>
   );
-});
+}

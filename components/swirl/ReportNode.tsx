@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import Animated, {
   interpolate,
@@ -15,7 +15,7 @@ import { describeOverlay, describeRingWorker, type RingEntry } from '@/utils/rin
 import { getNodeAngle, type SwirlGeometry } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle, MOVING_LAYER_STYLE } from './boxStyles';
 import { getNodePressProps, type NodeActions } from './nodePress';
-import { ReportFace } from './ReportFace';
+import { ReportFace, type ReportFaceProps } from './ReportFace';
 import { TRANSITION_TIMING, usePresence, type DiscPose, type ViewRelation } from './transitions';
 
 const PIXEL_RATIO = PixelRatio.get();
@@ -38,6 +38,35 @@ export interface RingMotion {
   /** The position of the child view's center on the parent view's ring. */
   anchor: SharedValue<DiscPose>;
 }
+
+interface ReportButtonProps extends ReportFaceProps {
+  disabled: boolean;
+  actions: NodeActions;
+}
+
+const ReportButton = memo(function ReportButton({
+  disabled,
+  actions,
+  ...faceProps
+}: ReportButtonProps): ReactElement {
+  const { entry } = faceProps;
+  return (
+    <Touchable
+      {...getNodePressProps(actions, entry.worker.id)}
+      aria-label={[
+        formatFullName(entry.worker),
+        ...describeRingWorker(entry.worker),
+        ...describeOverlay(entry),
+      ].join(', ')}
+      disabled={disabled}
+      // A ring unfolds from the tapped position.
+      ignoresSecondTap
+      className="flex-1 rounded-full"
+    >
+      <ReportFace {...faceProps} />
+    </Touchable>
+  );
+});
 
 interface ReportNodeProps {
   entry: RingEntry;
@@ -100,20 +129,13 @@ export function ReportNode({
         animatedStyle,
       ]}
     >
-      <Touchable
-        {...getNodePressProps(actions, entry.worker.id)}
-        aria-label={[
-          formatFullName(entry.worker),
-          ...describeRingWorker(entry.worker),
-          ...describeOverlay(entry),
-        ].join(', ')}
+      <ReportButton
+        entry={entry}
+        node={node}
+        centerOrgUnitId={centerOrgUnitId}
         disabled={isLeaving}
-        // A ring unfolds from the tapped position.
-        ignoresSecondTap
-        className="flex-1 rounded-full"
-      >
-        <ReportFace entry={entry} node={node} centerOrgUnitId={centerOrgUnitId} />
-      </Touchable>
+        actions={actions}
+      />
     </Animated.View>
   );
 }

@@ -71,10 +71,13 @@ export const Scene = memo(function Scene({
     anchor.set({ ...convertPolarToPoint(angle, geometry.ringRadius), size: geometry.node.disc.width });
   }, [anchor, anchorIndex, geometry, rotation]);
 
-  const guardedActions: NodeActions = {
-    onCenter: (centerId) => !dial.isPressBlocked() && actions.onCenter(centerId),
-    onOpenProfile: (workerId) => !dial.isPressBlocked() && actions.onOpenProfile(workerId),
-  };
+  const guardedActions = useMemo<NodeActions>(
+    () => ({
+      onCenter: (centerId) => !dial.isPressBlocked() && actions.onCenter(centerId),
+      onOpenProfile: (workerId) => !dial.isPressBlocked() && actions.onOpenProfile(workerId),
+    }),
+    [dial, actions],
+  );
   const isHubReplaced = isLeaving && view.center?.id === otherCenterId;
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { DATA_LENSES, LENS_TEXTS } from '@/domain/rules/lenses';
@@ -7,7 +7,12 @@ import type { CenterHandler } from '@/hooks/swirl/useSwirlNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { WorkerSearch } from './WorkerSearch';
 
-export function SwirlToolbar({ mode, onCenter }: { mode: SwirlMode; onCenter: CenterHandler }): ReactElement {
+interface SwirlToolbarProps {
+  mode: SwirlMode;
+  onCenter: CenterHandler;
+}
+
+export const SwirlToolbar = memo(function SwirlToolbar({ mode, onCenter }: SwirlToolbarProps): ReactElement {
   const growClass = useLayout() === 'phone' ? 'grow' : '';
   return (
     <View className="z-10 flex-row flex-wrap items-center gap-2">
@@ -25,4 +30,4 @@ export function SwirlToolbar({ mode, onCenter }: { mode: SwirlMode; onCenter: Ce
       </View>
     </View>
   );
-}
+});

@@ -73,14 +73,14 @@ export function useSwirlNavigation(
     centerParam === TENANT_CENTER ? undefined : (idField.safeParse(centerParam).data ?? homeId);
 
   const queryClient = useQueryClient();
-  const [requestedRing, setRequestedRing] = useState<SwirlQuery>({ centerId, page: 1 });
-  const ringQuery = requestedRing.centerId === centerId ? requestedRing : { centerId, page: 1 };
+  const [ringQuery, setRingQuery] = useState<SwirlQuery>({ centerId, page: 1 });
   const query = useRouteQuery(
     swirlRoutes.getSwirlView,
     { query: { ...ringQuery, date } },
     { persist: !date, keepPrevious: true },
   );
   const view = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  if (ringQuery.centerId !== centerId) setRingQuery(buildRingQuery(queryClient, centerId, view));
   useNeighborPrefetch(date ? undefined : view);
 
   const isCenterMissing = centerId !== undefined && hasErrorStatus(query.error, 422);
@@ -91,11 +91,8 @@ export function useSwirlNavigation(
   }, [isCenterMissing, navigation]);
 
   const setCenter = useCallback<CenterHandler>(
-    (nextCenterId) => {
-      setRequestedRing(buildRingQuery(queryClient, nextCenterId, view));
-      navigation.setParams({ center: nextCenterId ?? TENANT_CENTER });
-    },
-    [queryClient, view, navigation],
+    (nextCenterId) => navigation.setParams({ center: nextCenterId ?? TENANT_CENTER }),
+    [navigation],
   );
 
   return {
@@ -105,6 +102,6 @@ export function useSwirlNavigation(
     homeId,
     isAtHome: centerId === homeId,
     setCenter,
-    setPage: (page) => setRequestedRing({ centerId, page }),
+    setPage: (page) => setRingQuery({ centerId, page }),
   };
 }
