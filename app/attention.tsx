@@ -5,12 +5,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { SplitView } from '@/components/layout/SplitView';
 import { useWorkerEditor } from '@/components/profile/useWorkerEditor';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { setOpenAttentionRule, useAttentionRuleStore } from '@/store/attentionRule';
 import type { StackScreenProps } from '@/types/navigation';
+import { isScreenActive } from '@/utils/activeScreen';
 
 function closeRule(): void {
   setOpenAttentionRule(undefined);
@@ -21,7 +21,7 @@ export function AttentionScreen({ navigation }: StackScreenProps<'Attention'>): 
   const refetchVisibleQueries = useRefetchVisibleQueries();
   // No rule opens by default, because the pay rules show named people's salaries.
   const openRule = useAttentionRuleStore((state) => state.openRule);
-  useLeaveEffect(useIsScreenActive('Attention'), closeRule);
+  useLeaveEffect((state) => isScreenActive(state, 'Attention'), closeRule);
   const { openEditor, editorDialog } = useWorkerEditor();
   return (
     <Screen

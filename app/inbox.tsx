@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ApprovalList } from '@/components/inbox/ApprovalList';
 import { BulkApprovalList } from '@/components/inbox/BulkApprovalList';
@@ -75,7 +75,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   }
 
   // Home's card must lead to the Approve buttons, not to a selection or an error from the last visit.
-  const handleBlur = useEffectEvent(resetList);
+  const handleBlur = useEffectEvent(() => startTransition(resetList));
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   function renderList(): ReactElement {

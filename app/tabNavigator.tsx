@@ -20,8 +20,12 @@ const InboxScreen = createLazyScreen(async () => (await import('./everydayScreen
 const SettingsScreen = createLazyScreen(async () => (await import('./everydayScreens')).SettingsScreen, {
   preload: true,
 });
-const AnalyticsScreen = createLazyScreen(async () => (await import('./analytics')).AnalyticsScreen);
-const AdminScreen = createLazyScreen(async () => (await import('./admin')).AdminScreen);
+const AnalyticsScreen = createLazyScreen(async () => (await import('./analytics')).AnalyticsScreen, {
+  title: TABS.Analytics.label,
+});
+const AdminScreen = createLazyScreen(async () => (await import('./admin')).AdminScreen, {
+  title: TABS.Admin.label,
+});
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

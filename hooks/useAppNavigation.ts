@@ -23,10 +23,17 @@ export function useAppNavigation(): AppNavigation {
   const container = useContext(NavigationContainerRefContext);
   return useMemo(
     () => ({
-      openTab: (screen, params) =>
+      openTab: (screen, params) => {
+        const merge = !params;
+        const topRoute = container?.getRootState()?.routes.at(-1);
+        const target = topRoute?.name === 'Tabs' ? topRoute.state?.key : undefined;
+        // An action that goes through the root stack renders the navigators twice.
         navigation.dispatch(
-          CommonActions.navigate('Tabs', { screen, params, merge: !params }, { pop: true }),
-        ),
+          target
+            ? { ...CommonActions.navigate(screen, params, { merge }), target }
+            : CommonActions.navigate('Tabs', { screen, params, merge }, { pop: true }),
+        );
+      },
       openWorkerProfile: (workerId, tab) => {
         const isOpen = isMatch(container?.getCurrentRoute() ?? {}, {
           name: 'WorkerProfile',

@@ -1,20 +1,21 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect, useEffectEvent } from 'react';
 import type { z } from 'zod';
 import type { Page } from '@/domain/api/pagination';
 import type { Route, RouteInput, RouteOutput } from '@/domain/api/route';
 import { callRoute } from '@/lib/httpClient';
 import { buildQueryKey } from '@/lib/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/readCache';
-import { useIsScreenVisible } from './useIsScreenVisible';
 
 const PREFETCH_STALE_TIME_MS = 30_000;
 
@@ -28,27 +29,37 @@ export interface ReadOptions {
   /** Shows the result for the previous input while the next one loads. */
   keepPrevious?: boolean;
   staleTime?: number;
-  /** Applies only while the screen is visible and the app is in the foreground. */
+  /** Applies while the app is in the foreground. A hidden screen stops after its next refetch. */
   refetchInterval?: number;
 }
 
 interface SharedQueryOptions extends Partial<typeof PERSISTED_QUERY_OPTIONS> {
-  enabled: boolean;
+  enabled: () => boolean;
   placeholderData?: typeof keepPreviousData;
 }
 
-/** Screens stay mounted, so a hidden screen's queries are disabled, and refetch when it is shown again. */
-function useSharedQueryOptions({
-  persist,
-  enabled = true,
-  keepPrevious,
-  ...timing
-}: ReadOptions): SharedQueryOptions {
-  const isScreenVisible = useIsScreenVisible();
+/**
+ * Screens stay mounted, so a hidden screen's queries are disabled, and refetch when it is shown again.
+ * `enabled` is a function so that neither change renders the screen.
+ */
+function useSharedQueryOptions(
+  queryKey: QueryKey,
+  { persist, enabled = true, keepPrevious, ...timing }: ReadOptions,
+): SharedQueryOptions {
+  const queryClient = useQueryClient();
+  const navigation = useContext(NavigationContext);
+  const refetchIfStale = useEffectEvent(() => {
+    if (!enabled) return;
+    void queryClient.refetchQueries(
+      { queryKey, exact: true, predicate: (query) => query.isStaleByTime(timing.staleTime) },
+      { cancelRefetch: false },
+    );
+  });
+  useEffect(() => navigation?.addListener('focus', () => refetchIfStale()), [navigation]);
   return {
     ...timing,
     ...(persist && PERSISTED_QUERY_OPTIONS),
-    enabled: enabled && isScreenVisible,
+    enabled: () => enabled && (navigation?.isFocused() ?? true),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }
@@ -58,9 +69,10 @@ export function useRouteQuery<R extends ReadRoute>(
   input: RouteInput<R>,
   options: ReadOptions = {},
 ): UseQueryResult<RouteOutput<R>> {
+  const queryKey = buildQueryKey(route, input);
   return useQuery<RouteOutput<R>>({
-    ...useSharedQueryOptions(options),
-    queryKey: buildQueryKey(route, input),
+    ...useSharedQueryOptions(queryKey, options),
+    queryKey,
     queryFn: () => callRoute(route, input),
   });
 }
@@ -96,9 +108,10 @@ export function usePagedRouteQuery<R extends PagedRoute>(
     }),
     [mergeFields],
   );
+  const queryKey = [...buildQueryKey(route, input), 'pages'];
   const result = useInfiniteQuery({
-    ...useSharedQueryOptions(options),
-    queryKey: [...buildQueryKey(route, input), 'pages'],
+    ...useSharedQueryOptions(queryKey, options),
+    queryKey,
     queryFn: ({ pageParam }) =>
       callRoute(route, { ...input, query: { ...input.query, cursor: pageParam } }) as Promise<Page<unknown>>,
     initialPageParam: null as string | null,

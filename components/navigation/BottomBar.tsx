@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement } from 'react';
+import { memo, useContext, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
@@ -11,7 +11,7 @@ import { listTabsForRole } from './tabs';
 
 const OVERFLOW_TABS: TabName[] = ['Analytics', 'Admin', 'Settings'];
 
-export function BottomBar({ activeTab }: { activeTab: TabName }): ReactElement {
+export const BottomBar = memo(function BottomBar({ activeTab }: { activeTab: TabName }): ReactElement {
   const tabNames = listTabsForRole(useSignedInWorker().role);
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -50,4 +50,4 @@ export function BottomBar({ activeTab }: { activeTab: TabName }): ReactElement {
       />
     </View>
   );
-}
+});

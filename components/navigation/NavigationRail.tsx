@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/Avatar';
@@ -12,7 +12,11 @@ import { TabButton } from './TabButton';
 import { TabList } from './TabList';
 import { listTabsForRole } from './tabs';
 
-export function NavigationRail({ activeTab }: { activeTab: TabName | 'Notes' }): ReactElement {
+export const NavigationRail = memo(function NavigationRail({
+  activeTab,
+}: {
+  activeTab: TabName | 'Notes';
+}): ReactElement {
   const worker = useSignedInWorker();
   const insets = useSafeAreaInsets();
   const { openWorkerProfile, openNotes } = useAppNavigation();
@@ -57,4 +61,4 @@ export function NavigationRail({ activeTab }: { activeTab: TabName | 'Notes' }):
       </ScrollView>
     </View>
   );
-}
+});

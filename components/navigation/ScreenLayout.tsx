@@ -15,6 +15,10 @@ export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 };
 
+// `visibility` is inherited, so changing it restyles every element of the screen. It is for Safari before 18.
+const HIDDEN_SCREEN_CLASSES =
+  'web:[content-visibility:hidden] web:invisible web:supports-[content-visibility:hidden]:visible';
+
 interface ScreenLayoutProps {
   route: { name: ScreenName; params?: object };
   children: ReactElement;
@@ -39,7 +43,8 @@ function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   return (
     // A browser only stacks a hidden screen behind the active one, where its controls could still take the focus.
     <View
-      className={`flex-1 ${isFocused ? '' : 'web:invisible'}`}
+      // The navigator toggles `pointer-events`, which every element of the screen would inherit.
+      className={`flex-1 web:pointer-events-auto ${isFocused ? '' : HIDDEN_SCREEN_CLASSES}`}
       // A tap that no control takes closes the keyboard, for which an iPhone has no key.
       onStartShouldSetResponder={() => Keyboard.isVisible()}
       onResponderRelease={Keyboard.dismiss}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, SIZE_LIMITED_CAPTION_PROPS } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -9,7 +9,7 @@ interface TabButtonProps extends TabDefinition, Omit<TouchableProps, 'children'>
   isActive: boolean;
 }
 
-export function TabButton({
+export const TabButton = memo(function TabButton({
   label,
   icon,
   Badge,
@@ -38,4 +38,4 @@ export function TabButton({
       )}
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { SPRING } from '@/constants/tokens';
@@ -26,9 +26,30 @@ function TabIndicator({ x, y, width, height }: LayoutRectangle): ReactElement {
   );
 }
 
+interface TabProps {
+  name: TabName;
+  isActive: boolean;
+  className: string;
+  onMeasure?: (layout: LayoutRectangle) => void;
+}
+
+const Tab = memo(function Tab({ name, isActive, className, onMeasure }: TabProps): ReactElement {
+  const { openTab } = useAppNavigation();
+  return (
+    <TabButton
+      {...TABS[name]}
+      role="tab"
+      aria-selected={isActive}
+      isActive={isActive}
+      className={className}
+      onPress={() => openTab(name)}
+      onLayout={onMeasure && ((event) => onMeasure(event.nativeEvent.layout))}
+    />
+  );
+});
+
 /** Tabs of equal size, with an indicator that springs to the active one. */
 export function TabList({ tabNames, activeTab, direction }: TabListProps): ReactElement {
-  const { openTab } = useAppNavigation();
   const [tabSize, setTabSize] = useState<{ width: number; height: number }>();
   const activeIndex = tabNames.findIndex((name) => name === activeTab);
   const isRow = direction === 'row';
@@ -47,15 +68,12 @@ export function TabList({ tabNames, activeTab, direction }: TabListProps): React
         />
       )}
       {tabNames.map((name, index) => (
-        <TabButton
+        <Tab
           key={name}
-          {...TABS[name]}
-          role="tab"
-          aria-selected={name === activeTab}
+          name={name}
           isActive={name === activeTab}
           className={isRow ? 'flex-1' : ''}
-          onPress={() => openTab(name)}
-          onLayout={index === 0 ? (event) => setTabSize(event.nativeEvent.layout) : undefined}
+          onMeasure={index === 0 ? setTabSize : undefined}
         />
       ))}
     </View>

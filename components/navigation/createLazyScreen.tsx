@@ -9,14 +9,20 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 const preloadFunctions: ((queryClient: QueryClient) => Promise<void>)[] = [];
 
+interface LazyScreenOptions {
+  /** Loads the code in the background after sign-in, for a screen that must open offline. */
+  preload?: boolean;
+  /** Shown while the code downloads. */
+  title?: string;
+}
+
 /**
- * Loads a screen's code when it first opens, or with `preload` in the background after sign-in, for a screen
- * that must open offline. React.lazy caches a failed download until the page reloads, whereas a query offers
- * Retry and resumes when the connection returns.
+ * Loads a screen's code when it first opens. React.lazy caches a failed download until the page reloads,
+ * whereas a query offers Retry and resumes when the connection returns.
  */
 export function createLazyScreen<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
-  { preload = false }: { preload?: boolean } = {},
+  { preload = false, title }: LazyScreenOptions = {},
 ): ComponentType<Props> {
   const options = {
     queryKey: ['screen', uniqueId()],
@@ -39,7 +45,7 @@ export function createLazyScreen<Props extends object>(
       );
     }
     return (
-      <Screen>
+      <Screen title={title}>
         <QueryPlaceholder query={query} />
       </Screen>
     );

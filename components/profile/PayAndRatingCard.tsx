@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
@@ -35,8 +35,7 @@ function PayAndRating({ workerId }: { workerId: string }): ReactElement {
 /** Fetches and shows nothing until asked, and hides again when the screen or the app is left. */
 export function PayAndRatingCard({ workerId }: { workerId: string }): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
-  // `useIsScreenVisible` renders as a transition, which a quick return skips.
-  useLeaveEffect(useIsFocused(), () => setIsRevealed(false));
+  useLeaveEffect(useNavigation().isFocused, () => setIsRevealed(false));
 
   const toggleLabel = isRevealed ? 'Hide' : 'Show';
   const toggle = (

@@ -2,10 +2,10 @@ import { useCallback, useDeferredValue, useState, type ReactElement, type ReactN
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/hooks/useLayout';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
+import { isScreenActive } from '@/utils/activeScreen';
 import { CenterBar } from './CenterBar';
 import { CenterPane, type CenterPaneProps } from './CenterPane';
 
@@ -34,7 +34,7 @@ export function SwirlFrame({ pane, children }: SwirlFrameProps): ReactElement {
   const paddingBottom = isPhone ? 0 : insets.bottom;
   const collapsePane = useCallback(() => setIsExpanded(false), []);
   useAndroidBack(placement === 'expanded', collapsePane);
-  useLeaveEffect(useIsScreenActive('Swirl'), collapsePane);
+  useLeaveEffect((state) => isScreenActive(state, 'Swirl'), collapsePane);
   // The dial starts its transition before the pane renders the new center.
   const deferredPane = useDeferredValue(pane);
 

@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import type { PanelFilters } from '@/domain/api/analyticsFilters';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
 import type { AnalyticsParams, SelectableProps } from '@/types/analytics';
+import { isScreenActive } from '@/utils/activeScreen';
 
 /** The list behind a figure. */
 export type AnalyticsList =
@@ -34,7 +34,7 @@ export function useAnalyticsSelection(params: AnalyticsParams): AnalyticsSelecti
   }
 
   const isShownInSwirl = useSwirlHighlightStore((state) => state.highlight !== null);
-  useLeaveEffect(useIsScreenActive('Analytics') || isShownInSwirl, clearSelection);
+  useLeaveEffect((state) => isScreenActive(state, 'Analytics') || isShownInSwirl, clearSelection);
 
   function getSelectableProps(figureList: AnalyticsList): SelectableProps {
     const filters = { orgUnit: params.orgUnit, period: params.period, ...figureList.filters };

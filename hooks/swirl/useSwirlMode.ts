@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { DataLens } from '@/domain/rules/lenses';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useLeaveEffect } from '@/hooks/useLeaveEffect';
 import { setSwirlHighlight, useSwirlHighlightStore, type SwirlHighlight } from '@/store/swirlHighlight';
+import { isScreenActive } from '@/utils/activeScreen';
 
 /** The empty selection is the People lens, today. */
 interface ModeSelection {
@@ -21,12 +21,18 @@ export function useSwirlMode(): SwirlMode {
   const [selection, setSelection] = useState<ModeSelection>({});
   const highlight = useSwirlHighlightStore((state) => state.highlight);
 
-  function selectMode(nextSelection: ModeSelection): void {
+  const selectMode = useCallback((nextSelection: ModeSelection) => {
     setSelection(nextSelection);
     setSwirlHighlight(null);
-  }
+  }, []);
 
-  useLeaveEffect(useIsScreenActive('Swirl'), () => selectMode({}));
+  useLeaveEffect(
+    (state) => isScreenActive(state, 'Swirl'),
+    () => selectMode({}),
+  );
 
-  return { ...(highlight ? {} : selection), highlight, selectMode };
+  return useMemo(
+    () => ({ ...(highlight ? {} : selection), highlight, selectMode }),
+    [selection, highlight, selectMode],
+  );
 }
