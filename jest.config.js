@@ -7,8 +7,8 @@ const TRANSFORMED_PACKAGES = ['nativewind', 'gifted-charts-core', '@shopify/flas
 // These files test logic that has no platform branch, so each runs under one preset, split to balance the
 // two processes. screens.test.tsx renders their screens under both.
 const IGNORED_TEST_FILES = {
-  ios: ['approvals', 'attention', 'dataHooks', 'home', 'inbox', 'offline'],
-  android: ['admin', 'analytics', 'feedbackAndNotes', 'idleSignOut', 'profile', 'signIn'],
+  ios: ['approvals', 'attention', 'dataHooks', 'home', 'inbox', 'offline', 'paramHistory'],
+  android: ['admin', 'analytics', 'feedbackAndNotes', 'idleSignOut', 'profile', 'signIn', 'stalePages'],
 };
 
 function createProject(platform) {

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -16,6 +17,7 @@ import type { Route, RouteInput, RouteOutput } from '@/domain/api/route';
 import { callRoute } from '@/lib/httpClient';
 import { buildQueryKey } from '@/lib/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/readCache';
+import { findReusablePage, removeDuplicateRows } from '@/lib/stalePages';
 
 const PREFETCH_STALE_TIME_MS = 30_000;
 
@@ -50,8 +52,9 @@ function useSharedQueryOptions(
   const navigation = useContext(NavigationContext);
   const refetchIfStale = useEffectEvent(() => {
     if (!enabled) return;
+    const queryHash = hashKey(queryKey);
     void queryClient.refetchQueries(
-      { queryKey, exact: true, predicate: (query) => query.isStaleByTime(timing.staleTime) },
+      { predicate: (query) => query.queryHash === queryHash && query.isStaleByTime(timing.staleTime) },
       { cancelRefetch: false },
     );
   });
@@ -81,6 +84,9 @@ export function useRouteQuery<R extends ReadRoute>(
 export type PagedQueryResult<Data> = UseInfiniteQueryResult<Data> & {
   /** For a list's `onEndReached`. It does nothing on the last page. */
   loadNextPage: () => void;
+  queryKey: QueryKey;
+  /** Requests one page, without caching it. */
+  fetchPage: (cursor?: string | null) => Promise<Page<unknown>>;
 };
 
 interface PagedReadOptions<Data> extends ReadOptions {
@@ -91,7 +97,7 @@ interface PagedReadOptions<Data> extends ReadOptions {
 function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
   return {
     ...pages[0],
-    items: pages.flatMap((page) => page.items),
+    items: removeDuplicateRows(pages).flatMap((page) => page.items),
     nextCursor: pages.at(-1)?.nextCursor ?? null,
   };
 }
@@ -99,7 +105,7 @@ function mergePages({ pages }: InfiniteData<Page<unknown>>): Page<unknown> {
 export function usePagedRouteQuery<R extends PagedRoute>(
   route: R,
   input: RouteInput<R> & { query: object },
-  { mergeFields, refetchInterval, ...options }: PagedReadOptions<RouteOutput<R>> = {},
+  { mergeFields, ...options }: PagedReadOptions<RouteOutput<R>> = {},
 ): PagedQueryResult<RouteOutput<R>> {
   const select = useCallback(
     (data: InfiniteData<Page<unknown>>) => ({
@@ -108,16 +114,20 @@ export function usePagedRouteQuery<R extends PagedRoute>(
     }),
     [mergeFields],
   );
+
+  function fetchPage(cursor?: string | null): Promise<Page<unknown>> {
+    return callRoute(route, { ...input, query: { ...input.query, cursor } }) as Promise<Page<unknown>>;
+  }
+
   const queryKey = [...buildQueryKey(route, input), 'pages'];
   const result = useInfiniteQuery({
     ...useSharedQueryOptions(queryKey, options),
     queryKey,
-    queryFn: ({ pageParam }) =>
-      callRoute(route, { ...input, query: { ...input.query, cursor: pageParam } }) as Promise<Page<unknown>>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    // A refetch requests every loaded page, so the interval scales to keep the average request rate constant.
-    refetchInterval: ({ state }) => refetchInterval && refetchInterval * (state.data?.pages.length ?? 1),
+    queryFn: ({ client, pageParam }) =>
+      (pageParam && findReusablePage(client, queryKey, pageParam.pageIndex)) ?? fetchPage(pageParam?.cursor),
+    initialPageParam: null as { cursor: string; pageIndex: number } | null,
+    getNextPageParam: ({ nextCursor }, pages) =>
+      nextCursor === null ? null : { cursor: nextCursor, pageIndex: pages.length },
     select,
   });
 
@@ -128,7 +138,7 @@ export function usePagedRouteQuery<R extends PagedRoute>(
     await result.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { ...(result as UseInfiniteQueryResult<RouteOutput<R>>), loadNextPage };
+  return { ...(result as UseInfiniteQueryResult<RouteOutput<R>>), loadNextPage, queryKey, fetchPage };
 }
 
 /** Returns a function that loads what `useRouteQuery` will show for the same route and input. */

@@ -9,6 +9,7 @@ import { useRefresh, type RefreshHandler } from '@/hooks/useRefresh';
 
 // The list extends as far to each side as a ListRow's tint, which it would otherwise clip.
 const GUTTER_CLASS = 'px-2.5';
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 export interface PagedListProps<Item> {
   /** Undefined until the first page has loaded. */
@@ -27,6 +28,7 @@ export interface PagedListProps<Item> {
   hasMore?: boolean;
   loadingMore?: boolean;
   onLoadMore?: () => void;
+  onFirstVisibleRowChange?: (rowIndex: number) => void;
   /** Pull-to-refresh on devices. Pass it to Screen too, for the browser's button. */
   onRefresh?: RefreshHandler;
 }
@@ -45,6 +47,7 @@ export function PagedList<Item>({
   hasMore = false,
   loadingMore = false,
   onLoadMore,
+  onFirstVisibleRowChange,
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const { FlashList } = useDeferredLibraries();
@@ -87,6 +90,10 @@ export function PagedList<Item>({
           if (hasMore && !loadingMore && !error) onLoadMore?.();
         }}
         onEndReachedThreshold={1}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+          if (firstItem) onFirstVisibleRowChange?.(firstItem.index ?? 0);
+        }}
         refreshing={isRefreshing}
         onRefresh={onRefresh && startRefresh}
         // The default would keep a row that was added at the top out of view.

@@ -3,10 +3,12 @@ import { PagedList, type PagedListProps } from '@/components/list/PagedList';
 import type { Page } from '@/domain/api/pagination';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PagedQueryResult } from '@/hooks/useRouteQuery';
+import { useStalePageRefetch } from '@/hooks/useStalePageRefetch';
 import { getErrorMessage } from '@/lib/apiError';
 import { QueryPlaceholder } from './QueryContent';
 
-type QueryStateProp = 'items' | 'error' | 'onRetry' | 'hasMore' | 'loadingMore' | 'onLoadMore';
+type QueryStateProp =
+  'items' | 'error' | 'onRetry' | 'hasMore' | 'loadingMore' | 'onLoadMore' | 'onFirstVisibleRowChange';
 
 interface QueryListProps<Item> extends Omit<PagedListProps<Item>, QueryStateProp> {
   query: PagedQueryResult<Page<Item>>;
@@ -15,6 +17,7 @@ interface QueryListProps<Item> extends Omit<PagedListProps<Item>, QueryStateProp
 /** A PagedList that takes its rows, its paging and its states from `usePagedRouteQuery`. */
 export function QueryList<Item>({ query, empty, ...listProps }: QueryListProps<Item>): ReactElement {
   const isOnline = useIsOnline();
+  const setFirstVisibleRow = useStalePageRefetch(query);
   return (
     <PagedList
       {...listProps}
@@ -25,6 +28,7 @@ export function QueryList<Item>({ query, empty, ...listProps }: QueryListProps<I
       hasMore={query.hasNextPage}
       loadingMore={query.isFetchingNextPage}
       onLoadMore={query.loadNextPage}
+      onFirstVisibleRowChange={setFirstVisibleRow}
     />
   );
 }

@@ -47,7 +47,7 @@ export function useUpdateInboxItem(): RouteMutation<typeof updateInboxItem> {
   return useRouteMutation(updateInboxItem, {
     invalidates: [getInboxSummary],
     onError: invalidateLists,
-    // The row is updated in the cache, since a refetch requests every loaded page.
+    // The row is updated in the cache, which saves a refetch.
     onSuccess(savedItem, { body }) {
       updateCachedItems<InboxItem>(queryClient, listInboxItems, (items) =>
         items.map((item) => (item.id === savedItem.id ? savedItem : item)).filter((item) => !item.dismissed),

@@ -21,11 +21,9 @@ import { useToday } from '@/hooks/useToday';
 import * as deferredLibraries from '@/lib/deferredLibraries';
 import { ForbiddenError, RuleError } from '@/server/platform/errors';
 import { delayNextResponse, dropNextResponse, fakeApi, listRequests, setConnected } from './support/network';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, returnToForeground } from './support/renderApp';
 
 jest.mock('@/app/home');
-
-const REFETCH_INTERVAL_MS = 70_000;
 
 const sharedFields = { path: '/planets', summary: 'A route for these tests', access: 'employee' } as const;
 const listRoute = defineRoute({
@@ -41,11 +39,7 @@ const createRoute = defineRoute({
 });
 
 function PlanetsScreen() {
-  const query = usePagedRouteQuery(
-    listRoute,
-    { query: { limit: 2 } },
-    { refetchInterval: REFETCH_INTERVAL_MS },
-  );
+  const query = usePagedRouteQuery(listRoute, { query: { limit: 2 } });
   const mutation = useRouteMutation(createRoute, { invalidates: [listRoute] });
   const { clientId } = useClientId();
   const form = useSchemaForm(createRoute.body, { name: '' });
@@ -118,15 +112,6 @@ describe('reads', () => {
     expect(await screen.findByText('Earth')).toBeOnTheScreen();
   });
 
-  test("a list's refetch interval scales with its loaded page count", async () => {
-    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-    planets = ['Mercury', 'Venus', 'Earth'];
-    await renderApp({ as: 'employee' });
-    await screen.findByText('Earth');
-    expect(setIntervalSpy).toHaveBeenCalledWith(expect.any(Function), 2 * REFETCH_INTERVAL_MS);
-    setIntervalSpy.mockRestore();
-  });
-
   test('a failed read loads on Retry', async () => {
     dropNextResponse(listRoute);
     dropNextResponse(listRoute);
@@ -151,6 +136,27 @@ describe('reads', () => {
     await pressControl('Home', 'tab');
     expect(await screen.findByText('Venus')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mars');
+  });
+
+  test('a screen whose data is unchanged does not render when it is hidden and shown again', async () => {
+    jest.mocked(HomeScreen).mockImplementation(function FirstPlanetScreen() {
+      return <Text>{useRouteQuery(listRoute, { query: {} }).data?.items[0]}</Text>;
+    });
+    await renderApp({ as: 'employee' });
+    await screen.findByText('Mercury');
+    jest.mocked(HomeScreen).mockClear();
+    await pressControl('Settings', 'tab');
+    await pressControl('Home', 'tab');
+    await waitFor(() => expect(listRequests(listRoute)).toHaveLength(2));
+    expect(HomeScreen).not.toHaveBeenCalled();
+  });
+
+  test('a hidden screen does not refetch when the app returns to the foreground', async () => {
+    await renderApp({ as: 'employee' });
+    await screen.findByText('Mercury');
+    await pressControl('Settings', 'tab');
+    await returnToForeground();
+    expect(listRequests(listRoute)).toHaveLength(1);
   });
 });
 
