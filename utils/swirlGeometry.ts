@@ -21,6 +21,8 @@ export interface NodeGeometry {
   label?: Box;
   /** Without room for a badge, the count goes inside the disc. */
   badge?: Box;
+  /** Multiplies the size of every label on the dial. Text inside a disc or badge keeps its size. */
+  textScale: number;
 }
 
 export type HubGeometry = Record<'centerDisc' | 'centerLabel' | 'managerDisc' | 'managerLabel', Box>;
@@ -49,6 +51,8 @@ const CANVAS_MARGIN = 3;
 const MIN_GAP = 1;
 const MAX_RING_RADIUS = 340;
 const MAX_DETENT_ANGLE = 30;
+const MAX_TEXT_SCALE = 1.5;
+const TEXT_SCALE_STEP = 0.1;
 const READOUT_SIZE: Size = { width: 300, height: 44 };
 
 function createCircle(y: number, diameter: number): Box {
@@ -77,14 +81,42 @@ function createHub(
 
 function createNode(labelContent: LabelContent, discSize: number, labelWidth = 0): NodeGeometry {
   const disc = createCircle(0, discSize);
-  if (labelContent === 'none') return { labelContent, disc };
+  if (labelContent === 'none') return { labelContent, disc, textScale: 1 };
   const heights = { nameAndRole: 32, fullName: 2 * LABEL_LINE_HEIGHT, shortName: LABEL_LINE_HEIGHT };
-  return { labelContent, disc, label: createLabelBelow(disc, labelWidth, heights[labelContent]) };
+  return {
+    labelContent,
+    disc,
+    label: createLabelBelow(disc, labelWidth, heights[labelContent]),
+    textScale: 1,
+  };
 }
 
 function addBadge(node: NodeGeometry): NodeGeometry {
   const offset = Math.round(node.disc.width * 0.4);
   return { ...node, badge: { x: offset, y: -offset, width: 36, height: 20, cornerRadius: 10 } };
+}
+
+function scaleLabel(disc: Box, { width, height }: Size, textScale: number): Box {
+  return createLabelBelow(disc, width * textScale, height * textScale);
+}
+
+function scaleNodeLabel(node: NodeGeometry, textScale: number): NodeGeometry {
+  const { disc, label } = node;
+  return { ...node, textScale, label: label && scaleLabel(disc, label, textScale) };
+}
+
+function scaleHubLabels(
+  { centerDisc, centerLabel, managerDisc, managerLabel }: HubGeometry,
+  textScale: number,
+): HubGeometry {
+  // The manager moves up to keep its label clear of the center.
+  const raisedDisc = { ...managerDisc, y: managerDisc.y - managerLabel.height * (textScale - 1) };
+  return {
+    centerDisc,
+    centerLabel: scaleLabel(centerDisc, centerLabel, textScale),
+    managerDisc: raisedDisc,
+    managerLabel: scaleLabel(raisedDisc, managerLabel, textScale),
+  };
 }
 
 const SMALLEST_HUB = createHub(76, 40, -78, 156);
@@ -138,7 +170,7 @@ function canHoldTwoRings({ width, height }: Size): boolean {
 function arrangeRing(canvas: Size, nodeCount: number, node: NodeGeometry, hub: HubGeometry): SwirlGeometry {
   const boxes = listNodeBoxes(node);
   const hasReadout = node.labelContent === 'none';
-  const readoutHeight = hasReadout ? READOUT_SIZE.height : 0;
+  const readoutHeight = hasReadout ? READOUT_SIZE.height * node.textScale : 0;
   const hasDotRing = canHoldTwoRings(canvas);
   const dotOffset = measureClearance(boxes, [createCircle(0, DOT_SIZE)]);
   const dotExtent = hasDotRing ? dotOffset + DOT_SIZE / 2 : 0;
@@ -150,14 +182,16 @@ function arrangeRing(canvas: Size, nodeCount: number, node: NodeGeometry, hub: H
     (canvas.height - readoutHeight) / 2 - CANVAS_MARGIN - extentY,
   );
   const topExtent = ringRadius + extentY + readoutHeight + CANVAS_MARGIN;
-  const readoutY = -(ringRadius + extentY + MIN_GAP + READOUT_SIZE.height / 2);
+  const readoutY = -(ringRadius + extentY + MIN_GAP + readoutHeight / 2);
   const stepAngle = 360 / Math.max(1, nodeCount);
   return {
     hub,
     node,
     ringRadius,
     dotRingRadius: hasDotRing ? ringRadius + dotOffset : null,
-    readout: hasReadout ? { ...READOUT_SIZE, x: 0, y: readoutY, cornerRadius: 0 } : null,
+    readout: hasReadout
+      ? { ...READOUT_SIZE, height: readoutHeight, x: 0, y: readoutY, cornerRadius: 0 }
+      : null,
     topInset: Math.max(0, 2 * topExtent - canvas.height),
     firstAngle: hasReadout ? 0 : stepAngle / 2,
     stepAngle,
@@ -174,14 +208,27 @@ function isCollisionFree({ hub, node, ringRadius, stepAngle }: SwirlGeometry): b
   );
 }
 
-/** The most detailed layout in which nothing collides at any rotation. `canvas` is at least MIN_CANVAS_SIZE. */
-export function calculateSwirlGeometry(canvas: Size, nodeCount: number): SwirlGeometry {
-  const hubs = canHoldTwoRings(canvas) ? TWO_RING_HUBS : ONE_RING_HUBS;
-  return (
-    NODE_CANDIDATES.flatMap((node) => hubs.map((hub) => arrangeRing(canvas, nodeCount, node, hub))).find(
-      isCollisionFree,
-    ) ?? arrangeRing(canvas, nodeCount, SMALLEST_NODE, SMALLEST_HUB)
+function findFittingGeometry(canvas: Size, nodeCount: number, textScale: number): SwirlGeometry | undefined {
+  const hubs = (canHoldTwoRings(canvas) ? TWO_RING_HUBS : ONE_RING_HUBS).map((hub) =>
+    scaleHubLabels(hub, textScale),
   );
+  return NODE_CANDIDATES.map((node) => scaleNodeLabel(node, textScale))
+    .flatMap((node) => hubs.map((hub) => arrangeRing(canvas, nodeCount, node, hub)))
+    .find(isCollisionFree);
+}
+
+/**
+ * The most detailed layout in which nothing collides at any rotation. `canvas` is at least MIN_CANVAS_SIZE.
+ * Labels grow towards `textScale`, up to MAX_TEXT_SCALE, as far as the reports can keep theirs.
+ */
+export function calculateSwirlGeometry(canvas: Size, nodeCount: number, textScale = 1): SwirlGeometry {
+  const defaultGeometry =
+    findFittingGeometry(canvas, nodeCount, 1) ?? arrangeRing(canvas, nodeCount, SMALLEST_NODE, SMALLEST_HUB);
+  for (let scale = Math.min(textScale, MAX_TEXT_SCALE); scale > 1; scale -= TEXT_SCALE_STEP) {
+    const geometry = findFittingGeometry(canvas, nodeCount, scale);
+    if (geometry && (geometry.node.label || !defaultGeometry.node.label)) return geometry;
+  }
+  return defaultGeometry;
 }
 
 export function getNodeAngle({ firstAngle, stepAngle }: SwirlGeometry, index: number): number {

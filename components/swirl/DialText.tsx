@@ -7,18 +7,27 @@ interface DialTextProps {
   children: string;
   fontSize: number;
   lineHeight?: number;
+  /** The geometry's `textScale`, for a label. */
+  scale?: number;
   color: string;
   weight?: keyof typeof FONT_CLASSES;
 }
 
-/** One line at a fixed size, which the geometry relies on. The list view follows the user's text size. */
-export function DialText({ children, weight = 'regular', ...style }: DialTextProps): ReactElement {
+/** One line, which the system does not scale: the geometry decides how much of the user's text size fits. */
+export function DialText({
+  children,
+  fontSize,
+  lineHeight,
+  scale = 1,
+  color,
+  weight = 'regular',
+}: DialTextProps): ReactElement {
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={1}
       className={`max-w-full text-center ${FONT_CLASSES[weight]}`}
-      style={style}
+      style={{ color, fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale }}
     >
       {children}
     </Text>

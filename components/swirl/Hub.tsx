@@ -45,20 +45,14 @@ function ManagerArc({ radius }: { radius: number }): ReactElement {
 interface HubProps {
   view: SwirlView;
   hub: HubGeometry;
+  textScale: number;
   motion: RingMotion;
   isCenterHighlighted: boolean;
   actions: NodeActions;
 }
 
 /** The part of the dial that does not turn: the center, and its manager on the inner arc. */
-export function Hub({
-  view,
-  hub,
-  motion,
-  isCenterHighlighted,
-
-  actions,
-}: HubProps): ReactElement {
+export function Hub({ view, hub, textScale, motion, isCenterHighlighted, actions }: HubProps): ReactElement {
   const palette = usePalette();
   const { tenant } = useSignedInWorker();
   const { centerDisc, centerLabel, managerDisc, managerLabel } = hub;
@@ -94,6 +88,7 @@ export function Hub({
                 <DialText
                   fontSize={isLarge ? 12 : 11}
                   lineHeight={managerLabel.height}
+                  scale={textScale}
                   color={palette.foreground}
                 >
                   {managerName}
@@ -102,18 +97,27 @@ export function Hub({
             </>
           )}
           <View className="justify-end" style={getBoxStyle(centerLabel)}>
-            <DialText weight="bold" fontSize={isLarge ? 18 : 15} lineHeight={23} color={palette.foreground}>
+            <DialText
+              weight="bold"
+              fontSize={isLarge ? 18 : 15}
+              lineHeight={23}
+              scale={textScale}
+              color={palette.foreground}
+            >
               {title}
             </DialText>
-            <DialText fontSize={12} lineHeight={17} color={palette.muted}>
+            <DialText fontSize={12} lineHeight={17} scale={textScale} color={palette.muted}>
               {subtitle}
             </DialText>
           </View>
         </View>
         {view.total === 0 && (
-          <View className="items-center" style={getBoxStyle({ ...centerLabel, y: centerLabel.y + 58 })}>
+          <View
+            className="items-center"
+            style={getBoxStyle({ ...centerLabel, y: centerLabel.y + 58 * textScale })}
+          >
             <View className="rounded-full border border-border bg-card px-3 py-1">
-              <DialText fontSize={13} color={palette.muted}>
+              <DialText fontSize={13} scale={textScale} color={palette.muted}>
                 No direct reports
               </DialText>
             </View>

@@ -45,10 +45,10 @@ function ReportLabel({
     <View className="items-center" style={getBoxStyle(node.label)}>
       {node.labelContent === 'nameAndRole' ? (
         <>
-          <DialText fontSize={12} lineHeight={17} color={color}>
+          <DialText fontSize={12} lineHeight={17} scale={node.textScale} color={color}>
             {formatFullName(worker)}
           </DialText>
-          <DialText fontSize={11} lineHeight={15} color={palette.placeholder}>
+          <DialText fontSize={11} lineHeight={15} scale={node.textScale} color={palette.placeholder}>
             {describeRole(worker, centerOrgUnitId)}
           </DialText>
         </>
@@ -58,6 +58,7 @@ function ReportLabel({
             key={index}
             fontSize={line.length > 8 ? 10 : 11}
             lineHeight={LABEL_LINE_HEIGHT}
+            scale={node.textScale}
             color={color}
           >
             {line}

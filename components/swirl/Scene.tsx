@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { SwirlView } from '@/domain/api/swirl';
+import { useTextScale } from '@/hooks/useTextScaledLength';
 import { convertPolarToPoint } from '@/utils/dial';
 import type { RingEntry } from '@/utils/ringEntries';
 import { calculateSwirlGeometry, getNodeAngle, type Size } from '@/utils/swirlGeometry';
@@ -48,7 +49,12 @@ export const Scene = memo(function Scene({
   anchor,
   actions,
 }: SceneProps): ReactElement {
-  const geometry = useMemo(() => calculateSwirlGeometry(canvas, entries.length), [canvas, entries.length]);
+  const userTextScale = useTextScale();
+  const geometry = useMemo(
+    () => calculateSwirlGeometry(canvas, entries.length, userTextScale),
+    [canvas, entries.length, userTextScale],
+  );
+  const { textScale } = geometry.node;
   const dial = useDial(
     { width: canvas.width, height: canvas.height - geometry.topInset },
     geometry.detentAngle,
@@ -96,7 +102,7 @@ export const Scene = memo(function Scene({
         >
           <Orbits entries={entries} geometry={geometry} motion={motion} />
           {geometry.readout && !isLeaving && (
-            <Readout entries={entries} box={geometry.readout} rotation={rotation} />
+            <Readout entries={entries} box={geometry.readout} textScale={textScale} rotation={rotation} />
           )}
           <ReportRing
             entries={entries}
@@ -110,6 +116,7 @@ export const Scene = memo(function Scene({
             <Hub
               view={view}
               hub={geometry.hub}
+              textScale={textScale}
               motion={motion}
               isCenterHighlighted={isCenterHighlighted}
               actions={guardedActions}

@@ -13,7 +13,7 @@ import { TimeTravelSlider } from './TimeTravelSlider';
 // At the default text size. Below it, the toggles lose their labels and the hint is shorter.
 const MIN_WIDTH_FOR_LABELS = 640;
 
-/** At a fixed size like the dial's labels, so that large text leaves the dial its room. */
+/** At a fixed size, so that large text leaves the dial its room. */
 function GestureHint({ isNarrow }: { isNarrow: boolean }): ReactElement {
   return (
     <Text allowFontScaling={false} className="max-w-full text-center font-body text-[12px] text-muted">

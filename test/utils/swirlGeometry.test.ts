@@ -30,10 +30,11 @@ const canvasArbitrary = fc.oneof(
   }),
 );
 const rotationArbitrary = fc.integer({ min: 0, max: 3599 }).map((tenths) => tenths / 10);
+const textScaleArbitrary = fc.constantFrom(1, 1.15, 2);
 
 /** Every box on the canvas, in one group per node, per node's dots and per part of the hub. */
-function listBoxGroups(canvas, nodeCount: number, rotation: number): Box[][] {
-  const geometry = calculateSwirlGeometry(canvas, nodeCount);
+function listBoxGroups(canvas, nodeCount: number, rotation: number, textScale: number): Box[][] {
+  const geometry = calculateSwirlGeometry(canvas, nodeCount, textScale);
   const nodeGroups = range(nodeCount).map((index) => {
     const { x, y } = convertPolarToPoint(getNodeAngle(geometry, index) + rotation, geometry.ringRadius);
     return listNodeBoxes(geometry.node).map((box) => ({ ...box, x: box.x + x, y: box.y + y }));
@@ -62,9 +63,9 @@ function areOverlapping(first: Box, second: Box) {
 describe('ring geometry', () => {
   test('no disc, label, badge or dot overlaps another at any rotation', () => {
     fc.assert(
-      fc.property(canvasArbitrary, rotationArbitrary, (canvas, rotation) => {
+      fc.property(canvasArbitrary, rotationArbitrary, textScaleArbitrary, (canvas, rotation, textScale) => {
         for (const nodeCount of NODE_COUNTS) {
-          const groups = listBoxGroups(canvas, nodeCount, rotation);
+          const groups = listBoxGroups(canvas, nodeCount, rotation, textScale);
           const overlappingBoxes = groups.flatMap((group, index) => {
             const laterBoxes = groups.slice(index + 1).flat();
             return group.filter((box) => laterBoxes.some((other) => areOverlapping(box, other)));
@@ -78,8 +79,10 @@ describe('ring geometry', () => {
 
   test('nothing leaves the canvas at any rotation', () => {
     fc.assert(
-      fc.property(canvasArbitrary, rotationArbitrary, (canvas, rotation) => {
-        const boxes = NODE_COUNTS.flatMap((nodeCount) => listBoxGroups(canvas, nodeCount, rotation).flat());
+      fc.property(canvasArbitrary, rotationArbitrary, textScaleArbitrary, (canvas, rotation, textScale) => {
+        const boxes = NODE_COUNTS.flatMap((nodeCount) =>
+          listBoxGroups(canvas, nodeCount, rotation, textScale).flat(),
+        );
         const clippedBoxes = boxes.filter(
           ({ x, y, width, height }) =>
             2 * Math.abs(x) + width > canvas.width || 2 * Math.abs(y) + height > canvas.height,
@@ -97,6 +100,21 @@ describe('ring geometry', () => {
         dotRingRadius: expect.any(Number),
       });
     }
+  });
+
+  test.each([
+    [0.85, 1],
+    [1.3, 1.3],
+    [3, 1.5],
+  ])('a text size of %f scales the labels of a large canvas by %f', (textScale, expectedScale) => {
+    const { node } = calculateSwirlGeometry({ width: 1000, height: 900 }, 6, textScale);
+    expect(node.textScale).toBe(expectedScale);
+  });
+
+  test.each([LANDSCAPE, PHONE])('large text removes no labels from a canvas of %o', (canvas) => {
+    const listLabeledCounts = (textScale) =>
+      NODE_COUNTS.filter((nodeCount) => calculateSwirlGeometry(canvas, nodeCount, textScale).node.label);
+    expect(listLabeledCounts(2)).toEqual(listLabeledCounts(1));
   });
 
   test('a phone has one ring', () => {
