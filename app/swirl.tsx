@@ -63,11 +63,7 @@ export function SwirlScreen(screenProps: TabScreenProps<'Swirl'>): ReactElement 
         </View>
         {!shownView && <SwirlPlaceholder query={query} isTenantEmpty={isTenantEmpty} />}
         {shownView && isListShown && (
-          <ReportList
-            key={`${shownView.center?.id}:${shownView.page}`}
-            entries={overlay.entries}
-            actions={actions}
-          />
+          <ReportList view={shownView} entries={overlay.entries} actions={actions} />
         )}
         {shownView && !isListShown && (
           <SwirlCanvas

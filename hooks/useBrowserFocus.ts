@@ -2,6 +2,10 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 
+function isFocusLost(): boolean {
+  return Platform.OS === 'web' && document.activeElement === document.body;
+}
+
 /** Focuses the referenced view when it mounts. */
 export function useInitialFocus(isEnabled = true): RefObject<View | null> {
   const ref = useRef<View>(null);
@@ -40,9 +44,47 @@ export function useFocusAfterRemoval(rowCount: number): RefObject<View | null> {
   const ref = useRef<View>(null);
   const previousRowCount = useRef(rowCount);
   useEffect(() => {
-    const isFocusLost = Platform.OS === 'web' && document.activeElement === document.body;
-    if (isFocusLost && rowCount < previousRowCount.current) ref.current?.focus();
+    if (isFocusLost() && rowCount < previousRowCount.current) ref.current?.focus();
     previousRowCount.current = rowCount;
   }, [rowCount]);
+  return ref;
+}
+
+/** Focuses the referenced view when `contentKey` changes and the focus was lost with the previous content. */
+export function useFocusAfterReplacement(contentKey: string): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  const previousKey = useRef(contentKey);
+  useEffect(() => {
+    if (isFocusLost() && contentKey !== previousKey.current) ref.current?.focus();
+    previousKey.current = contentKey;
+  }, [contentKey]);
+  return ref;
+}
+
+/**
+ * When the referenced view is uncovered and the focus was lost with its cover, focuses the control in it that
+ * last had the focus, or else its first control.
+ */
+export function useFocusAfterUncovering(isCovered: boolean): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  const lastControl = useRef<HTMLElement>(null);
+  const wasCovered = useRef(isCovered);
+  useEffect(() => {
+    const element = ref.current;
+    const shouldRestore = wasCovered.current && isFocusLost();
+    wasCovered.current = isCovered;
+    if (Platform.OS !== 'web' || isCovered || !(element instanceof HTMLElement)) return undefined;
+    if (shouldRestore) {
+      const control = lastControl.current?.isConnected
+        ? lastControl.current
+        : element.querySelector<HTMLElement>('[tabindex="0"]');
+      control?.focus({ preventScroll: true });
+    }
+    const recordControl = ({ target }: FocusEvent): void => {
+      if (target instanceof HTMLElement) lastControl.current = target;
+    };
+    element.addEventListener('focusin', recordControl);
+    return () => element.removeEventListener('focusin', recordControl);
+  }, [isCovered]);
   return ref;
 }

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useFocusAfterUncovering } from '@/hooks/useBrowserFocus';
 import { useLayout } from '@/hooks/useLayout';
 
 const TABLET_WIDTH_CLASSES = {
@@ -35,6 +36,7 @@ export function SplitView({
   const isListCovered = isPhone && Boolean(detail);
   const widthClasses = TABLET_WIDTH_CLASSES[narrowSide];
   useAndroidBack(isListCovered, onCloseDetail);
+  const listRef = useFocusAfterUncovering(isListCovered);
 
   // The list's search field would keep the keyboard open over the detail.
   useLayoutEffect(() => {
@@ -44,6 +46,7 @@ export function SplitView({
   return (
     <View className="flex-1 flex-row gap-4">
       <View
+        ref={listRef}
         aria-hidden={isListCovered}
         className={`gap-3 ${isPhone ? 'flex-1' : widthClasses.list} ${isListCovered ? 'opacity-0 web:invisible' : ''}`}
       >

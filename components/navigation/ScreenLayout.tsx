@@ -3,6 +3,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useContext, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { SignedInWorkerContext } from '@/context/SignedInWorkerContext';
+import { useFocusAfterUncovering } from '@/hooks/useBrowserFocus';
 import type { ScreenName } from '@/types/navigation';
 import { canOpenScreen } from '@/utils/screenAccess';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -40,9 +41,11 @@ function GuardedScreen({ route, children }: ScreenLayoutProps): ReactElement {
 
 function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   const isFocused = useIsFocused();
+  const ref = useFocusAfterUncovering(!isFocused);
   return (
     // A browser only stacks a hidden screen behind the active one, where its controls could still take the focus.
     <View
+      ref={ref}
       // The navigator toggles `pointer-events`, which every element of the screen would inherit.
       className={`flex-1 web:pointer-events-auto ${isFocused ? '' : HIDDEN_SCREEN_CLASSES}`}
       // A tap that no control takes closes the keyboard, for which an iPhone has no key.

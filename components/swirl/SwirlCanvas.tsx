@@ -8,7 +8,7 @@ import { MIN_CANVAS_SIZE, type Size } from '@/utils/swirlGeometry';
 import { getCenteredSquareStyle } from './boxStyles';
 import type { NodeActions } from './nodePress';
 import { Scene, type SceneContent } from './Scene';
-import { useOutgoingValue, type DiscPose } from './transitions';
+import { getRingKey, useOutgoingValue, type DiscPose } from './transitions';
 
 function Glow({ size }: { size: number }): ReactElement {
   const { chartPrimary } = usePalette();
@@ -27,10 +27,6 @@ function Glow({ size }: { size: number }): ReactElement {
       </Svg>
     </View>
   );
-}
-
-function getSceneKey({ view }: SceneContent): string {
-  return `${view.center?.id}:${view.page}`;
 }
 
 interface ScaledCanvas extends Size {
@@ -57,7 +53,7 @@ export const SwirlCanvas = memo(function SwirlCanvas({
     () => ({ view, entries, isCenterHighlighted }),
     [view, entries, isCenterHighlighted],
   );
-  const outgoing = useOutgoingValue(currentContent, getSceneKey(currentContent));
+  const outgoing = useOutgoingValue(currentContent, getRingKey(view));
 
   return (
     <View role="region" aria-label="Org chart" className="flex-1 overflow-hidden" onLayout={onLayout}>
@@ -74,7 +70,7 @@ export const SwirlCanvas = memo(function SwirlCanvas({
           <Glow size={Math.min(canvas.width, canvas.height)} />
           {(outgoing ? [outgoing, currentContent] : [currentContent]).map((content) => (
             <Scene
-              key={getSceneKey(content)}
+              key={getRingKey(content.view)}
               {...content}
               canvas={canvas}
               otherView={content === currentContent ? outgoing?.view : view}

@@ -14,6 +14,11 @@ export interface DiscPose extends Point {
   size: number;
 }
 
+/** Identifies one page of one center's ring. */
+export function getRingKey(view: SwirlView): string {
+  return `${view.center?.id}:${view.page}`;
+}
+
 export function getViewRelation(view: SwirlView, otherView: SwirlView | undefined): ViewRelation {
   if (!otherView) return 'unrelated';
   if (view.center?.id === otherView.center?.id)
