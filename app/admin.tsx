@@ -15,6 +15,7 @@ import { TimeOffTypesSection } from '@/components/admin/timeOffTypes/TimeOffType
 import { WorkersSection } from '@/components/admin/workers/WorkersSection';
 import { renderScreenLayout, STACK_SCREEN_OPTIONS } from '@/components/navigation/ScreenLayout';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
+import { addParamHistory } from '@/lib/paramHistory';
 import type { AdminSectionName, AdminSectionParams, AdminStackParamList } from '@/types/admin';
 import { NotFoundScreen } from './notFound';
 
@@ -59,6 +60,7 @@ export function AdminScreen(): ReactElement {
     <Stack.Navigator
       screenOptions={{ ...STACK_SCREEN_OPTIONS, title: 'Admin' }}
       screenLayout={renderScreenLayout}
+      UNSTABLE_router={addParamHistory}
     >
       <Stack.Screen name="AdminOverview" component={Overview} />
       <Stack.Screen name="AdminSection" component={AdminSectionScreen} />

@@ -19,6 +19,7 @@ import { useDecisions, usePendingApprovals } from '@/hooks/inbox/approvals';
 import { useInboxCounts } from '@/hooks/inbox/items';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
+import { pushParam } from '@/lib/paramHistory';
 import type { TabScreenProps } from '@/types/navigation';
 
 const SEGMENT_LABELS: Record<NotificationCategory, string> = {
@@ -51,7 +52,9 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   });
 
   function openRequest(requestId: string | undefined): void {
-    navigation.setParams({ requestId });
+    // On a phone the request covers the list, so Back closes it.
+    if (isPhone && requestId) navigation.dispatch(pushParam('requestId', requestId));
+    else navigation.setParams({ requestId });
   }
 
   const decisions = useDecisions((decidedIds) => {

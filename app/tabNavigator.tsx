@@ -5,6 +5,7 @@ import { createLazyScreen, useScreenPreloading } from '@/components/navigation/c
 import { renderScreenLayout } from '@/components/navigation/ScreenLayout';
 import { TABS } from '@/components/navigation/tabs';
 import { useLayout } from '@/hooks/useLayout';
+import { addParamHistory } from '@/lib/paramHistory';
 import type { TabName, TabParamList } from '@/types/navigation';
 import { HomeScreen } from './home';
 
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={addParamHistory}
       // On tablets, AppFrame draws a rail that also stays beside pushed screens.
       tabBar={({ state }) => isPhone && <BottomBar activeTab={state.routeNames[state.index] as TabName} />}
       screenLayout={renderScreenLayout}

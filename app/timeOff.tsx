@@ -18,6 +18,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { useToday } from '@/hooks/useToday';
+import { pushParam } from '@/lib/paramHistory';
 import type { TabScreenProps } from '@/types/navigation';
 
 export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>): ReactElement {
@@ -31,10 +32,6 @@ export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>):
     yearField.safeParse(Number(route.params?.year)).data ?? getYear(linkedRequest.data?.startDate ?? today);
   const balances = useBalances(year);
   const requests = useRequests(year);
-
-  function setOpenRequest(id: string | undefined): void {
-    navigation.setParams({ year: String(year), requestId: id });
-  }
 
   const actions = (
     <View className="max-w-full flex-row flex-wrap items-start gap-2">
@@ -65,7 +62,7 @@ export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>):
             query={requests}
             year={year}
             emptyMessage="Time off that you request shows here."
-            onOpenRequest={setOpenRequest}
+            onOpenRequest={(id) => navigation.dispatch(pushParam('requestId', id))}
           />
         </SectionCard>
         {(requests.data || requests.isLoading) && (
@@ -77,7 +74,7 @@ export function TimeOffScreen({ navigation, route }: TabScreenProps<'TimeOff'>):
           key={requestId}
           request={requests.data?.items.find(({ id }) => id === requestId) ?? linkedRequest.data}
           placeholder={<QueryPlaceholder query={linkedRequest} />}
-          onClose={() => setOpenRequest(undefined)}
+          onClose={() => navigation.setParams({ year: String(year), requestId: undefined })}
         />
       ) : null}
     </Screen>

@@ -7,6 +7,7 @@ import { countRingPages } from '@/domain/rules/swirl';
 import { useRoutePrefetch, useRouteQuery } from '@/hooks/useRouteQuery';
 import { useSignedInWorker } from '@/hooks/useSignedInWorker';
 import { hasErrorStatus } from '@/lib/apiError';
+import { pushParam } from '@/lib/paramHistory';
 import { buildQueryKey } from '@/lib/queryClient';
 import type { TabScreenProps } from '@/types/navigation';
 import { showToast } from '@/utils/toast';
@@ -91,7 +92,7 @@ export function useSwirlNavigation(
   }, [isCenterMissing, navigation]);
 
   const setCenter = useCallback<CenterHandler>(
-    (nextCenterId) => navigation.setParams({ center: nextCenterId ?? TENANT_CENTER }),
+    (nextCenterId) => navigation.dispatch(pushParam('center', nextCenterId ?? TENANT_CENTER)),
     [navigation],
   );
 

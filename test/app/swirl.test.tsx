@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import range from 'lodash/range';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { lensRoutes } from '@/domain/api/lenses';
 import { swirlRoutes } from '@/domain/api/swirl';
@@ -72,6 +73,16 @@ describe('moving through the org chart', () => {
     expect(await findCenter('Mona')).toBeOnTheScreen();
   });
 
+  if (Platform.OS === 'android') {
+    test("Android's back button returns to the previous center", async () => {
+      await renderSwirl();
+      await pressControl('Emil Example, Analyst');
+      await findCenter('Emil');
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(await findCenter('Mona')).toBeOnTheScreen();
+    });
+  }
+
   test('a search result becomes the center', async () => {
     await renderSwirl();
     await fillField('Search by name', 'dor');
@@ -118,6 +129,12 @@ test('a last name that also repeats does not replace the first name', async () =
   addReport('Katrin', { lastName: 'Example' });
   await renderSwirl();
   expect(await screen.findByText('Katrin')).toBeOnTheScreen();
+});
+
+test("the dial's labels follow the system's text size", async () => {
+  await renderSwirl();
+  await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.25 } }));
+  expect(await screen.findByText('Emil Example')).toHaveStyle({ fontSize: 15 });
 });
 
 test("a phone's full ring has names inside its discs", async () => {

@@ -55,6 +55,16 @@ test('approving takes two taps from Home', async ({ page, team, openApp }) => {
   expect(await getStatus(team, request)).toBe('approved');
 });
 
+test("on a phone, the browser's Back closes the open request", async ({ page, team, openApp }) => {
+  await team.submitRequest(FUTURE_MONDAY);
+  await page.setViewportSize(VIEWPORTS.phone);
+  await openApp(team.manager, '/inbox?segment=approval');
+  await getButton(page, /^(Unread.*)?Emil Example/).tap();
+  await expect(getButton(page, 'Back to Approvals')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Approvals 1' })).toBeVisible();
+});
+
 test('a swipe dismisses a notification, and Undo restores it', async ({ page, team, openApp }) => {
   await team.manager.post(buildDecisionPath(await team.submitRequest(FUTURE_MONDAY)), APPROVE);
   await openApp(team.employee, '/inbox');

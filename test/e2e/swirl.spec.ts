@@ -151,6 +151,31 @@ test('arrow keys and Enter go down to a report and back up', async ({ page, serv
   await expect(getCenterNode(page, 'Mona')).toBeVisible();
 });
 
+test("the browser's Back and Forward move between centers", async ({ page, server, openApp }) => {
+  await openApp((await createTestTeam(server)).director, '/swirl');
+  await getNode(page, 'Mona').press('Enter');
+  await getNode(page, 'Emil').press('Enter');
+  await expect(getCenterNode(page, 'Emil')).toBeVisible();
+
+  await page.goBack();
+  await expect(getCenterNode(page, 'Mona')).toBeVisible();
+  await page.goBack();
+  await expect(getCenterNode(page, 'Dora')).toBeVisible();
+  await page.goForward();
+  await expect(getCenterNode(page, 'Mona')).toBeVisible();
+});
+
+test('Enter in the list view keeps the keyboard focus in the list', async ({ page, server, openApp }) => {
+  await openApp((await createTestTeam(server)).director, '/swirl');
+  await page.getByRole('button', { name: 'List view' }).press('Enter');
+  const list = page.getByRole('group', { name: 'Direct reports', exact: true });
+
+  await list.getByRole('button', { name: /^Mona Example/ }).press('Enter');
+
+  await expect(list).toContainText('Emil Example');
+  await expect(list).toBeFocused();
+});
+
 test('49 reports on a phone come in pages of 24, 24 and 1', async ({ page, server, openApp }) => {
   await page.setViewportSize(VIEWPORTS.phone);
   await openApp((await createRing(server, 49)).manager, '/swirl');

@@ -87,6 +87,16 @@ test('a chosen day takes three taps from Home', async ({ page, team, openApp }) 
   expect(await listRequests(team)).toMatchObject([{ startDate: date, endDate: date, totalHours: 8 }]);
 });
 
+test("the browser's Back closes the open request", async ({ page, team, openApp }) => {
+  await team.submitRequest(FUTURE_MONDAY);
+  await openApp(team.employee, TAB_PATH);
+  await getButton(page, /Pending/).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(TAB_PATH);
+});
+
 test('a day requested in Toronto is the same day in Auckland', async ({ team, openApp, createPage }) => {
   const toronto = await createPage({ timezoneId: 'America/Toronto' });
   const auckland = await createPage({ timezoneId: 'Pacific/Auckland' });

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import sumBy from 'lodash/sumBy';
 import { expect, test } from './support';
 
-// By zlib. The build's own gzip is 25 kB smaller, and fonts, styles and data take the rest of the 800 kB.
+// By zlib, whose gzip is larger than the build's own. Fonts, styles and data take the rest of the 800 kB.
 const MAX_INITIAL_SCRIPT_BYTES = 720_000;
 
 test("the page's initial scripts fit the first load", () => {

@@ -4,6 +4,7 @@ import { DISCARD_CONFIRMATION } from '@/components/dialog/ConfirmPanel';
 import { UnsavedChangesGuard } from '@/components/dialog/UnsavedChangesGuard';
 import { AdminLocationContext, type AdminLocation } from '@/context/AdminLocationContext';
 import { useAdminNavigation } from '@/hooks/admin/useAdminNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import type { AdminSectionParams } from '@/types/admin';
 
 function getSelectionParam({ section }: AdminSectionParams): 'workerId' | 'recordId' {
@@ -19,18 +20,32 @@ export function AdminLocationProvider({
   requestedParams,
   children,
 }: PropsWithChildren<{ requestedParams: AdminSectionParams }>): ReactElement {
-  const { setParams, replaceParams } = useAdminNavigation();
+  const { setParams, pushParam, replaceParams } = useAdminNavigation();
+  const isPhone = useLayout() === 'phone';
   const [params, setShownParams] = useState(requestedParams);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const isBlocked = hasUnsavedChanges && buildFormKey(requestedParams) !== buildFormKey(params);
   if (params !== requestedParams && !isBlocked) setShownParams(requestedParams);
 
   const selectionParam = getSelectionParam(params);
+
+  function selectRecord(id: string | undefined): void {
+    // On a phone the record covers the list, so Back closes it.
+    if (isPhone && id && !requestedParams[selectionParam]) pushParam(selectionParam, id);
+    else setParams({ [selectionParam]: id });
+  }
+
+  function keepEditing(): void {
+    // Restores the history entry that closing the record removed.
+    if (requestedParams.section === params.section) selectRecord(params[selectionParam]);
+    replaceParams(params);
+  }
+
   const location: AdminLocation = {
     section: params.section,
     params,
     selectedId: params[selectionParam] || undefined,
-    selectRecord: (id) => setParams({ [selectionParam]: id }),
+    selectRecord,
     setHasUnsavedChanges,
   };
 
@@ -43,7 +58,7 @@ export function AdminLocationProvider({
           {...DISCARD_CONFIRMATION}
           visible
           onConfirm={() => setHasUnsavedChanges(false)}
-          onCancel={() => replaceParams(params)}
+          onCancel={keepEditing}
         />
       )}
     </AdminLocationContext>

@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 import { createTestTeam } from '@/test/support/tenant';
-import { expect, test } from '../support';
+import { expect, test, VIEWPORTS } from '../support';
 import { fillFields, getField, tapButton } from './controls';
 
 test("the browser's Back returns from a linked section to the unsaved form", async ({
@@ -14,6 +14,44 @@ test("the browser's Back returns from a linked section to the unsaved form", asy
   await expect(page).toHaveURL('/admin/org-units?recordId=new');
   await page.goBack();
   await expect(page.getByRole('textbox', { name: 'First name' })).toHaveValue('Ines');
+});
+
+test("on a phone, the browser's Back closes the record after asking about its edit", async ({
+  page,
+  tenant,
+  openApp,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await openApp(tenant.admin, '/admin/org-units');
+  await tapButton(page, 'Add org unit');
+  await fillFields(page, { Name: 'Sales' });
+
+  await page.goBack();
+  await tapButton(page, 'Keep editing');
+  await expect(page).toHaveURL('/admin/org-units?recordId=new');
+
+  await page.goBack();
+  await tapButton(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Org units', level: 1 })).toBeVisible();
+  await expect(page).toHaveURL('/admin/org-units');
+});
+
+test('going back returns the keyboard focus to the control that was pressed', async ({
+  page,
+  tenant,
+  openApp,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await openApp(tenant.admin, '/admin');
+  const tile = page.getByRole('link', { name: /^Workers/ });
+  const row = page.getByRole('button', { name: /^Ada / });
+  await tile.press('Enter');
+  await row.press('Enter');
+
+  await page.getByRole('button', { name: 'Workers', exact: true }).press('Enter');
+  await expect(row).toBeFocused();
+  await page.getByRole('button', { name: 'Back', exact: true }).press('Enter');
+  await expect(tile).toBeFocused();
 });
 
 test('opening another worker asks before it discards an edit', async ({ page, server, openApp }) => {
