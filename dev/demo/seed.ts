@@ -23,7 +23,11 @@ async function seedAdminSelfChange(services: Services, tenantId: string, plan: C
       SELECT id FROM time_off_grants
       WHERE tenant_id = ${tenantId} AND worker_id = ${workerId} AND year = ${plan.calendar.currentYear}
       ORDER BY hours_hundredths DESC LIMIT 1`);
-    const adminContext = await loadViewerContext(services, db, { tenantId, workerId, sessionId, role });
+    const adminContext = await loadViewerContext({
+      services,
+      db,
+      claims: { tenantId, workerId, sessionId, role },
+    });
     await updateGrant(adminContext, grant.id, { hours: 216 });
     // The first start should print no mail that the developer did not cause.
     await db.execute(sql`DELETE FROM mail_messages WHERE tenant_id = ${tenantId}`);

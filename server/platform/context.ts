@@ -31,8 +31,8 @@ export interface Viewer {
 
 export interface ViewerContext extends TenantContext {
   viewer: Viewer;
-  /** The tenant's `data_version` when the request began. */
-  dataVersion: number;
+  /** The tenant's `data_version` when the request began. It rejects when `viewer` was predicted wrongly. */
+  getDataVersion(): Promise<number>;
 }
 
 /** Opens a tenant's transaction for code that has no viewer: public routes, jobs and commands. */

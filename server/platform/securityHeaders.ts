@@ -6,9 +6,13 @@ import type { Settings } from './settings';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-export function createSecurityHeaders({ PUBLIC_URL }: Settings): RequestHandler {
-  // Over plain HTTP, browsers reject these headers or upgrade every asset request to HTTPS.
-  const usesHttps = new URL(PUBLIC_URL).protocol === 'https:';
+/** Over plain HTTP, browsers reject some headers or upgrade every asset request to HTTPS. */
+function isHttps(url: string): boolean {
+  return new URL(url).protocol === 'https:';
+}
+
+export function createPageHeaders({ PUBLIC_URL }: Settings): RequestHandler {
+  const usesHttps = isHttps(PUBLIC_URL);
   return helmet({
     strictTransportSecurity: usesHttps,
     crossOriginOpenerPolicy: usesHttps,
@@ -33,11 +37,23 @@ export function createSecurityHeaders({ PUBLIC_URL }: Settings): RequestHandler 
   });
 }
 
-export function createCorsHeaders({ ALLOWED_ORIGINS }: Settings): RequestHandler {
-  return cors({
+/** The headers that OWASP recommends for JSON replies. Helmet's others concern documents only. */
+export function createApiHeaders({ PUBLIC_URL, ALLOWED_ORIGINS }: Settings): RequestHandler[] {
+  const headers = new Map([
+    ['Cache-Control', 'no-store'],
+    ['Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'"],
+    ['X-Content-Type-Options', 'nosniff'],
+  ]);
+  if (isHttps(PUBLIC_URL)) headers.set('Strict-Transport-Security', 'max-age=31536000; includeSubDomains');
+  const setHeaders: RequestHandler = (_request, response, next) => {
+    response.setHeaders(headers);
+    next();
+  };
+  const setCorsHeaders = cors({
     origin: ALLOWED_ORIGINS,
     credentials: true,
     exposedHeaders: ['Retry-After', REQUEST_ID_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
+  return ALLOWED_ORIGINS.length > 0 ? [setHeaders, setCorsHeaders] : [setHeaders];
 }

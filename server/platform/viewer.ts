@@ -1,43 +1,103 @@
+import noop from 'lodash/noop';
+import { LRUCache } from 'lru-cache';
 import sql from 'sql-template-tag';
 import { isSecondFactorRequired, type SecondFactorRequirement } from '@/domain/rules/accounts';
-import { getDateInTimeZone } from '@/domain/rules/dates';
 import type { AccessTokenClaims } from './accessTokens';
 import type { Viewer, ViewerContext } from './context';
 import type { Transaction } from './database';
 import { UnauthenticatedError } from './errors';
 import type { Services } from './services';
+import { getToday } from './today';
 
-interface SessionRow extends Viewer {
+const MAX_REMEMBERED_SESSIONS = 5000;
+
+interface Session {
+  viewer: Viewer;
   exitDate: string | null;
   timeZone: string;
-  dataVersion: number;
   hasSecondFactor: boolean;
   secondFactorRequirement: SecondFactorRequirement;
 }
 
-/** Reads the live worker behind a token, so that a change of role or status applies to the next request. */
-export async function loadViewerContext(
-  { settings, clock }: Services,
-  db: Transaction,
-  { tenantId, sessionId }: AccessTokenClaims,
-): Promise<ViewerContext> {
+interface SessionRow {
+  /** A `Session`, as text so that two of them compare with `===`. */
+  sessionJson: string;
+  dataVersion: number;
+}
+
+interface ViewerRequest {
+  services: Services;
+  db: Transaction;
+  claims: AccessTokenClaims;
+}
+
+/** The `sessionJson` of each session's previous request. It is a prediction, and authorizes nothing. */
+const previousSessions = new LRUCache<string, string>({ max: MAX_REMEMBERED_SESSIONS });
+
+async function loadSessionRow({ db, claims: { tenantId, sessionId } }: ViewerRequest): Promise<SessionRow> {
   const row = await db.queryOptionalRow<SessionRow>(sql`
-    SELECT worker.id, session.id AS session_id, worker.role, worker.full_name, worker.manager_id,
-           worker.org_unit_id, worker.path, worker.exit_date, tenant.time_zone, tenant.data_version,
-           session.has_second_factor, tenant.second_factor_requirement
+    SELECT tenant.data_version, json_build_object(
+      'viewer', json_build_object(
+        'id', worker.id, 'sessionId', session.id, 'role', worker.role, 'fullName', worker.full_name,
+        'managerId', worker.manager_id, 'orgUnitId', worker.org_unit_id, 'path', worker.path),
+      'exitDate', worker.exit_date, 'timeZone', tenant.time_zone, 'hasSecondFactor', session.has_second_factor,
+      'secondFactorRequirement', tenant.second_factor_requirement)::text AS session_json
     FROM sessions session
     JOIN workers worker ON worker.tenant_id = session.tenant_id AND worker.id = session.worker_id
     JOIN tenants tenant ON tenant.id = session.tenant_id
     WHERE session.tenant_id = ${tenantId} AND session.id = ${sessionId}
       AND worker.user_enabled AND NOT tenant.suspended`);
+  // An undefined value deletes the entry.
+  previousSessions.set(sessionId, row?.sessionJson);
   if (!row) throw new UnauthenticatedError();
+  return row;
+}
 
-  const { exitDate, timeZone, dataVersion, hasSecondFactor, secondFactorRequirement, ...viewer } = row;
-  if (!hasSecondFactor && isSecondFactorRequired(secondFactorRequirement, viewer.role)) {
+function buildViewerContext(
+  { services: { settings, clock }, db, claims: { tenantId } }: ViewerRequest,
+  sessionJson: string,
+  getDataVersion: ViewerContext['getDataVersion'],
+): ViewerContext {
+  const session: Session = JSON.parse(sessionJson);
+  const { viewer, exitDate, timeZone } = session;
+  if (!session.hasSecondFactor && isSecondFactorRequired(session.secondFactorRequirement, viewer.role)) {
     throw new UnauthenticatedError();
   }
   const now = clock();
-  const today = getDateInTimeZone(now, timeZone);
+  const today = getToday(now, timeZone);
   if (exitDate !== null && exitDate <= today) throw new UnauthenticatedError();
-  return { db, settings, tenantId, timeZone, now, today, actorId: viewer.id, viewer, dataVersion };
+  return { db, settings, tenantId, timeZone, now, today, actorId: viewer.id, viewer, getDataVersion };
+}
+
+/** Reads the live worker behind a token, so that a change of role or status applies to the next request. */
+export async function loadViewerContext(request: ViewerRequest): Promise<ViewerContext> {
+  const { sessionJson, dataVersion } = await loadSessionRow(request);
+  return buildViewerContext(request, sessionJson, async () => dataVersion);
+}
+
+/**
+ * Equals `read(await loadViewerContext(request))` in a read-only snapshot, and saves its first round trip.
+ * `read` starts beside the session lookup, as the viewer of the session's previous request. Its outcome is
+ * used only if the lookup returns the same viewer; otherwise `read` runs again.
+ */
+export async function readAsViewer<Result>(
+  request: ViewerRequest,
+  read: (context: ViewerContext) => Promise<Result>,
+): Promise<Result> {
+  const predictedJson = previousSessions.get(request.claims.sessionId);
+  const sessionLookup = loadSessionRow(request);
+
+  async function readAsSession(sessionJson: string): Promise<Result> {
+    const getDataVersion = async (): Promise<number> => {
+      const row = await sessionLookup;
+      if (row.sessionJson !== sessionJson) throw new Error('The predicted viewer is outdated');
+      return row.dataVersion;
+    };
+    return read(buildViewerContext(request, sessionJson, getDataVersion));
+  }
+
+  const predictedOutcome = predictedJson === undefined ? undefined : readAsSession(predictedJson);
+  predictedOutcome?.catch(noop);
+  const { sessionJson } = await sessionLookup;
+  return predictedOutcome && sessionJson === predictedJson ? predictedOutcome : readAsSession(sessionJson);
 }
