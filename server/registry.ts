@@ -7,6 +7,7 @@ import { feedbackEndpoints } from './features/feedback/routes';
 import { remindApproversJob } from './features/approvals/reminders';
 import { approvalEndpoints } from './features/approvals/routes';
 import { grantEndpoints } from './features/grants/routes';
+import { pruneWorkerFactsJob } from './features/analytics/facts';
 import { analyticsEndpoints } from './features/analytics/routes';
 import { attentionEndpoints } from './features/attention/routes';
 import { lensEndpoints } from './features/lenses/routes';
@@ -76,4 +77,5 @@ export const jobs: Job[] = [
   deleteExpiredRecordsJob,
   remindApproversJob,
   applyScheduledExitsJob,
+  pruneWorkerFactsJob,
 ];

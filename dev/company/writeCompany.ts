@@ -118,6 +118,16 @@ async function insertHistory(
   await insertRows(pool, tenantId, 'audit_entries', sortBy(auditRows.flat(), 'created_at'));
 }
 
+/** The tenant's facts start at infinity until now, so that the triggers derive none for each inserted row. */
+async function deriveWorkerFacts(pool: Pool, tenantId: string, today: string): Promise<void> {
+  await pool.query(
+    `WITH tenant AS (UPDATE tenants SET facts_start_date = $2 WHERE id = $1)
+     SELECT count(insert_worker_facts(tenant_id, id, $2)) FROM workers WHERE tenant_id = $1`,
+    [tenantId, today],
+  );
+  await pool.query('VACUUM ANALYZE worker_facts');
+}
+
 /**
  * Creates a tenant with the planned workers and a generated history, and returns its id. Tables are
  * written on parallel connections, so a failure leaves a partial tenant.
@@ -129,7 +139,8 @@ export async function writeCompany(pool: Pool, plan: CompanyPlan): Promise<strin
 
   const tenantId = randomUUID();
   await pool.query(
-    'INSERT INTO tenants (id, code, name, time_zone, created_at) VALUES ($1, $2, $3, $4, $5)',
+    `INSERT INTO tenants (id, code, name, time_zone, created_at, facts_start_date)
+     VALUES ($1, $2, $3, $4, $5, 'infinity')`,
     [tenantId, options.code, options.name, calendar.timeZone, calendar.getTimestamp(0)],
   );
   await insertOrganization(pool, tenantId, plan);
@@ -142,5 +153,6 @@ export async function writeCompany(pool: Pool, plan: CompanyPlan): Promise<strin
   });
   // Index-only scans need the visibility map, which autovacuum would build only later.
   await pool.query('VACUUM ANALYZE');
+  await deriveWorkerFacts(pool, tenantId, calendar.today);
   return tenantId;
 }

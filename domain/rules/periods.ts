@@ -1,4 +1,4 @@
-import { addMonths, getFirstDayOf, getLastDayOf } from './dates';
+import { getLastDayOf, getYear } from './dates';
 
 const TREND_MONTH_COUNT = 12;
 
@@ -12,12 +12,18 @@ export function getPeriodEnd(period: string): string {
   return /^\d{4}-\d{2}$/.test(period) ? getLastDayOf('month', `${period}-01`) : period;
 }
 
+/** The first day of the month that lies `monthOffset` months after that of `date`. */
+function getMonthStart(date: string, monthOffset: number): string {
+  const monthIndex = Number(date.slice(5, 7)) - 1 + monthOffset;
+  return new Date(Date.UTC(getYear(date), monthIndex)).toISOString().slice(0, 10);
+}
+
 /** The first day of the twelve months that end with `periodEnd`. */
 export function getTrendStart(periodEnd: string): string {
-  return addMonths(getFirstDayOf('month', periodEnd), 1 - TREND_MONTH_COUNT);
+  return getMonthStart(periodEnd, 1 - TREND_MONTH_COUNT);
 }
 
 export function listTrendMonthStarts(periodEnd: string): string[] {
   const trendStart = getTrendStart(periodEnd);
-  return Array.from({ length: TREND_MONTH_COUNT }, (_, index) => addMonths(trendStart, index));
+  return Array.from({ length: TREND_MONTH_COUNT }, (_, index) => getMonthStart(trendStart, index));
 }

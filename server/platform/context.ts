@@ -29,10 +29,16 @@ export interface Viewer {
   path: string;
 }
 
+/** Columns of `tenants`, as they were when the request began. */
+export interface TenantState {
+  dataVersion: number;
+  factsStartDate: string;
+}
+
 export interface ViewerContext extends TenantContext {
   viewer: Viewer;
-  /** The tenant's `data_version` when the request began. It rejects when `viewer` was predicted wrongly. */
-  getDataVersion(): Promise<number>;
+  /** Sends no query. It rejects when `viewer` was predicted wrongly, so that no cache keeps their result. */
+  getTenantState(): Promise<TenantState>;
 }
 
 /** Opens a tenant's transaction for code that has no viewer: public routes, jobs and commands. */

@@ -23,10 +23,10 @@ export const CREATE_REQUEST_ROLE = `
 export const GRANT_REQUEST_PRIVILEGES = `
   GRANT USAGE ON SCHEMA public TO orrery_request;
   GRANT USAGE ON SEQUENCE worker_path_segments TO orrery_request;
-  GRANT SELECT, UPDATE (name, time_zone, second_factor_requirement, version, data_version)
+  GRANT SELECT, UPDATE (name, time_zone, second_factor_requirement, version, data_version, facts_start_date)
     ON tenants TO orrery_request;
-  REVOKE ALL ON FUNCTION enqueue_jobs, refresh_statistics FROM PUBLIC;
-  GRANT EXECUTE ON FUNCTION enqueue_jobs, refresh_statistics TO orrery_request;
+  REVOKE ALL ON FUNCTION enqueue_jobs, refresh_statistics, find_audit_entries_mentioning FROM PUBLIC;
+  GRANT EXECUTE ON FUNCTION enqueue_jobs, refresh_statistics, find_audit_entries_mentioning TO orrery_request;
 
   DO $$
   DECLARE

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import sql from 'sql-template-tag';
 import { isSecondFactorRequired, type SecondFactorRequirement } from '@/domain/rules/accounts';
 import type { AccessTokenClaims } from './accessTokens';
-import type { Viewer, ViewerContext } from './context';
+import type { TenantState, Viewer, ViewerContext } from './context';
 import type { Transaction } from './database';
 import { UnauthenticatedError } from './errors';
 import type { Services } from './services';
@@ -19,10 +19,9 @@ interface Session {
   secondFactorRequirement: SecondFactorRequirement;
 }
 
-interface SessionRow {
+interface SessionRow extends TenantState {
   /** A `Session`, as text so that two of them compare with `===`. */
   sessionJson: string;
-  dataVersion: number;
 }
 
 interface ViewerRequest {
@@ -36,7 +35,7 @@ const previousSessions = new LRUCache<string, string>({ max: MAX_REMEMBERED_SESS
 
 async function loadSessionRow({ db, claims: { tenantId, sessionId } }: ViewerRequest): Promise<SessionRow> {
   const row = await db.queryOptionalRow<SessionRow>(sql`
-    SELECT tenant.data_version, json_build_object(
+    SELECT tenant.data_version, tenant.facts_start_date, json_build_object(
       'viewer', json_build_object(
         'id', worker.id, 'sessionId', session.id, 'role', worker.role, 'fullName', worker.full_name,
         'managerId', worker.manager_id, 'orgUnitId', worker.org_unit_id, 'path', worker.path),
@@ -56,7 +55,7 @@ async function loadSessionRow({ db, claims: { tenantId, sessionId } }: ViewerReq
 function buildViewerContext(
   { services: { settings, clock }, db, claims: { tenantId } }: ViewerRequest,
   sessionJson: string,
-  getDataVersion: ViewerContext['getDataVersion'],
+  getTenantState: ViewerContext['getTenantState'],
 ): ViewerContext {
   const session: Session = JSON.parse(sessionJson);
   const { viewer, exitDate, timeZone } = session;
@@ -66,13 +65,13 @@ function buildViewerContext(
   const now = clock();
   const today = getToday(now, timeZone);
   if (exitDate !== null && exitDate <= today) throw new UnauthenticatedError();
-  return { db, settings, tenantId, timeZone, now, today, actorId: viewer.id, viewer, getDataVersion };
+  return { db, settings, tenantId, timeZone, now, today, actorId: viewer.id, viewer, getTenantState };
 }
 
 /** Reads the live worker behind a token, so that a change of role or status applies to the next request. */
 export async function loadViewerContext(request: ViewerRequest): Promise<ViewerContext> {
-  const { sessionJson, dataVersion } = await loadSessionRow(request);
-  return buildViewerContext(request, sessionJson, async () => dataVersion);
+  const row = await loadSessionRow(request);
+  return buildViewerContext(request, row.sessionJson, async () => row);
 }
 
 /**
@@ -88,12 +87,12 @@ export async function readAsViewer<Result>(
   const sessionLookup = loadSessionRow(request);
 
   async function readAsSession(sessionJson: string): Promise<Result> {
-    const getDataVersion = async (): Promise<number> => {
+    const getTenantState = async (): Promise<TenantState> => {
       const row = await sessionLookup;
       if (row.sessionJson !== sessionJson) throw new Error('The predicted viewer is outdated');
-      return row.dataVersion;
+      return row;
     };
-    return read(buildViewerContext(request, sessionJson, getDataVersion));
+    return read(buildViewerContext(request, sessionJson, getTenantState));
   }
 
   const predictedOutcome = predictedJson === undefined ? undefined : readAsSession(predictedJson);

@@ -18,12 +18,13 @@ const results = new LRUCache<string, object>({
  * do not increment it: see `loadCachedByActivity`. Callers must not mutate the result.
  */
 export async function loadCached<Result extends object>(
-  { tenantId, getDataVersion, today, viewer }: ViewerContext,
+  { tenantId, getTenantState, today, viewer }: ViewerContext,
   keyParts: unknown[],
   loadResult: () => Promise<Result>,
 ): Promise<Result> {
+  const { dataVersion } = await getTenantState();
   const scope = viewer.role === 'admin' ? [viewer.role] : [viewer.role, viewer.path];
-  const key = JSON.stringify([tenantId, await getDataVersion(), today, scope, keyParts]);
+  const key = JSON.stringify([tenantId, dataVersion, today, scope, keyParts]);
   const cachedResult = results.get(key);
   if (cachedResult) return cachedResult as Result;
   const result = await loadResult();

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import sql from 'sql-template-tag';
-import { analyticsRoutes, type CompensationPanel, type CompensationWorker } from '@/domain/api/analytics';
+import type { CompensationPanel, CompensationWorker } from '@/domain/api/analytics';
 import type {
   CompensationListFilters,
   CompensationPanelFilters,
@@ -35,35 +35,39 @@ interface PayStatistics extends Pick<
   buckets: SalaryBucket[];
 }
 
+/** Ends a query of rows with a `currency` and its `count`. */
+const MOST_USED_CURRENCY = sql`WHERE currency IS NOT NULL ORDER BY count DESC, currency LIMIT 1`;
+
 // Salaries are counted in buckets of the median's second digit (1,000 for 68,400), few enough to merge in Node.
 function loadPayStatistics(population: Population, currency: string | undefined): Promise<PayStatistics> {
   const statement = sql`
-    WITH employed AS MATERIALIZED (
-      SELECT pay.base_salary_hundredths AS salary, pay.compa_ratio_hundredths AS ratio, job.job_level, pay.currency
-      ${buildFromClause(selectEmployed(population, { pay: selectPay(population) }))}
+    WITH pay_group AS MATERIALIZED (
+      SELECT pay.currency, job.job_level, count(*), array_agg(pay.base_salary_hundredths) AS salaries,
+             array_agg(pay.compa_ratio_hundredths) AS ratios
+      ${buildFromClause(selectEmployed(population, { pay: selectPay(population) }))} GROUP BY 1, 2
     ), currency_count AS (
-      SELECT currency, count(*) FROM employed GROUP BY currency
+      SELECT currency, sum(count) AS count FROM pay_group GROUP BY currency
     ), chosen AS (
-      SELECT coalesce(${currency ?? null}, (
-        SELECT currency FROM currency_count WHERE currency IS NOT NULL ORDER BY count DESC, currency LIMIT 1
-      )) AS currency
-    ), paid AS NOT MATERIALIZED (
-      SELECT * FROM employed WHERE currency = (SELECT currency FROM chosen)
+      SELECT coalesce(${currency ?? null}, (SELECT currency FROM currency_count ${MOST_USED_CURRENCY})) AS currency
+    ), level AS NOT MATERIALIZED (
+      SELECT * FROM pay_group WHERE currency = (SELECT currency FROM chosen)
     ), medians AS (
-      SELECT ${selectMedian(sql`salary`)} AS median_salary, ${selectMedian(sql`ratio`)} AS median_compa_ratio FROM paid
+      SELECT ${selectMedian(sql`salary`)} AS median_salary, ${selectMedian(sql`ratio`)} AS median_compa_ratio
+      FROM (SELECT unnest(salaries) AS salary, unnest(ratios) AS ratio FROM level) paid
     ), summary AS MATERIALIZED (
       SELECT *, (10 ^ greatest(floor(log(median_salary * 100)) - 1, 0))::bigint AS bucket_width FROM medians
     )
     SELECT chosen.currency, summary.*,
-      ARRAY(SELECT to_json(currency_count) FROM currency_count ORDER BY count DESC, currency) AS currency_counts,
-      ARRAY(
-        SELECT json_build_object('jobLevel', job_level, 'median', ${selectMedian(sql`salary`)}, 'count', count(*))
-        FROM paid GROUP BY job_level ORDER BY job_level
-      ) AS levels,
-      ARRAY(
-        SELECT json_build_object('from', salary / bucket_width * bucket_width, 'count', count(*))
-        FROM paid GROUP BY salary / bucket_width ORDER BY salary / bucket_width
-      ) AS buckets
+      to_json(ARRAY(SELECT currency_count FROM currency_count ORDER BY count DESC, currency)) AS currency_counts,
+      to_json(ARRAY(
+        SELECT json_build_object('jobLevel', job_level, 'count', count, 'median', (
+          SELECT ${selectMedian(sql`salary`)} FROM (SELECT unnest(salaries) AS salary) paid))
+        FROM level ORDER BY job_level
+      )) AS levels,
+      to_json(ARRAY(
+        SELECT json_build_object('from', bucket * bucket_width, 'count', count(*))
+        FROM (SELECT unnest(salaries) / bucket_width AS bucket FROM level) paid GROUP BY bucket ORDER BY bucket
+      )) AS buckets
     FROM chosen, summary`;
   return queryAggregates(population, statement);
 }
@@ -92,16 +96,20 @@ export async function loadCompensationPanel(
   };
 }
 
-/** The currency that the panel shows when it is given none. It shares the cache entry of the panel's route. */
+/** The currency that the panel shows when it is given none. */
 async function loadDefaultCurrency(
   context: ViewerContext,
   { orgUnit, period }: CompensationListFilters,
 ): Promise<string | null> {
-  const filters = { orgUnit, period };
-  const panel = await loadCached(context, [analyticsRoutes.getCompensationPanel.path, filters], () =>
-    loadCompensationPanel(context, filters),
-  );
-  return panel.currency;
+  const { currency } = await loadCached(context, ['defaultCurrency', orgUnit, period], async () => {
+    const population = await definePopulation(context, { orgUnit, period });
+    const fromEmployed = buildFromClause(selectEmployed(population, { pay: selectPay(population) }));
+    const statement = sql`
+      SELECT (SELECT currency FROM (SELECT pay.currency, count(*) ${fromEmployed} GROUP BY 1) currency_count
+              ${MOST_USED_CURRENCY})`;
+    return queryAggregates<{ currency: string | null }>(population, statement);
+  });
+  return currency;
 }
 
 export async function defineCompensationSelection(
@@ -112,7 +120,7 @@ export async function defineCompensationSelection(
   const population = await definePopulation(context, filters);
   const condition = joinConditions([
     noRecord
-      ? sql`pay.worker_id IS NULL`
+      ? sql`pay.currency IS NULL`
       : sql`pay.currency = ${filters.currency ?? (await loadDefaultCurrency(context, filters))}`,
     salaryFrom !== undefined && sql`pay.base_salary_hundredths >= ${toHundredths(salaryFrom)}`,
     salaryTo !== undefined && sql`pay.base_salary_hundredths < ${toHundredths(salaryTo)}`,

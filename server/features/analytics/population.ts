@@ -1,4 +1,5 @@
 // The one definition of who is counted. Every figure, list, halo and attention rule selects from it.
+import omit from 'lodash/omit';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { PanelHeader } from '@/domain/api/analytics';
 import type { ListFilters } from '@/domain/api/analyticsFilters';
@@ -8,6 +9,7 @@ import { coversDate } from '@/server/features/workers/jobHistory';
 import type { Viewer, ViewerContext } from '@/server/platform/context';
 import { chooseAccessPath, PLAN_MODES, type AccessPath } from './accessPath';
 import { loadCached } from './cache';
+import { mapFactColumns } from './facts';
 import { loadOrgUnitPath, selectOrgUnitIds } from './orgUnitFilter';
 
 /** The job periods of the workers whom the viewer oversees today, within optional limits. */
@@ -22,6 +24,8 @@ export interface Population {
   /** Only the workers below this path count. */
   teamPath?: string;
   accessPath: AccessPath;
+  /** `worker_facts` covers the period end. */
+  hasFacts: boolean;
 }
 
 /** The rows behind one figure. Its SQL refers to `job`, `worker` and the aliases of `records`. */
@@ -30,6 +34,8 @@ export interface Selection {
   /** Queries by alias, each with at most one row per `worker_id`. They are outer joined. */
   records?: Record<string, Sql>;
   condition: Sql;
+  /** Only the job periods that cover the period end count. */
+  isAtPeriodEnd?: boolean;
 }
 
 /** `IS TRUE` keeps the subquery a hash table that is built once, where a bare `IN` becomes a join. */
@@ -63,14 +69,9 @@ export async function definePopulation(
     orgUnitPath: await loadOrgUnitPath(context, orgUnit),
     accessPath: await chooseAccessPath(context, scopePath, orgUnitIds),
   }));
-  return {
-    ...resolved,
-    context,
-    periodEnd: period ? getPeriodEnd(period) : today,
-    orgUnitIds,
-    jobLevel,
-    teamPath,
-  };
+  const periodEnd = period ? getPeriodEnd(period) : today;
+  const hasFacts = periodEnd >= (await context.getTenantState()).factsStartDate;
+  return { ...resolved, context, periodEnd, orgUnitIds, jobLevel, teamPath, hasFacts };
 }
 
 export function buildPanelHeader({ context, periodEnd, orgUnitPath }: Population): PanelHeader {
@@ -81,17 +82,14 @@ export function buildPanelHeader({ context, periodEnd, orgUnitPath }: Population
 export function selectEmployed(
   population: Population,
   records?: Selection['records'],
-  condition?: Sql,
+  condition: Sql = sql`true`,
 ): Selection {
-  return {
-    population,
-    records,
-    condition: joinConditions([coversDate('job', population.periodEnd), condition]),
-  };
+  return { population, records, condition, isAtPeriodEnd: true };
 }
 
 // OFFSET 0 stops the planner from flattening a lateral subquery, which makes it one lookup per row.
-function joinTables({ population: { accessPath, context }, records = {} }: Selection): Sql {
+function joinTables({ population, records = {}, isAtPeriodEnd }: Selection): Sql {
+  const { accessPath, context, hasFacts, periodEnd } = population;
   const jobs = sql`SELECT * FROM job_periods WHERE tenant_id = ${context.tenantId}`;
   const workers = sql`SELECT * FROM workers WHERE tenant_id = ${context.tenantId}`;
   const workerLookup = sql`CROSS JOIN LATERAL (${workers} AND id = job.worker_id OFFSET 0) worker`;
@@ -104,6 +102,16 @@ function joinTables({ population: { accessPath, context }, records = {} }: Selec
     );
   const addRecords = (tables: Sql, queries = records): Sql => join([tables, ...joinRecords(queries)], ' ');
 
+  if (hasFacts && isAtPeriodEnd) {
+    const factColumns = mapFactColumns(periodEnd);
+    const aliases = Object.entries(factColumns).map(
+      ([alias, columns]) => sql`CROSS JOIN LATERAL (SELECT ${columns}) ${raw(alias)}`,
+    );
+    return addRecords(
+      sql`(SELECT * FROM worker_facts WHERE tenant_id = ${context.tenantId}) fact ${join(aliases, ' ')}`,
+      omit(records, Object.keys(factColumns)),
+    );
+  }
   switch (accessPath) {
     case 'scan':
       // The planner drops this outer join from a statement that does not refer to `worker`.
@@ -126,7 +134,7 @@ function joinTables({ population: { accessPath, context }, records = {} }: Selec
 
 /** The FROM and WHERE clauses of a selection. Run the statement with `queryPopulation`. */
 export function buildFromClause(selection: Selection): Sql {
-  const { context, accessPath, orgUnitIds, jobLevel, teamPath } = selection.population;
+  const { context, accessPath, orgUnitIds, jobLevel, teamPath, periodEnd } = selection.population;
   const orgUnitCondition =
     orgUnitIds &&
     (accessPath === 'fromOrgUnits'
@@ -138,6 +146,7 @@ export function buildFromClause(selection: Selection): Sql {
       isInScope(context.viewer, teamPath),
       orgUnitCondition,
       jobLevel !== undefined && sql`job.job_level = ${jobLevel}`,
+      selection.isAtPeriodEnd && coversDate('job', periodEnd),
       selection.condition,
     ])}`;
 }

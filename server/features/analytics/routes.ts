@@ -1,5 +1,5 @@
 import { analyticsRoutes } from '@/domain/api/analytics';
-import type { Endpoint } from '@/server/platform/endpoint';
+import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { defineCachedEndpoint } from './cache';
 import { listCompensationWorkers, loadCompensationPanel } from './compensation';
 import { listOpenPositions } from './openPositions';
@@ -9,11 +9,17 @@ import { listWorkforceWorkers, loadWorkforcePanel } from './workforce';
 
 export const analyticsEndpoints: Endpoint[] = [
   defineCachedEndpoint(analyticsRoutes.getWorkforcePanel, loadWorkforcePanel),
-  defineCachedEndpoint(analyticsRoutes.listWorkforceWorkers, listWorkforceWorkers),
+  defineEndpoint(analyticsRoutes.listWorkforceWorkers, (context, { query }) =>
+    listWorkforceWorkers(context, query),
+  ),
   defineCachedEndpoint(analyticsRoutes.listOpenPositions, listOpenPositions),
   defineCachedEndpoint(analyticsRoutes.getCompensationPanel, loadCompensationPanel),
-  defineCachedEndpoint(analyticsRoutes.listCompensationWorkers, listCompensationWorkers),
+  defineEndpoint(analyticsRoutes.listCompensationWorkers, (context, { query }) =>
+    listCompensationWorkers(context, query),
+  ),
   defineCachedEndpoint(analyticsRoutes.getTalentPanel, loadTalentPanel),
-  defineCachedEndpoint(analyticsRoutes.listTalentWorkers, listTalentWorkers),
+  defineEndpoint(analyticsRoutes.listTalentWorkers, (context, { query }) =>
+    listTalentWorkers(context, query),
+  ),
   defineCachedEndpoint(analyticsRoutes.listOrgUnitOptions, listOrgUnitOptions),
 ];

@@ -27,9 +27,9 @@ const SCORES = [1, 2, 3];
 
 function selectMovement({ periodEnd }: Population): Sql {
   return sql`
-    CASE WHEN rating.worker_id IS NULL THEN NULL
+    CASE WHEN rating.year IS NULL THEN NULL
          WHEN rating.year < ${getYear(periodEnd)} THEN 'unchanged'
-         WHEN previous.worker_id IS NULL THEN 'newlyRated'
+         WHEN previous.performance IS NULL THEN 'newlyRated'
          WHEN rating.performance + rating.potential > previous.performance + previous.potential THEN 'up'
          WHEN rating.performance + rating.potential < previous.performance + previous.potential THEN 'down'
          WHEN rating.performance <> previous.performance THEN 'sideways'
@@ -87,7 +87,7 @@ export async function defineTalentSelection(
     performance !== undefined && sql`rating.performance = ${performance}`,
     potential !== undefined && sql`rating.potential = ${potential}`,
     movement && sql`${selectMovement(population)} = ${movement}`,
-    unrated !== undefined && sql`(rating.worker_id IS NULL) = ${unrated}`,
+    unrated !== undefined && sql`(rating.year IS NULL) = ${unrated}`,
   ]);
   return selectEmployed(population, records, condition);
 }

@@ -3,8 +3,8 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import sql from 'sql-template-tag';
 import type { UnitBar, WorkforcePanel } from '@/domain/api/analytics';
+import type { TenantContext } from '@/server/platform/context';
 import { selectUnitsWithAncestors } from './orgUnitFilter';
-import { buildFromClause, queryPopulation, selectEmployed, type Population } from './population';
 
 interface UnitRow {
   id: string;
@@ -15,18 +15,13 @@ interface UnitRow {
 
 /** A bar for each child of `orgUnitId` and one for its own members, or else one for each top-level unit. */
 export async function loadUnitBars(
-  population: Population,
+  { db, tenantId }: TenantContext,
+  memberCounts: Record<string, number>,
   orgUnitId: string | undefined,
 ): Promise<Pick<WorkforcePanel, 'units' | 'breakdown'>> {
-  const { db, tenantId } = population.context;
-  const memberCounts = await queryPopulation<{ orgUnitId: string; count: number }>(
-    population,
-    sql`SELECT job.org_unit_id, count(*) ${buildFromClause(selectEmployed(population))} GROUP BY 1`,
-  );
-  const memberCountByUnit = new Map(memberCounts.map((row) => [row.orgUnitId, row.count]));
   const [staffedUnits, barUnits] = await Promise.all([
     db.queryRows<UnitRow>(
-      selectUnitsWithAncestors(tenantId, sql`SELECT unnest(${[...memberCountByUnit.keys()]}::uuid[])`),
+      selectUnitsWithAncestors(tenantId, sql`SELECT unnest(${Object.keys(memberCounts)}::uuid[])`),
     ),
     db.queryRows<UnitRow>(sql`
       SELECT id, parent_id, name, archived FROM org_units
@@ -36,7 +31,7 @@ export async function loadUnitBars(
   ]);
 
   const staffedChildren = groupBy(staffedUnits, 'parentId');
-  const countMembers = (unit: UnitRow): number => memberCountByUnit.get(unit.id) ?? 0;
+  const countMembers = (unit: UnitRow): number => memberCounts[unit.id] ?? 0;
   const countSubtree = (unit: UnitRow): number =>
     countMembers(unit) + sumBy(staffedChildren[unit.id], countSubtree);
   const buildBars = (rows: UnitRow[], parentId: string | undefined): UnitBar[] =>

@@ -70,18 +70,27 @@ function buildMonths(
   });
 }
 
-/** For each manager, as `worker_id`, the number of their direct reports who are counted. */
-function selectReportCounts(population: Population): Sql {
-  return sql`
-    SELECT job.manager_id AS worker_id, count(*) AS report_count
-    ${buildFromClause(selectEmployed(population))} GROUP BY 1`;
+interface Structure extends Pick<WorkforcePanel, 'managerCount' | 'averageSpan'> {
+  /** The direct members of each org unit that has any, by its id. */
+  memberCounts: Record<string, number>;
 }
 
-function loadSpan(population: Population): Promise<Pick<WorkforcePanel, 'managerCount' | 'averageSpan'>> {
-  const workerIds = sql`SELECT job.worker_id ${buildFromClause(selectEmployed(population))}`;
+/** A manager counts when they and at least one of their direct reports are counted. */
+function loadStructure(population: Population): Promise<Structure> {
+  const fromEmployed = buildFromClause(selectEmployed(population));
+  const memberCounts = sql`SELECT org_unit_id, sum(member_count) AS member_count FROM team GROUP BY 1`;
   const statement = sql`
-    SELECT count(*) AS manager_count, round(avg(report_count), 1) AS average_span
-    FROM (${selectReportCounts(population)} OFFSET 0) manager WHERE ${isAmong(sql`manager.worker_id`, workerIds)}`;
+    WITH team AS MATERIALIZED (
+      SELECT job.org_unit_id, job.manager_id, count(*)::integer AS member_count ${fromEmployed} GROUP BY 1, 2
+    ), manager AS MATERIALIZED (
+      SELECT job.worker_id ${fromEmployed} AND ${isAmong(sql`job.worker_id`, sql`SELECT manager_id FROM team`)}
+    )
+    SELECT count(*) AS manager_count, round((
+             SELECT sum(member_count)::numeric FROM team WHERE ${isAmong(sql`manager_id`, sql`TABLE manager`)}
+           ) / nullif(count(*), 0), 1) AS average_span,
+           (SELECT coalesce(json_object_agg(org_unit_id, member_count), '{}') FROM (${memberCounts}) unit)
+             AS member_counts
+    FROM manager`;
   return queryAggregates(population, statement);
 }
 
@@ -90,12 +99,12 @@ export async function loadWorkforcePanel(
   filters: PanelFilters,
 ): Promise<WorkforcePanel> {
   const population = await definePopulation(context, filters);
-  const [{ units, breakdown }, jobChanges, span, openPositions] = await Promise.all([
-    loadUnitBars(population, filters.orgUnit),
+  const [{ memberCounts, ...span }, jobChanges, openPositions] = await Promise.all([
+    loadStructure(population),
     loadJobChanges(population),
-    loadSpan(population),
     countVisibleOpenPositions(population),
   ]);
+  const { units, breakdown } = await loadUnitBars(context, memberCounts, filters.orgUnit);
   const headcount = sumBy(units, 'headcount');
   const months = buildMonths(population.periodEnd, headcount, jobChanges);
   const hires = sumBy(months, 'hires');
@@ -165,6 +174,7 @@ export async function listWorkforceWorkers(
   if (filters.exitedIn)
     return listSelection(selection, { ...options, columns: sql`job.valid_to AS event_date` });
   if (!filters.managers) return listSelection(selection, options);
-  const reports = selectReportCounts({ ...selection.population, accessPath: 'fromJobs' });
-  return listSelection(selection, { ...options, records: { reports }, columns: sql`reports.report_count` });
+  const reports = selectEmployed({ ...selection.population, accessPath: 'fromJobs', hasFacts: false });
+  const reportCount = sql`SELECT count(*) ${buildFromClause(reports)} AND job.manager_id = listed.worker_id`;
+  return listSelection(selection, { ...options, pageColumns: sql`(${reportCount}) AS report_count` });
 }

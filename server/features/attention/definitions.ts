@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import {
   MONTHS_WITHOUT_FEEDBACK,
   MONTHS_WITHOUT_RAISE,
@@ -8,18 +8,30 @@ import {
 import { addMonths } from '@/domain/rules/dates';
 import { toHundredths } from '@/domain/rules/decimals';
 import { LOW_COMPA_RATIO } from '@/domain/rules/lenses';
-import { selectEmployed, type Population, type Selection } from '@/server/features/analytics/population';
+import {
+  isAmong,
+  selectEmployed,
+  type Population,
+  type Selection,
+} from '@/server/features/analytics/population';
 import { selectPay, selectRating } from '@/server/features/analytics/records';
 
 interface RuleDefinition {
   selection: Selection;
-  /** The `lastEventDate` of an entry's reason. */
+  /** The `lastEventDate` of an entry's reason. It refers to the page's row as `listed`. */
   lastEventDate?: Sql;
 }
 
 /** `hire_date` is the latest hire, so a rehire starts every waiting time again. */
 function isEmployedSince(date: string): Sql {
   return sql`worker.hire_date <= ${date}`;
+}
+
+/** `fromRecords` ends in a WHERE clause. OFFSET 0 keeps the test a lookup per worker. */
+function hasNoRecord({ accessPath }: Population, fromRecords: Sql): Sql {
+  return accessPath === 'scan'
+    ? sql`NOT ${isAmong(sql`job.worker_id`, sql`SELECT worker_id ${fromRecords}`)}`
+    : sql`NOT EXISTS (SELECT ${fromRecords} AND worker_id = job.worker_id OFFSET 0)`;
 }
 
 function defineUnderpaidTopPerformer(population: Population): RuleDefinition {
@@ -38,7 +50,7 @@ function defineNoRaise(population: Population): RuleDefinition {
   const condition = sql`${isEmployedSince(cutoff)} AND pay.last_raise_date <= ${cutoff}`;
   return {
     selection: selectEmployed(population, { pay: selectPay(population) }, condition),
-    lastEventDate: sql`pay.last_raise_date`,
+    lastEventDate: sql`listed.last_raise_date`,
   };
 }
 
@@ -47,14 +59,14 @@ function defineNoTimeOff(population: Population): RuleDefinition {
   const cutoff = addMonths(today, -MONTHS_WITHOUT_TIME_OFF);
   const fromTakenTimeOff = sql`
     FROM time_off_requests WHERE tenant_id = ${tenantId} AND status = 'approved' AND start_date <= ${today}`;
-  const absence = sql`SELECT worker_id ${fromTakenTimeOff} AND end_date > ${cutoff} GROUP BY worker_id`;
+  const fromRecentTimeOff = sql`${fromTakenTimeOff} AND end_date > ${cutoff}`;
   return {
     selection: selectEmployed(
       population,
-      { absence },
-      sql`${isEmployedSince(cutoff)} AND absence.worker_id IS NULL`,
+      {},
+      sql`${isEmployedSince(cutoff)} AND ${hasNoRecord(population, fromRecentTimeOff)}`,
     ),
-    lastEventDate: sql`(SELECT max(end_date) ${fromTakenTimeOff} AND worker_id = worker.id GROUP BY worker_id)`,
+    lastEventDate: sql`(SELECT max(end_date) ${fromTakenTimeOff} AND worker_id = listed.worker_id GROUP BY worker_id)`,
   };
 }
 
@@ -64,18 +76,16 @@ function defineNoFeedback(population: Population): RuleDefinition {
   const cutoff = addMonths(today, -MONTHS_WITHOUT_FEEDBACK);
   const fromReadableFeedback = sql`
     FROM feedback WHERE tenant_id = ${tenantId} AND (worker_id <> ${viewer.id} OR visibility = 'workerAndManager')`;
-  const recentFeedback = sql`
-    SELECT worker_id ${fromReadableFeedback}
-      AND created_at >= (SELECT (${cutoff}::date + 1)::timestamp AT TIME ZONE ${timeZone})
-    GROUP BY worker_id`;
+  const fromRecentFeedback = sql`
+    ${fromReadableFeedback} AND created_at >= (SELECT (${cutoff}::date + 1)::timestamp AT TIME ZONE ${timeZone})`;
   return {
     selection: selectEmployed(
       population,
-      { recent_feedback: recentFeedback },
-      sql`${isEmployedSince(cutoff)} AND recent_feedback.worker_id IS NULL`,
+      {},
+      sql`${isEmployedSince(cutoff)} AND ${hasNoRecord(population, fromRecentFeedback)}`,
     ),
     lastEventDate: sql`(
-      SELECT (max(created_at) AT TIME ZONE ${timeZone})::date ${fromReadableFeedback} AND worker_id = worker.id)`,
+      SELECT (max(created_at) AT TIME ZONE ${timeZone})::date ${fromReadableFeedback} AND worker_id = listed.worker_id)`,
   };
 }
 

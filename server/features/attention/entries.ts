@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import sumBy from 'lodash/sumBy';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { AttentionCounts, AttentionEntry, MidpointCost } from '@/domain/api/attention';
 import type { PageQuery } from '@/domain/api/pagination';
 import {
@@ -20,7 +21,7 @@ import {
   type Population,
   type Selection,
 } from '@/server/features/analytics/population';
-import { PAY_COLUMNS, selectPay } from '@/server/features/analytics/records';
+import { PAY_COLUMNS } from '@/server/features/analytics/records';
 import { listSelection, type CountedPage } from '@/server/features/analytics/workerList';
 import type { ViewerContext } from '@/server/platform/context';
 import { RULE_DEFINITIONS } from './definitions';
@@ -44,13 +45,21 @@ async function countEntries(population: Population, rules: AttentionRule[]): Pro
   return (await queryAggregates<AttentionCounts>(population, statement)).rules;
 }
 
-function loadMidpointCosts({ population, records, condition }: Selection): Promise<MidpointCost[]> {
+interface RuleTotals {
+  total: number;
+  costsToMidpoint: MidpointCost[];
+}
+
+async function loadPayRuleTotals(selection: Selection): Promise<RuleTotals> {
   const statement = sql`
-    SELECT pay.currency, sum(${MIDPOINT_GAP}) * 0.01 AS amount, count(*) AS worker_count
-    ${buildFromClause({ population, records: { ...records, pay: selectPay(population) }, condition })}
-      AND ${MIDPOINT_GAP} > 0
-    GROUP BY pay.currency ORDER BY worker_count DESC, pay.currency`;
-  return queryPopulation(population, statement);
+    SELECT pay.currency, count(*), sum(${MIDPOINT_GAP}) * 0.01 AS amount,
+           count(*) FILTER (WHERE ${MIDPOINT_GAP} > 0) AS worker_count
+    ${buildFromClause(selection)} GROUP BY pay.currency ORDER BY worker_count DESC, pay.currency`;
+  const groups = await queryPopulation<MidpointCost & { count: number }>(selection.population, statement);
+  return {
+    total: sumBy(groups, 'count'),
+    costsToMidpoint: groups.filter(({ workerCount }) => workerCount > 0),
+  };
 }
 
 export async function loadAttentionCounts(context: ViewerContext): Promise<AttentionCounts> {
@@ -72,17 +81,19 @@ export async function listAttentionEntries(
   const population = await definePopulation(context);
   const { selection, lastEventDate = sql`NULL` } = RULE_DEFINITIONS[rule](population);
   const showsPay = isPayRule(rule);
-  const [{ total }, costsToMidpoint] = showsPay
-    ? await loadCached(context, ['payRuleTotals', rule], () =>
-        Promise.all([countSelection(selection), loadMidpointCosts(selection)]),
-      )
-    : [await loadCachedByActivity(context, ['activityRuleTotal', rule], () => countSelection(selection)), []];
+  const { total, costsToMidpoint } = showsPay
+    ? await loadCached(context, ['payRuleTotals', rule], () => loadPayRuleTotals(selection))
+    : await loadCachedByActivity(context, ['activityRuleTotal', rule], async () => ({
+        ...(await countSelection(selection)),
+        costsToMidpoint: [],
+      }));
   const page = await listSelection<Omit<AttentionEntry, 'reason'> & AttentionFacts>(selection, {
     ...query,
     total,
-    records: showsPay ? { pay: selectPay(population) } : {},
-    columns: sql`${lastEventDate} AS last_event_date
-        ${showsPay ? sql`, ${PAY_COLUMNS}, ${MIDPOINT_GAP} * 0.01 AS cost_to_midpoint` : empty}`,
+    columns: showsPay
+      ? sql`${PAY_COLUMNS}, pay.last_raise_date, ${MIDPOINT_GAP} * 0.01 AS cost_to_midpoint`
+      : undefined,
+    pageColumns: sql`${lastEventDate} AS last_event_date`,
   });
   const items = page.items.map((item) => ({ ...item, reason: describeAttentionReason(rule, item) }));
   return { ...page, items, costsToMidpoint };

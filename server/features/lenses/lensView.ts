@@ -1,6 +1,6 @@
 import filter from 'lodash/filter';
 import sumBy from 'lodash/sumBy';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { BandCounts, LensView, LensWorker, LensWorkersQuery, RingPageQuery } from '@/domain/api/lenses';
 import { LENS_BANDS, type DataLens, type LensBand } from '@/domain/rules/lenses';
 import { loadCached, loadCachedByActivity } from '@/server/features/analytics/cache';
@@ -24,7 +24,7 @@ interface BandGroup extends PathGroup {
   /** The group's workers report directly to a node of the page. */
   isNodeReport: boolean | null;
   /** Of the whole team, under the Pay lens. */
-  medianCompaRatio?: number | null;
+  medianCompaRatio: number | null;
 }
 
 export function loadCachedLens<Result extends object>(
@@ -60,15 +60,16 @@ export async function loadLensView(
   const population = await definePopulation(context, { teamPath });
   const { records, band } = LENS_DEFINITIONS[lens](population);
   const statement = sql`
-    WITH member AS (
+    WITH band_group AS (
       SELECT ${selectPathBucket(nodes)} AS path_bucket, ${band} AS band,
-             job.manager_id = ANY(${nodes.map(({ id }) => id)}::uuid[]) AS is_node_report
-             ${lens === 'pay' ? sql`, pay.compa_ratio_hundredths AS ratio` : empty}
-      ${buildFromClause(selectEmployed(population, records))}
+             job.manager_id = ANY(${nodes.map(({ id }) => id)}::uuid[]) AS is_node_report, count(*),
+             ${lens === 'pay' ? sql`array_agg(pay.compa_ratio_hundredths)` : sql`NULL::bigint[]`} AS ratios
+      ${buildFromClause(selectEmployed(population, records))} GROUP BY 1, 2, 3
     )
-    SELECT path_bucket, band, is_node_report, count(*)
-           ${lens === 'pay' ? sql`, (SELECT ${selectMedian(sql`ratio`)} FROM member) AS median_compa_ratio` : empty}
-    FROM member GROUP BY path_bucket, band, is_node_report`;
+    SELECT path_bucket, band, is_node_report, count,
+           (SELECT ${selectMedian(sql`ratio`)} FROM (SELECT unnest(ratios) AS ratio FROM band_group) paid)
+             AS median_compa_ratio
+    FROM band_group`;
   const groups = await queryPopulation<BandGroup>(population, statement);
   return {
     legend: countBands(lens, groups),

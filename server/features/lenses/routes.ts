@@ -12,7 +12,7 @@ export const lensEndpoints: Endpoint[] = [
     loadCachedLens(context, lens, ['lensView', query], () => loadLensView(context, lens, query)),
   ),
   defineEndpoint(lensRoutes.listLensWorkers, (context, { params: { lens }, query }) =>
-    loadCachedLens(context, lens, ['lensWorkers', query], () => listLensWorkers(context, lens, query)),
+    listLensWorkers(context, lens, query),
   ),
   defineCachedEndpoint(lensRoutes.getWorkforceBranches, async (context, query) =>
     loadBranchMatches(await defineWorkforceSelection(context, query), query),

@@ -34,7 +34,6 @@ function replaceAuditedNames(values: Sql, workerId: string): Sql {
 }
 
 function buildErasureStatements(tenantId: string, id: string): Sql[] {
-  const hasIdValue = `$.* ? (@ == "${id}")`;
   return [
     ...PERSONAL_ROWS.map(
       ([table, column]) =>
@@ -47,7 +46,7 @@ function buildErasureStatements(tenantId: string, id: string): Sql[] {
     sql`
       UPDATE audit_entries
       SET before = ${replaceAuditedNames(sql`before`, id)}, after = ${replaceAuditedNames(sql`after`, id)}
-      WHERE tenant_id = ${tenantId} AND (before @? ${hasIdValue} OR after @? ${hasIdValue})`,
+      WHERE tenant_id = ${tenantId} AND id = ANY((SELECT find_audit_entries_mentioning(${id}))::bigint[])`,
   ];
 }
 

@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Worker } from '@/domain/api/workers';
 import { canReadScheduledExit } from '@/domain/rules/permissions';
 import type { TenantContext, Viewer } from '@/server/platform/context';
@@ -10,14 +10,18 @@ export interface WorkerRow extends Worker {
   path: string;
 }
 
-/** The select list of a `WorkerRow`, for a row of `workers` aliased as `worker`. */
-export function selectWorkerColumns(today: string): Sql {
+/**
+ * The select list of a `WorkerRow`, for a row of `workers` aliased as `worker`. `jobAlias` is the literal
+ * alias of the row that gives the title, level and unit.
+ */
+export function selectWorkerColumns(today: string, jobAlias = 'worker'): Sql {
+  const job = raw(jobAlias);
   return sql`
     worker.id, worker.tenant_id, worker.first_name, worker.last_name, worker.full_name, worker.email,
-    worker.job_title, worker.job_level, worker.org_unit_id, worker.manager_id, worker.path, worker.location,
+    ${job}.job_title, ${job}.job_level, ${job}.org_unit_id, worker.manager_id, worker.path, worker.location,
     worker.hire_date, worker.exit_date, worker.user_enabled, worker.role, worker.version,
     CASE WHEN ${isActive('worker', today)} THEN 'active' ELSE 'inactive' END AS status,
-    (SELECT name FROM org_units WHERE tenant_id = worker.tenant_id AND id = worker.org_unit_id) AS org_unit_name,
+    (SELECT name FROM org_units WHERE tenant_id = worker.tenant_id AND id = ${job}.org_unit_id) AS org_unit_name,
     (SELECT full_name FROM workers WHERE tenant_id = worker.tenant_id AND id = worker.manager_id) AS manager_name`;
 }
 
