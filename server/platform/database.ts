@@ -12,7 +12,6 @@ import {
 } from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
-import { BatchingSocket } from './batchingSocket';
 import { MINUTE_MS } from './durations';
 import { UnavailableError } from './errors';
 import { buildPlanModeStatements, type PlanMode } from './planner';
@@ -60,7 +59,6 @@ export function createPool(
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Queries that are started together share one round trip.
     pipeline: true,
-    stream: () => new BatchingSocket(),
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: Object.entries({ ...SESSION_SETTINGS, ...sessionSettings })
@@ -82,8 +80,10 @@ const toPropertyName = memoize(camelCase);
 
 function mapRows<Row>({ fields, rows }: QueryArrayResult<unknown[]>): Row[] {
   const names = fields.map((field) => toPropertyName(field.name));
+  // An object that grows past a few computed keys becomes a hash table, which is slow to read. A copy does not.
+  const emptyRow: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
   return rows.map((values) => {
-    const row: Record<string, unknown> = {};
+    const row = { ...emptyRow };
     names.forEach((name, index) => (row[name] = values[index]));
     return row as Row;
   });

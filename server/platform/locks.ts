@@ -10,8 +10,9 @@ import { matchAnyId } from './database';
  * and invalidates its cached figures. Call it first in every such write, and in bulk time off writes.
  */
 export async function lockOrganization({ db, tenantId }: TenantContext): Promise<void> {
-  db.enqueue(sql`SELECT pg_advisory_xact_lock(hashtextextended(${tenantId}, 0))`);
-  db.enqueue(sql`UPDATE tenants SET data_version = data_version + 1 WHERE id = ${tenantId}`);
+  db.enqueue(sql`
+    UPDATE tenants SET data_version = data_version + 1
+    FROM pg_advisory_xact_lock(hashtextextended(${tenantId}, 0)) WHERE id = ${tenantId}`);
 }
 
 /**

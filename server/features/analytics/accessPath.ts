@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { selectTeamCounts } from '@/server/features/workers/teamCounts';
+import { selectApproximateTeamSize } from '@/server/features/workers/teamCounts';
 import type { ViewerContext } from '@/server/platform/context';
 import type { PlanMode } from '@/server/platform/planner';
 
@@ -24,7 +24,7 @@ async function isSmallShareOfTenant(context: ViewerContext, selectWorkerCount: S
     workerCount: number;
     tenantSize: number;
   }>(sql`
-    SELECT (${selectWorkerCount}) AS worker_count, team_size AS tenant_size FROM (${selectTeamCounts(context, '')}) team`);
+    SELECT (${selectWorkerCount}) AS worker_count, ${selectApproximateTeamSize(context, '')} AS tenant_size`);
   return workerCount < Math.min(MAX_LOOKUP_COUNT, tenantSize / LOOKUP_TO_SCAN_COST_RATIO);
 }
 
@@ -34,7 +34,7 @@ export async function chooseAccessPath(
   scopePath: string | undefined,
   orgUnitIds: Sql | undefined,
 ): Promise<AccessPath> {
-  const teamSize = scopePath && sql`SELECT team_size FROM (${selectTeamCounts(context, scopePath)}) team`;
+  const teamSize = scopePath && selectApproximateTeamSize(context, scopePath);
   if (teamSize && (await isSmallShareOfTenant(context, teamSize))) return 'fromWorkers';
   const memberCount =
     orgUnitIds &&

@@ -17,9 +17,10 @@ export function selectUnitsWithAncestors(tenantId: string, startIds: Sql): Sql {
   const selectUnit = sql`SELECT id, parent_id, name, archived FROM org_units WHERE tenant_id = ${tenantId}`;
   return sql`
     WITH RECURSIVE lineage AS (
-      SELECT unit.* FROM (${startIds}) start (id), LATERAL (${selectUnit} AND id = start.id OFFSET 0) unit
+      ${selectUnit} AND id = ANY(ARRAY(${startIds}))
       UNION
-      SELECT parent.* FROM lineage, LATERAL (${selectUnit} AND id = lineage.parent_id OFFSET 0) parent
+      SELECT parent.* FROM (SELECT DISTINCT parent_id FROM lineage) child,
+        LATERAL (${selectUnit} AND id = child.parent_id OFFSET 0) parent
     )
     SELECT * FROM lineage`;
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { OrgUnitOption } from '@/domain/api/analytics';
 import type { Page, PageQuery } from '@/domain/api/pagination';
 import { matchesSearchText } from '@/server/features/workers/search';
@@ -6,7 +6,7 @@ import type { ViewerContext } from '@/server/platform/context';
 import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pagination';
 import { selectPositionUnitIds } from './openPositions';
 import { selectUnitsWithAncestors } from './orgUnitFilter';
-import { buildFromClause, definePopulation, isAmong, joinConditions, queryPopulation } from './population';
+import { buildFromClause, definePopulation, joinConditions, queryPopulation } from './population';
 
 /** A manager gets the units that hold any of their figures, in any period, and the units above those. */
 export async function listOrgUnitOptions(
@@ -21,13 +21,15 @@ export async function listOrgUnitOptions(
     sql`SELECT job.org_unit_id ${buildFromClause({ population, condition: sql`true` })}
         UNION ${selectPositionUnitIds(context)}`,
   );
+  const isInScope =
+    viewer.role === 'admin'
+      ? empty
+      : sql`AND id = ANY(ARRAY(SELECT id FROM (${unitsInScope}) unit)) OFFSET 0`;
   const statement = sql`
     SELECT unit.id, unit.name, unit.archived,
            (SELECT name FROM org_units WHERE tenant_id = unit.tenant_id AND id = unit.parent_id) AS parent_name
-    FROM org_units unit
+    FROM (SELECT * FROM org_units WHERE tenant_id = ${tenantId} ${isInScope}) unit
     WHERE ${joinConditions([
-      sql`unit.tenant_id = ${tenantId}`,
-      viewer.role !== 'admin' && isAmong(sql`unit.id`, sql`SELECT id FROM (${unitsInScope}) unit_in_scope`),
       q !== undefined && matchesSearchText('unit', q),
       after && sql`(unit.name, unit.id) > (${after[0]}, ${after[1]})`,
     ])}

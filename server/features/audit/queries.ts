@@ -1,11 +1,42 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
-import type { AuditLogEntry, AuditLogQuery } from '@/domain/api/audit';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import type { AuditEntityType, AuditLogEntry, AuditLogQuery } from '@/domain/api/audit';
 import type { Page } from '@/domain/api/pagination';
 import { addDays, getStartOfDayInTimeZone } from '@/domain/rules/dates';
+import { createUnknownWorkerError } from '@/server/features/workers/relation';
 import type { TenantContext, ViewerContext } from '@/server/platform/context';
 import { buildPage, createdAtCursorSchema, decodeCursor } from '@/server/platform/pagination';
 
-export type AuditRow = Omit<AuditLogEntry, 'actorName' | 'workerName' | 'entityName'>;
+/** The table and the name expression of each entity type that has a name, except workers and their accounts. */
+const ENTITY_NAMES: Partial<Record<AuditEntityType, [table: string, name: string]>> = {
+  orgUnit: ['org_units', 'name'],
+  position: ['positions', 'title'],
+  timeOffType: ['time_off_types', 'name'],
+  compensation: ['compensation_records', 'effective_date::text'],
+  rating: ['talent_ratings', 'year::text'],
+  grant: [
+    'time_off_grants',
+    "(SELECT name FROM time_off_types WHERE tenant_id = entry.tenant_id AND id = type_id) || ' ' || year",
+  ],
+};
+
+/** A deleted worker's name comes from the entry of their deletion. */
+function selectWorkerName(tenantId: string, workerId: string | Sql): Sql {
+  return sql`coalesce(
+    (SELECT full_name FROM workers WHERE tenant_id = ${tenantId} AND id = ${workerId}),
+    (SELECT concat_ws(' ', before ->> 'firstName', before ->> 'lastName') FROM audit_entries
+     WHERE tenant_id = ${tenantId} AND worker_id = ${workerId} AND entity_type = 'worker' AND action = 'deleted'
+     LIMIT 1))`;
+}
+
+function selectEntityName(tenantId: string): Sql {
+  const cases = Object.entries(ENTITY_NAMES).map(
+    ([entityType, [table, name]]) =>
+      `WHEN '${entityType}' THEN (SELECT ${name} FROM ${table} WHERE tenant_id = entry.tenant_id AND id = entry.entity_id)`,
+  );
+  return sql`
+    CASE WHEN entity_type IN ('worker', 'account') THEN ${selectWorkerName(tenantId, sql`entry.entity_id`)}
+         ELSE CASE entity_type ${raw(cases.join(' '))} END END`;
+}
 
 function isOlderThanEntry(tenantId: string, [createdAt, publicId]: [string, string]): Sql {
   return sql`(entry.created_at, entry.id) < (${createdAt}, (
@@ -14,13 +45,16 @@ function isOlderThanEntry(tenantId: string, [createdAt, publicId]: [string, stri
 }
 
 /** Leaves out all feedback about the viewer: even a shared item's entries would show that it was later hidden. */
-export async function listAuditRows(
+export async function listAuditEntries(
   { db, tenantId, timeZone, viewer }: ViewerContext,
   { workerId, actorId, entityType, from, to, cursor, limit }: AuditLogQuery,
-): Promise<Page<AuditRow>> {
+): Promise<Page<AuditLogEntry>> {
   const after = decodeCursor(cursor, createdAtCursorSchema);
-  const rows = await db.queryRows<AuditRow>(sql`
-    SELECT public_id AS id, created_at, actor_id, worker_id, entity_type, entity_id, action, before, after
+  const rows = await db.queryRows<AuditLogEntry>(sql`
+    SELECT public_id AS id, created_at, actor_id, worker_id, entity_type, entity_id, action, before, after,
+           ${selectWorkerName(tenantId, sql`entry.actor_id`)} AS actor_name,
+           ${selectWorkerName(tenantId, sql`entry.worker_id`)} AS worker_name,
+           ${selectEntityName(tenantId)} AS entity_name
     FROM audit_entries entry
     WHERE tenant_id = ${tenantId} AND (entity_type <> 'feedback' OR worker_id <> ${viewer.id})
       ${workerId ? sql`AND worker_id = ${workerId}` : empty}
@@ -33,27 +67,14 @@ export async function listAuditRows(
   return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
-/** Looks up ids of any entity type. A deleted worker's name comes from the entry of their deletion. */
-export async function loadNamesById(
+/** Accepts a deleted worker too, whose entries remain. */
+export async function assertAuditedWorker(
   { db, tenantId }: TenantContext,
-  ids: string[],
-): Promise<Record<string, string>> {
-  const rows = await db.queryRows<{ id: string; name: string }>(sql`
-    SELECT id, name FROM (
-      SELECT tenant_id, id, full_name AS name FROM workers
-      UNION ALL SELECT tenant_id, id, name FROM org_units
-      UNION ALL SELECT tenant_id, id, title FROM positions
-      UNION ALL SELECT tenant_id, id, name FROM time_off_types
-      UNION ALL SELECT tenant_id, id, effective_date::text FROM compensation_records
-      UNION ALL SELECT tenant_id, id, year::text FROM talent_ratings
-      UNION ALL
-      SELECT tenant_id, id,
-             (SELECT name FROM time_off_types WHERE tenant_id = ${tenantId} AND id = type_id) || ' ' || year
-      FROM time_off_grants
-      UNION ALL
-      SELECT tenant_id, worker_id, concat_ws(' ', before ->> 'firstName', before ->> 'lastName')
-      FROM audit_entries WHERE entity_type = 'worker' AND action = 'deleted'
-    ) record
-    WHERE tenant_id = ${tenantId} AND id = ANY(${ids}::uuid[])`);
-  return Object.fromEntries(rows.map(({ id, name }) => [id, name]));
+  workerId: string,
+  field: string,
+): Promise<void> {
+  const { name } = await db.queryRow<{ name: string | null }>(
+    sql`SELECT ${selectWorkerName(tenantId, workerId)} AS name`,
+  );
+  if (name === null) throw createUnknownWorkerError(field);
 }

@@ -25,7 +25,8 @@ type BulkTarget = Pick<BulkGrant, 'year' | 'orgUnitId' | 'overwrite'>;
 
 /**
  * `proposals` gives the type, hours and carry-over for one `worker`. OFFSET 0 keeps each lookup an index
- * probe per worker: after a bulk write, the table statistics do not cover the new year.
+ * probe per worker: after a bulk write, the table statistics do not cover the new year. The order of
+ * the workers is that of the indexes, so that consecutive probes and inserts touch the same pages.
  */
 function buildPlanQuery(
   { tenantId, today }: TenantContext,
@@ -41,7 +42,7 @@ function buildPlanQuery(
            ${isWritable} AND (greatest(proposal.hours, existing.drawn), proposal.carry_over, proposal.carry_over_cap)
         IS DISTINCT FROM (existing.hours, existing.carry_over, existing.carry_over_cap) AS is_changed,
            ${isWritable} AND existing.drawn > proposal.hours AS is_limited
-    FROM workers worker
+    FROM (SELECT * FROM workers WHERE tenant_id = ${tenantId} ORDER BY id) worker
     CROSS JOIN LATERAL (${proposals} OFFSET 0) proposal
     LEFT JOIN LATERAL (
       SELECT id, hours_hundredths AS hours, drawn.total AS drawn,
@@ -50,7 +51,7 @@ function buildPlanQuery(
       WHERE tenant_id = worker.tenant_id AND worker_id = worker.id AND year = ${year} AND type_id = proposal.type_id
       OFFSET 0
     ) existing ON true
-    WHERE worker.tenant_id = ${tenantId} AND ${isActive('worker', today)}
+    WHERE ${isActive('worker', today)}
       AND worker.hire_date <= ${`${year}-12-31`} AND ${isActive('worker', `${year}-01-01`)}
       ${orgUnitId ? sql`AND worker.org_unit_id IN (SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree)` : empty}`;
 }

@@ -49,7 +49,7 @@ async function writeGrants(
       INSERT INTO time_off_grants
         (tenant_id, id, worker_id, type_id, year, hours_hundredths, carry_over_hundredths, carry_over_cap_hundredths)
       SELECT tenant_id, id, worker_id, type_id, year, hours, carry_over, carry_over_cap
-      FROM plan WHERE previous_hours IS NULL ORDER BY worker_id
+      FROM plan WHERE previous_hours IS NULL
     ), overwritten AS (
       UPDATE time_off_grants existing
       SET hours_hundredths = plan.hours, carry_over_hundredths = plan.carry_over,

@@ -3,7 +3,8 @@ import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/api/inbox';
 import { buildTargetPath } from '@/domain/rules/inbox';
 import { isAuthorizedUser } from '@/server/features/accounts/conditions';
 import type { TenantContext } from '@/server/platform/context';
-import { queueMail, type MailMessage } from '@/server/platform/mail';
+import { queueSelectedMail, sendMailJob } from '@/server/platform/mail';
+import type { MailContent } from '@/server/platform/mailTemplate';
 
 export interface NewNotification {
   kind: NotificationKind;
@@ -16,30 +17,16 @@ export interface NewNotification {
   mentionedWorkerId?: string;
 }
 
-interface MailedNotification {
-  recipientId: string;
-  email: string;
-  kind: NotificationKind;
-  title: string;
-  body: string;
-  targetId: string;
-  mentionedWorkerId: string | null;
-}
-
-function buildMail(notification: MailedNotification): MailMessage {
-  const { recipientId, email, kind, title, body, targetId, mentionedWorkerId } = notification;
+function buildMailContent(
+  { kind, title, body, targetId }: Omit<NewNotification, 'recipientIds'>,
+  recipientId: string,
+): MailContent {
   const { targetType } = NOTIFICATION_KINDS[kind];
   return {
-    workerId: recipientId,
-    kind,
-    recipient: email,
-    mentionedWorkerId,
-    content: {
-      subject: title,
-      paragraphs: [body],
-      link: { label: 'Open in Orrery', path: buildTargetPath({ recipientId, targetType, targetId }) },
-      footnote: 'You can choose which emails you get in Settings.',
-    },
+    subject: title,
+    paragraphs: [body],
+    link: { label: 'Open in Orrery', path: buildTargetPath({ recipientId, targetType, targetId }) },
+    footnote: 'You can choose which emails you get in Settings.',
   };
 }
 
@@ -50,27 +37,33 @@ export async function sendNotifications(
 ): Promise<void> {
   const { db, tenantId, now, today } = context;
   const items = notifications.flatMap(({ recipientIds, ...content }) =>
-    recipientIds.map((recipientId) => ({ recipientId, ...content, ...NOTIFICATION_KINDS[content.kind] })),
+    recipientIds.map((recipientId) => ({
+      ...content,
+      ...NOTIFICATION_KINDS[content.kind],
+      recipientId,
+      mailContent: buildMailContent(content, recipientId),
+    })),
   );
   if (items.length === 0) return;
-  const mailedNotifications = await db.queryRows<MailedNotification>(sql`
-    WITH inserted AS (
-      INSERT INTO notifications (tenant_id, created_at, recipient_id, kind, category, title, body, target_type,
-                                 target_id, mentioned_worker_id)
-      SELECT ${tenantId}, ${now}, item.*
-      FROM jsonb_to_recordset(${JSON.stringify(items)})
-        AS item ("recipientId" uuid, kind text, category text, title text, body text, "targetType" text,
-                 "targetId" uuid, "mentionedWorkerId" uuid)
-      RETURNING recipient_id, kind, category, title, body, target_id, mentioned_worker_id
-    )
-    SELECT inserted.*, worker.email
-    FROM inserted
-    JOIN workers worker ON worker.tenant_id = ${tenantId} AND worker.id = inserted.recipient_id
-    LEFT JOIN notification_preferences preference
-      ON preference.tenant_id = worker.tenant_id AND preference.worker_id = worker.id
-      AND preference.category = inserted.category
-    WHERE ${isAuthorizedUser('worker', today)} AND preference.email_enabled IS NOT FALSE`);
-  await queueMail(context, mailedNotifications.map(buildMail));
+  const fromItems = sql`
+    FROM json_to_recordset(${JSON.stringify(items)})
+      AS item ("recipientId" uuid, kind text, category text, title text, body text, "targetType" text,
+               "targetId" uuid, "mentionedWorkerId" uuid, "mailContent" jsonb)`;
+  db.enqueue(sql`
+    INSERT INTO notifications (tenant_id, created_at, recipient_id, kind, category, title, body, target_type,
+                               target_id, mentioned_worker_id)
+    SELECT ${tenantId}, ${now}, "recipientId", kind, category, title, body, "targetType", "targetId", "mentionedWorkerId"
+    ${fromItems}`);
+  await queueSelectedMail(
+    context,
+    sql`
+    SELECT worker.id, item.kind, worker.email, "mailContent", "mentionedWorkerId" ${fromItems},
+      LATERAL (SELECT * FROM workers WHERE tenant_id = ${tenantId} AND id = "recipientId" OFFSET 0) worker
+    WHERE ${isAuthorizedUser('worker', today)} AND NOT EXISTS (
+      SELECT FROM notification_preferences
+      WHERE tenant_id = ${tenantId} AND worker_id = worker.id AND category = item.category AND NOT email_enabled)`,
+    { job: sendMailJob, isBulk: false },
+  );
 }
 
 export function sendNotification(context: TenantContext, notification: NewNotification): Promise<void> {

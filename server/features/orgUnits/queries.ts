@@ -75,8 +75,9 @@ export function selectOrgUnitSubtree(tenantId: string, rootId: string): Sql {
     WITH RECURSIVE subtree AS (
       SELECT id, archived, 1 AS depth FROM org_units WHERE tenant_id = ${tenantId} AND id = ${rootId}
       UNION ALL
-      SELECT child.id, child.archived, depth + 1
-      FROM subtree JOIN org_units child ON child.tenant_id = ${tenantId} AND child.parent_id = subtree.id
+      SELECT child.*, depth + 1 FROM subtree, LATERAL (
+        SELECT id, archived FROM org_units WHERE tenant_id = ${tenantId} AND parent_id = subtree.id OFFSET 0
+      ) child
     )
     SELECT * FROM subtree`;
 }

@@ -24,7 +24,7 @@ function buildAuditValues({ name, parentId, ancestors, headWorkerId, headWorkerN
 
 export const orgUnitEndpoints: Endpoint[] = [
   defineEndpoint(orgUnitRoutes.searchOrgUnits, (context, { query }) =>
-    listOrgUnits(context, matchesSearchText('unit', query.q), query),
+    listOrgUnits(context, query.q ? matchesSearchText('unit', query.q) : sql`true`, query),
   ),
 
   defineEndpoint(orgUnitRoutes.listChildOrgUnits, async (context, { query }) => {

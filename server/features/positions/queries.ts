@@ -9,19 +9,20 @@ import { buildPage, decodeCursor, nameCursorSchema } from '@/server/platform/pag
 
 export type PositionValues = Pick<Position, 'orgUnitId' | 'title' | 'jobLevel' | 'state' | 'workerId'>;
 
-const SELECT_POSITIONS = sql`
-  SELECT position.id, position.tenant_id, position.org_unit_id, position.title, position.job_level,
-         position.state, position.worker_id, position.version,
-         worker.full_name AS worker_name, worker.exit_date AS worker_exit_date,
-         (SELECT name FROM org_units WHERE tenant_id = position.tenant_id AND id = position.org_unit_id)
-           AS org_unit_name
-  FROM positions position
-  LEFT JOIN workers worker ON worker.tenant_id = position.tenant_id AND worker.id = position.worker_id`;
+/** `clauses` is a condition on `position`, optionally with an order and a limit, which apply before the lookups. */
+function selectPositions(tenantId: string, clauses: Sql): Sql {
+  return sql`
+    SELECT position.id, position.tenant_id, position.org_unit_id, position.title, position.job_level,
+           position.state, position.worker_id, position.version,
+           worker.full_name AS worker_name, worker.exit_date AS worker_exit_date,
+           (SELECT name FROM org_units WHERE tenant_id = ${tenantId} AND id = position.org_unit_id) AS org_unit_name
+    FROM (SELECT * FROM positions position WHERE tenant_id = ${tenantId} AND ${clauses}) position
+    LEFT JOIN workers worker ON worker.tenant_id = ${tenantId} AND worker.id = position.worker_id
+    ORDER BY position.title, position.id`;
+}
 
 export async function loadPosition({ db, tenantId }: TenantContext, id: string): Promise<Position> {
-  const position = await db.queryOptionalRow<Position>(
-    sql`${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId} AND position.id = ${id}`,
-  );
+  const position = await db.queryOptionalRow<Position>(selectPositions(tenantId, sql`id = ${id}`));
   if (!position) throw new NotFoundError('This position does not exist, or was deleted.');
   return position;
 }
@@ -38,14 +39,14 @@ export async function listPositions(
 ): Promise<Page<Position>> {
   const after = decodeCursor(cursor, nameCursorSchema);
   const orgUnits = orgUnitId && selectOrgUnitSubtree(tenantId, orgUnitId);
-  const rows = await db.queryRows<Position>(sql`
-    ${SELECT_POSITIONS} WHERE position.tenant_id = ${tenantId}
-      ${q ? sql`AND ${matchesTitleOrWorker(tenantId, q)}` : empty}
+  const clauses = sql`
+      ${q ? matchesTitleOrWorker(tenantId, q) : sql`true`}
       ${state ? sql`AND position.state = ${state}` : empty}
       ${orgUnits ? sql`AND position.org_unit_id IN (SELECT id FROM (${orgUnits}) unit)` : empty}
       ${workerId ? sql`AND position.worker_id = ${workerId}` : empty}
       ${after ? sql`AND (position.title, position.id) > (${after[0]}, ${after[1]})` : empty}
-    ORDER BY position.title, position.id LIMIT ${limit + 1}`);
+    ORDER BY position.title, position.id LIMIT ${limit + 1}`;
+  const rows = await db.queryRows<Position>(selectPositions(tenantId, clauses));
   return buildPage(rows, limit, (row) => [row.title, row.id]);
 }
 

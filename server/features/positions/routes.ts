@@ -2,7 +2,7 @@ import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import { positionRoutes, type Position } from '@/domain/api/positions';
 import { applyStaffingChange, findStaffingError, OPEN_STAFFING } from '@/domain/rules/positions';
-import { loadOrgUnit } from '@/server/features/orgUnits/queries';
+import { assertOrgUnitExists } from '@/server/features/orgUnits/queries';
 import { loadWorker } from '@/server/features/workers/queries';
 import { writeAuditEntry } from '@/server/platform/audit';
 import type { TenantContext } from '@/server/platform/context';
@@ -31,7 +31,7 @@ async function validatePosition(
   if (staffingError) throw new RuleError('invalid_staffing', staffingError, 'workerId');
   // A closed position may stay in a unit that has since been deleted.
   const needsCurrentUnit = after.state !== 'closed' || after.orgUnitId !== before?.orgUnitId;
-  if (needsCurrentUnit) await loadOrgUnit(context, after.orgUnitId, 'orgUnitId');
+  if (needsCurrentUnit) await assertOrgUnitExists(context, after.orgUnitId, 'orgUnitId');
   if (after.workerId) await loadWorker(context, after.workerId, 'workerId');
 }
 
@@ -52,9 +52,12 @@ function auditPosition(
 
 export const positionEndpoints: Endpoint[] = [
   defineEndpoint(positionRoutes.listPositions, async (context, { query }) => {
-    if (query.orgUnitId) await loadOrgUnit(context, query.orgUnitId, 'orgUnitId');
-    if (query.workerId) await loadWorker(context, query.workerId, 'workerId');
-    return listPositions(context, query);
+    const [page] = await Promise.all([
+      listPositions(context, query),
+      query.orgUnitId && assertOrgUnitExists(context, query.orgUnitId, 'orgUnitId'),
+      query.workerId && loadWorker(context, query.workerId, 'workerId'),
+    ]);
+    return page;
   }),
 
   defineEndpoint(positionRoutes.getPosition, (context, { params }) => loadPosition(context, params.id)),

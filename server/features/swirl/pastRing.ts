@@ -4,7 +4,7 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { coversDate } from '@/server/features/workers/jobHistory';
 import { selectPathPrefix } from '@/server/features/workers/reportingLines';
-import { selectTeamCounts } from '@/server/features/workers/teamCounts';
+import { selectApproximateTeamSize } from '@/server/features/workers/teamCounts';
 import type { TenantContext } from '@/server/platform/context';
 import { selectRingPage, type Ring, type RingQuery } from './ringPage';
 
@@ -48,7 +48,7 @@ function selectTeam(tenantId: string, date: string, centerId: string | undefined
 export async function loadPastRing(context: TenantContext, query: RingQuery, date: string): Promise<Ring> {
   const { db, tenantId } = context;
   const currentTeam = await db.queryRow<{ teamSize: number }>(
-    selectTeamCounts(context, selectPathPrefix(tenantId, query.centerId ?? null)),
+    sql`SELECT ${selectApproximateTeamSize(context, selectPathPrefix(tenantId, query.centerId ?? null))} AS team_size`,
   );
   const isLargeTeam = currentTeam.teamSize >= LARGE_TEAM_SIZE;
   const selectItem = sql`

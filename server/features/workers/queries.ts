@@ -39,6 +39,7 @@ export async function loadWorker(
 
 /** A scheduled exit is no profile fact: only those who oversee the worker learn of it in advance. */
 export function redactWorker<Row extends WorkerRow>(viewer: Viewer, worker: Row): Row {
+  if (worker.exitDate === null) return worker;
   const isExitVisible = worker.status === 'inactive' || canReadScheduledExit(getRelation(viewer, worker));
   return isExitVisible ? worker : { ...worker, exitDate: null };
 }

@@ -69,8 +69,8 @@ async function listRosterRows(context: TenantContext, query: RosterQuery): Promi
     const planMode = MISSING_RECORD_PROBLEMS.includes(query.problem) ? 'scan' : undefined;
     return listWorkersByName(context, { columns, condition, filterFirst, planMode }, query);
   }
-  if (await matchesAnyName(context, query.q))
-    return searchWorkersByName(context, { columns, condition }, query);
+  const nameMatches = await searchWorkersByName<RosterRow>(context, { columns, condition }, query);
+  if (nameMatches.items.length > 0 || (await matchesAnyName(context, query.q))) return nameMatches;
   const matchesEmail = matchesPrefix(sql`worker.email`, sql`${query.q.toLowerCase()}`);
   return listWorkersByName(
     context,
