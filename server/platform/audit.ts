@@ -20,10 +20,10 @@ function pickChangedValues(values?: AuditValues, otherValues?: AuditValues): Aud
 }
 
 /** Records changes in the transaction that makes them. Fields with equal values before and after are left out. */
-export async function writeAuditEntries(
+export function writeAuditEntries(
   { db, tenantId, actorId, now }: TenantContext,
   entries: AuditEntry[],
-): Promise<void> {
+): void {
   if (entries.length === 0) return;
   const rows = entries.map(({ before, after, ...entry }) => ({
     ...entry,
@@ -38,6 +38,6 @@ export async function writeAuditEntries(
       AS entry ("workerId" uuid, "entityType" text, "entityId" uuid, action text, before jsonb, after jsonb)`);
 }
 
-export function writeAuditEntry(context: TenantContext, entry: AuditEntry): Promise<void> {
-  return writeAuditEntries(context, [entry]);
+export function writeAuditEntry(context: TenantContext, entry: AuditEntry): void {
+  writeAuditEntries(context, [entry]);
 }

@@ -18,7 +18,7 @@ export const issueCodeCommand = defineCommand({
       }
       const lifetimeMs = account.passwordHash === null ? INVITATION_LIFETIME_MS : RESET_LIFETIME_MS;
       const code = await createPasswordCode(context, account.workerId, lifetimeMs);
-      await writeAccountAuditEntry(context, account.workerId, 'codeIssued');
+      writeAccountAuditEntry(context, account.workerId, 'codeIssued');
       const url = context.settings.PUBLIC_URL + buildSetPasswordPath(options.tenant, code);
       const expiresAt = addMilliseconds(context.now, lifetimeMs).toISOString();
       return {

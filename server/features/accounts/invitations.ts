@@ -31,7 +31,7 @@ async function inviteMatchingWorkers(
   await refreshStatistics(context, 'accounts', workerCount);
   await refreshStatistics(context, 'mail_messages', workerCount);
   if (workerCount > 0) {
-    await writeAuditEntry(context, {
+    writeAuditEntry(context, {
       entityType: 'account',
       entityId: soleWorkerId,
       workerId: soleWorkerId,

@@ -34,7 +34,7 @@ async function replacePassword(
     revokePasswordCodes(context, account.workerId),
     clearAttempts(context, 'password', account.email),
   ]);
-  if (account.passwordHash === null) await writeAccountAuditEntry(context, account.workerId, 'passwordSet');
+  if (account.passwordHash === null) writeAccountAuditEntry(context, account.workerId, 'passwordSet');
   else await reportSecurityEvent(context, account, 'passwordChanged');
 }
 
@@ -61,7 +61,7 @@ export const passwordEndpoints: Endpoint[] = [
         throw createInvalidCodeError();
       }
       await replacePassword({ ...context, actorId: workerId }, account, passwordHash);
-      await deleteWorkerSessions(context, workerId);
+      deleteWorkerSessions(context, workerId);
     });
   }),
 

@@ -78,6 +78,6 @@ export function writeAccountAuditEntry(
   workerId: string,
   action: string,
   after?: AuditValues,
-): Promise<void> {
-  return writeAuditEntry(context, { entityType: 'account', entityId: workerId, workerId, action, after });
+): void {
+  writeAuditEntry(context, { entityType: 'account', entityId: workerId, workerId, action, after });
 }

@@ -30,7 +30,7 @@ export const accountEndpoints: Endpoint[] = [
   }),
 
   defineEndpoint(accountRoutes.inviteWorker, async (context, { params }) => {
-    await lockWorkers(context, [params.id]);
+    lockWorkers(context, [params.id]);
     const account = await loadAccount(context, params.id);
     if (!account.isAuthorizedUser) {
       throw new RuleError(
@@ -48,7 +48,7 @@ export const accountEndpoints: Endpoint[] = [
   })),
 
   defineEndpoint(accountRoutes.sendBulkInvitation, async (context) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     return { workerCount: await inviteUninvitedWorkers(context) };
   }),
 

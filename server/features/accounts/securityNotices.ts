@@ -83,6 +83,6 @@ export async function reportSecurityEvent(
   account: Account,
   event: keyof typeof SECURITY_NOTICES,
 ): Promise<void> {
-  await writeAccountAuditEntry(context, account.workerId, event);
+  writeAccountAuditEntry(context, account.workerId, event);
   await sendSecurityNotice(context, account, SECURITY_NOTICES[event]);
 }

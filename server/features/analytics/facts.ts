@@ -24,11 +24,11 @@ async function pruneFacts(context: TenantContext): Promise<void> {
   const { db, tenantId, today } = context;
   // A change of the time zone can make yesterday today again.
   const startDate = addDays(today, -1);
-  await lockOrganization(context);
+  lockOrganization(context);
   db.enqueue(
     sql`UPDATE tenants SET facts_start_date = greatest(facts_start_date, ${startDate}) WHERE id = ${tenantId}`,
   );
-  db.enqueue(sql`DELETE FROM worker_facts WHERE tenant_id = ${tenantId} AND valid_to <= ${startDate}`);
+  await db.execute(sql`DELETE FROM worker_facts WHERE tenant_id = ${tenantId} AND valid_to <= ${startDate}`);
 }
 
 /** Keeps the table at about one row per worker, however long their history is. */

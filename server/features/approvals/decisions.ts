@@ -50,18 +50,18 @@ async function saveDecisions(
 ): Promise<void> {
   const { db, tenantId, now, today, viewer } = context;
   const ids = requests.map(({ id }) => id);
-  await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       UPDATE time_off_requests
       SET status = ${decision}, approver_id = ${viewer.id}, decision_reason = ${reason || null}, decided_at = ${now}
-      WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(ids)}`),
-    deleteApprovalItems(context, ids),
+      WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(ids)}`);
+  deleteApprovalItems(context, ids);
+  auditStatusChanges(context, requests, decision);
+  await Promise.all([
     decision === 'denied' && reconcileCarryOver(context, buildReleaseFilter(requests)),
     sendNotifications(context, [
       ...requests.map((request) => buildDecisionNotice(request, decision, today)),
       ...(decision === 'approved' ? buildLowBalanceAlerts(requests) : []),
     ]),
-    auditStatusChanges(context, requests, decision),
   ]);
 }
 

@@ -90,11 +90,8 @@ export function buildLowBalanceAlert(request: RequestSubject & { available: numb
 }
 
 /** Deletes the approval items and reminders of requests that are no longer pending. */
-export async function deleteApprovalItems(
-  { db, tenantId }: TenantContext,
-  requestIds: string[],
-): Promise<void> {
-  await db.execute(sql`
+export function deleteApprovalItems({ db, tenantId }: TenantContext, requestIds: string[]): void {
+  db.enqueue(sql`
     DELETE FROM notifications
     WHERE tenant_id = ${tenantId} AND target_id = ${matchAnyId(requestIds)}
       AND kind IN ('approvalRequested', 'approvalOverdue')`);

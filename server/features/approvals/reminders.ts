@@ -26,7 +26,7 @@ async function remindApprovers(context: TenantContext): Promise<void> {
   const isDue = sql`
     tenant_id = ${tenantId} AND status = 'pending' AND NOT reminded
     AND created_at <= ${now}::timestamptz - ${ageDays} * interval '24 hours'`;
-  await lockWorkers(context, sql`ARRAY(SELECT worker_id FROM time_off_requests WHERE ${isDue})`);
+  lockWorkers(context, sql`ARRAY(SELECT worker_id FROM time_off_requests WHERE ${isDue})`);
   const requests = await db.queryRows<RequestSubject & { deciderIds: string[] }>(sql`
     WITH request AS (UPDATE time_off_requests SET reminded = true WHERE ${isDue} RETURNING *)
     SELECT ${SUBJECT_COLUMNS}, ${selectDeciderIds(tenantId, today)} AS decider_ids

@@ -39,29 +39,27 @@ export async function reassignPendingApprovals(context: TenantContext, workerIds
   const requestIds = await listAffectedRequestIds(context, workerIds);
   if (requestIds.length === 0) return;
   const isAffected = sql`request.tenant_id = ${tenantId} AND request.id = ANY(${requestIds}::uuid[])`;
-  const [, requests] = await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       UPDATE time_off_requests request SET assignee_id = ${selectAssigneeId(today)}
       FROM workers worker
-      WHERE ${isAffected} AND worker.tenant_id = request.tenant_id AND worker.id = request.worker_id`),
-    db.queryRows<RequestSubject & { newDeciderIds: string[] }>(sql`
-      WITH routed AS MATERIALIZED (
-        SELECT ${SUBJECT_COLUMNS}, ${selectDeciderIds(tenantId, today)} AS decider_ids
-        FROM time_off_requests request ${joinWorkerAndType('request')}
-        WHERE ${isAffected}
-      ), withdrawn AS (
-        DELETE FROM notifications item USING routed
-        WHERE item.tenant_id = ${tenantId} AND item.target_id = routed.id AND item.target_type = 'approval'
-          AND item.recipient_id <> ALL(routed.decider_ids)
-      )
-      SELECT routed.*, ARRAY(
-        SELECT unnest(routed.decider_ids)
-        EXCEPT
-        SELECT recipient_id FROM notifications
-        WHERE tenant_id = ${tenantId} AND target_id = routed.id AND kind = 'approvalRequested'
-      ) AS new_decider_ids
-      FROM routed`),
-  ]);
+      WHERE ${isAffected} AND worker.tenant_id = request.tenant_id AND worker.id = request.worker_id`);
+  const requests = await db.queryRows<RequestSubject & { newDeciderIds: string[] }>(sql`
+    WITH routed AS MATERIALIZED (
+      SELECT ${SUBJECT_COLUMNS}, ${selectDeciderIds(tenantId, today)} AS decider_ids
+      FROM time_off_requests request ${joinWorkerAndType('request')}
+      WHERE ${isAffected}
+    ), withdrawn AS (
+      DELETE FROM notifications item USING routed
+      WHERE item.tenant_id = ${tenantId} AND item.target_id = routed.id AND item.target_type = 'approval'
+        AND item.recipient_id <> ALL(routed.decider_ids)
+    )
+    SELECT routed.*, ARRAY(
+      SELECT unnest(routed.decider_ids)
+      EXCEPT
+      SELECT recipient_id FROM notifications
+      WHERE tenant_id = ${tenantId} AND target_id = routed.id AND kind = 'approvalRequested'
+    ) AS new_decider_ids
+    FROM routed`);
   await sendNotifications(
     context,
     requests.map((request) => buildApprovalItem(request, request.newDeciderIds, today)),

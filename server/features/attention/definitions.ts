@@ -1,4 +1,4 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import {
   MONTHS_WITHOUT_FEEDBACK,
   MONTHS_WITHOUT_RAISE,

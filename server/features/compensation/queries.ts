@@ -83,13 +83,13 @@ export async function hasRecordOnDate(
   return rowCount > 0;
 }
 
-export async function insertCompensationRow(
+export function insertCompensationRow(
   { db, tenantId }: TenantContext,
   id: string,
   workerId: string,
   fields: CompensationFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     INSERT INTO compensation_records (tenant_id, id, worker_id, effective_date, currency, base_salary_hundredths,
                                       range_min_hundredths, range_mid_hundredths, range_max_hundredths)
     VALUES (${tenantId}, ${id}, ${workerId}, ${fields.effectiveDate}, ${fields.currency},
@@ -97,12 +97,12 @@ export async function insertCompensationRow(
             ${toHundredths(fields.rangeMid)}, ${toHundredths(fields.rangeMax)})`);
 }
 
-export async function updateCompensationRow(
+export function updateCompensationRow(
   { db, tenantId }: TenantContext,
   id: string,
   fields: CompensationFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE compensation_records
     SET effective_date = ${fields.effectiveDate}, currency = ${fields.currency},
         base_salary_hundredths = ${toHundredths(fields.baseSalary)},
@@ -112,19 +112,16 @@ export async function updateCompensationRow(
     WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
-export async function deleteCompensationRow({ db, tenantId }: TenantContext, id: string): Promise<void> {
-  await db.execute(sql`DELETE FROM compensation_records WHERE tenant_id = ${tenantId} AND id = ${id}`);
+export function deleteCompensationRow({ db, tenantId }: TenantContext, id: string): void {
+  db.enqueue(sql`DELETE FROM compensation_records WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
 /**
  * Derives `valid_to` and `last_raise_date` of each of the worker's records from the others. A first record
  * and a change of currency cannot be compared with earlier pay, so they count as a raise.
  */
-export async function recomputeCompensationDates(
-  { db, tenantId }: TenantContext,
-  workerId: string,
-): Promise<void> {
-  await db.execute(sql`
+export function recomputeCompensationDates({ db, tenantId }: TenantContext, workerId: string): void {
+  db.enqueue(sql`
     WITH pay_change AS (
       SELECT id, effective_date, lead(effective_date, 1, 'infinity') OVER by_date AS valid_to,
              currency IS DISTINCT FROM lag(currency) OVER by_date

@@ -46,10 +46,8 @@ async function applySideEffects(
   workerId: string,
   change: Omit<AuditEntry, 'entityType' | 'workerId'>,
 ): Promise<void> {
-  await Promise.all([
-    recomputeCompensationDates(context, workerId),
-    writeAuditEntry(context, { ...change, entityType: 'compensation', workerId }),
-  ]);
+  recomputeCompensationDates(context, workerId);
+  writeAuditEntry(context, { ...change, entityType: 'compensation', workerId });
   await alertOtherAdmins(context, workerId, 'pay');
 }
 
@@ -60,7 +58,7 @@ export async function createCompensationRecord(
 ): Promise<CompensationRecord> {
   const { id: clientId, ...fields } = input;
   assertIsoCurrency(fields.currency);
-  await lockOrganization(context);
+  lockOrganization(context);
   await authorizeForWorker(context, workerId, canReadPayAndRatings);
   const { id, isRepeat } = await reserveRecordId(context, 'compensation', {
     id: clientId,
@@ -69,7 +67,7 @@ export async function createCompensationRecord(
   });
   if (!isRepeat) {
     await assertDateUnused(context, workerId, fields.effectiveDate);
-    await insertCompensationRow(context, id, workerId, fields);
+    insertCompensationRow(context, id, workerId, fields);
     await applySideEffects(context, workerId, { entityId: id, action: 'created', after: fields });
   }
   return loadCompensationRecord(context, id);
@@ -80,7 +78,7 @@ export async function updateCompensationRecord(
   id: string,
   { version, ...changes }: Partial<CompensationFields> & { version?: number | null },
 ): Promise<CompensationRecord> {
-  await lockOrganization(context);
+  lockOrganization(context);
   const record = await loadCompensationRecord(context, id);
   assertCurrentVersion(record, version);
   const before = compensationFields.parse(record);
@@ -91,15 +89,15 @@ export async function updateCompensationRecord(
   if (after.effectiveDate !== before.effectiveDate) {
     await assertDateUnused(context, record.workerId, after.effectiveDate);
   }
-  await updateCompensationRow(context, id, after);
+  updateCompensationRow(context, id, after);
   await applySideEffects(context, record.workerId, { entityId: id, action: 'updated', before, after });
   return loadCompensationRecord(context, id);
 }
 
 export async function deleteCompensationRecord(context: ViewerContext, id: string): Promise<void> {
-  await lockOrganization(context);
+  lockOrganization(context);
   const record = await loadCompensationRecord(context, id);
-  await deleteCompensationRow(context, id);
+  deleteCompensationRow(context, id);
   const before = compensationFields.parse(record);
   await applySideEffects(context, record.workerId, { entityId: id, action: 'deleted', before });
 }

@@ -61,8 +61,8 @@ function testConnection(config: DirectoryConfig, email?: string): Promise<string
   });
 }
 
-function writeTenantAuditEntry(context: TenantContext, action: string): Promise<void> {
-  return writeAuditEntry(context, { entityType: 'tenant', entityId: context.tenantId, action });
+function writeTenantAuditEntry(context: TenantContext, action: string): void {
+  writeAuditEntry(context, { entityType: 'tenant', entityId: context.tenantId, action });
 }
 
 function createNoDirectoryError(tenantCode: string): Error {
@@ -82,7 +82,7 @@ export const directoryCommands: OperatorCommand[] = [
         const wasConnected = await deleteDirectory(context);
         await insertDirectory(context, config);
         if (!wasConnected) await deleteTenantSessions(context);
-        await writeTenantAuditEntry(context, 'directoryConnected');
+        writeTenantAuditEntry(context, 'directoryConnected');
       });
       const transport = selectTransport(config);
       return {
@@ -126,7 +126,7 @@ export const directoryCommands: OperatorCommand[] = [
       await runInTenant(services, tenant.id, async (context) => {
         if (!(await deleteDirectory(context))) throw createNoDirectoryError(code);
         await deleteTenantSessions(context);
-        await writeTenantAuditEntry(context, 'directoryDisconnected');
+        writeTenantAuditEntry(context, 'directoryDisconnected');
       });
       return {
         text: `Tenant "${code}" now uses local passwords. Users without one set it through "Forgot password".`,
@@ -142,7 +142,7 @@ export const directoryCommands: OperatorCommand[] = [
     async run(services, options) {
       const tenant = await resolveTenant(services, options.tenant);
       const accountCount = await runInTenant(services, tenant.id, async (context) => {
-        await writeTenantAuditEntry(context, 'directoryEntriesUnlinked');
+        writeTenantAuditEntry(context, 'directoryEntriesUnlinked');
         return unlinkAllDirectoryEntries(context);
       });
       return { text: `Unlinked ${formatCount(accountCount, 'account')}.`, json: { accountCount } };

@@ -14,7 +14,7 @@ export const directoryUserCommands: OperatorCommand[] = [
         if (role !== 'admin')
           throw new Error(`${email} has the role "${role}". Only admins get emergency access.`);
         await setEmergencyAccess(context, workerId, true);
-        await writeAccountAuditEntry(context, workerId, 'emergencyAccessGranted');
+        writeAccountAuditEntry(context, workerId, 'emergencyAccessGranted');
         const hasPassword = passwordHash !== null;
         const nextStep = hasPassword ? '' : ' They have no local password yet: run "user issue-code".';
         return {
@@ -31,8 +31,8 @@ export const directoryUserCommands: OperatorCommand[] = [
     run: (services, options) =>
       runForUser(services, options, async (context, { workerId, email }) => {
         await setEmergencyAccess(context, workerId, false);
-        await deleteWorkerSessions(context, workerId);
-        await writeAccountAuditEntry(context, workerId, 'emergencyAccessRevoked');
+        deleteWorkerSessions(context, workerId);
+        writeAccountAuditEntry(context, workerId, 'emergencyAccessRevoked');
         return { text: `${email} has no emergency access.`, json: { hasEmergencyAccess: false } };
       }),
   }),
@@ -44,8 +44,8 @@ export const directoryUserCommands: OperatorCommand[] = [
     run: (services, options) =>
       runForUser(services, options, async (context, account) => {
         await unlinkDirectoryEntry(context, account);
-        await deleteWorkerSessions(context, account.workerId);
-        await writeAccountAuditEntry(context, account.workerId, 'directoryEntryUnlinked');
+        deleteWorkerSessions(context, account.workerId);
+        writeAccountAuditEntry(context, account.workerId, 'directoryEntryUnlinked');
         return {
           text: `The next sign-in as ${account.email} links the account last used as ${account.securityEmail}.`,
           json: { workerId: account.workerId, lastSignInEmail: account.securityEmail },

@@ -62,27 +62,27 @@ export function listAuthoredFeedback(context: ViewerContext, query: PageQuery): 
   return listFeedback(context, sql`feedback.author_id = ${context.viewer.id}`, query);
 }
 
-export async function insertFeedback(
+export function insertFeedback(
   { db, tenantId, viewer, now }: ViewerContext,
   id: string,
   workerId: string,
   { body, visibility }: FeedbackFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     INSERT INTO feedback (tenant_id, id, worker_id, author_id, body, visibility, created_at, updated_at)
     VALUES (${tenantId}, ${id}, ${workerId}, ${viewer.id}, ${body}, ${visibility}, ${now}, ${now})`);
 }
 
-export async function updateFeedback(
+export function updateFeedback(
   { db, tenantId, now }: ViewerContext,
   id: string,
   { body, visibility }: FeedbackFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE feedback SET body = ${body}, visibility = ${visibility}, updated_at = ${now}, version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
-export async function deleteFeedback({ db, tenantId }: ViewerContext, id: string): Promise<void> {
-  await db.execute(sql`DELETE FROM feedback WHERE tenant_id = ${tenantId} AND id = ${id}`);
+export function deleteFeedback({ db, tenantId }: ViewerContext, id: string): void {
+  db.enqueue(sql`DELETE FROM feedback WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }

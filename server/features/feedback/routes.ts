@@ -38,7 +38,7 @@ async function applySideEffects(
   { id, workerId }: Pick<Feedback, 'id' | 'workerId'>,
   { action, before, after }: FeedbackChange,
 ): Promise<void> {
-  await writeAuditEntry(context, {
+  writeAuditEntry(context, {
     entityType: 'feedback',
     entityId: id,
     workerId,
@@ -47,7 +47,7 @@ async function applySideEffects(
     after: after && { visibility: after },
   });
   if (before === after) return;
-  if (before && isVisibleToWorker(before)) await withdrawNotifications(context, 'feedbackReceived', id);
+  if (before && isVisibleToWorker(before)) withdrawNotifications(context, 'feedbackReceived', id);
   if (after && isVisibleToWorker(after)) {
     await sendNotification(context, {
       kind: 'feedbackReceived',
@@ -90,13 +90,13 @@ export const feedbackEndpoints: Endpoint[] = [
   ),
 
   defineEndpoint(feedbackRoutes.createFeedback, async (context, { params: { id: workerId }, body }) => {
-    await lockWorkers(context, [workerId]);
+    lockWorkers(context, [workerId]);
     const relation = await loadRelation(context, workerId);
     if (relation.isSelf) throw new RuleError('self_feedback', 'You cannot give feedback to yourself.');
     if (!canGiveFeedback(relation)) throw new ForbiddenError();
     const { id, isRepeat } = await reserveRecordId(context, 'feedback', { ...body, workerId });
     if (!isRepeat) {
-      await insertFeedback(context, id, workerId, body);
+      insertFeedback(context, id, workerId, body);
       await applySideEffects(context, { id, workerId }, { action: 'created', after: body.visibility });
     }
     return loadFeedbackForUpdate(context, id);
@@ -108,7 +108,7 @@ export const feedbackEndpoints: Endpoint[] = [
     const { body = feedback.body, visibility = feedback.visibility } = changes;
     if (body === feedback.body && visibility === feedback.visibility) return feedback;
 
-    await updateFeedback(context, id, { body, visibility });
+    updateFeedback(context, id, { body, visibility });
     await applySideEffects(context, feedback, {
       action: 'updated',
       before: feedback.visibility,
@@ -119,7 +119,7 @@ export const feedbackEndpoints: Endpoint[] = [
 
   defineEndpoint(feedbackRoutes.deleteFeedback, async (context, { params: { id } }) => {
     const feedback = await loadEditableFeedback(context, id);
-    await deleteFeedback(context, id);
+    deleteFeedback(context, id);
     await applySideEffects(context, feedback, { action: 'deleted', before: feedback.visibility });
   }),
 ];

@@ -77,7 +77,7 @@ export async function applyBulkAction<Input extends { id?: string | null }>(
   buildPlan: (context: TenantContext, input: Input) => Promise<BulkPlan>,
 ): Promise<BulkGrantResult> {
   const { db, tenantId, viewer } = context;
-  await lockOrganization(context);
+  lockOrganization(context);
   const { id, isRepeat } = await reserveRecordId(context, 'bulkGrant', input);
   if (isRepeat) {
     const storedAction = await db.queryRow<{ result: BulkGrantResult }>(
@@ -91,7 +91,7 @@ export async function applyBulkAction<Input extends { id?: string | null }>(
   await db.execute(
     sql`INSERT INTO bulk_grant_results (tenant_id, id, result) VALUES (${tenantId}, ${id}, ${result})`,
   );
-  await writeAuditEntry(context, {
+  writeAuditEntry(context, {
     entityType: 'grant',
     entityId: null,
     action: plan.auditAction,

@@ -22,7 +22,7 @@ async function applySideEffects(
   action: string,
   { before, after }: { before?: Grant; after?: Grant },
 ): Promise<void> {
-  await writeAuditEntry(context, {
+  writeAuditEntry(context, {
     entityType: 'grant',
     entityId: id,
     action,
@@ -55,7 +55,8 @@ async function assertGrantKeyAvailable(
 
 async function lockGrant(context: ViewerContext, id: string): Promise<Grant> {
   const { workerId } = await loadGrant(context, id);
-  const [, grant] = await Promise.all([lockWorkers(context, [workerId]), loadGrant(context, id)]);
+  lockWorkers(context, [workerId]);
+  const grant = await loadGrant(context, id);
   return grant;
 }
 
@@ -73,18 +74,14 @@ function assertCoversDrawnHours(
 
 export async function createGrant(context: ViewerContext, input: NewGrant): Promise<Grant> {
   const { workerId, typeId, year, hours } = input;
-  const [, { id, isRepeat }] = await Promise.all([
-    lockWorkers(context, [workerId]),
-    reserveRecordId(context, 'grant', input),
-  ]);
+  lockWorkers(context, [workerId]);
+  const { id, isRepeat } = await reserveRecordId(context, 'grant', input);
   if (isRepeat) return loadGrant(context, id);
   await assertGrantKeyAvailable(context, input);
-  const [, grant] = await Promise.all([
-    context.db.execute(sql`
-      INSERT INTO time_off_grants (tenant_id, id, worker_id, type_id, year, hours_hundredths)
-      VALUES (${context.tenantId}, ${id}, ${workerId}, ${typeId}, ${year}, ${toHundredths(hours)})`),
-    loadGrant(context, id),
-  ]);
+  context.db.enqueue(sql`
+    INSERT INTO time_off_grants (tenant_id, id, worker_id, type_id, year, hours_hundredths)
+    VALUES (${context.tenantId}, ${id}, ${workerId}, ${typeId}, ${year}, ${toHundredths(hours)})`);
+  const grant = await loadGrant(context, id);
   await applySideEffects(context, grant, 'created', { after: grant });
   return grant;
 }
@@ -115,15 +112,13 @@ export async function updateGrant(
   }
   assertCoversDrawnHours(before, hours, 'hours');
   const maxCarryOver = isMoved ? 0 : toHundredths(hours);
-  const [, after] = await Promise.all([
-    context.db.execute(sql`
-      UPDATE time_off_grants
-      SET type_id = ${typeId}, year = ${year}, hours_hundredths = ${toHundredths(hours)},
-          carry_over_hundredths = least(carry_over_hundredths, ${maxCarryOver}),
-          carry_over_cap_hundredths = least(carry_over_cap_hundredths, ${maxCarryOver}), version = version + 1
-      WHERE tenant_id = ${context.tenantId} AND id = ${id}`),
-    loadGrant(context, id),
-  ]);
+  context.db.enqueue(sql`
+    UPDATE time_off_grants
+    SET type_id = ${typeId}, year = ${year}, hours_hundredths = ${toHundredths(hours)},
+        carry_over_hundredths = least(carry_over_hundredths, ${maxCarryOver}),
+        carry_over_cap_hundredths = least(carry_over_cap_hundredths, ${maxCarryOver}), version = version + 1
+    WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
+  const after = await loadGrant(context, id);
   await applySideEffects(context, after, 'updated', { before, after });
   return after;
 }
@@ -131,8 +126,6 @@ export async function updateGrant(
 export async function deleteGrant(context: ViewerContext, id: string): Promise<void> {
   const grant = await lockGrant(context, id);
   assertCoversDrawnHours(grant, 0);
-  await context.db.execute(
-    sql`DELETE FROM time_off_grants WHERE tenant_id = ${context.tenantId} AND id = ${id}`,
-  );
+  context.db.enqueue(sql`DELETE FROM time_off_grants WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
   await applySideEffects(context, grant, 'deleted', { before: grant });
 }

@@ -23,14 +23,14 @@ async function saveHoliday(context: TenantContext, holiday: Holiday, before?: Ho
     const message = `${duplicate.name} on ${formatLongDate(date)} is already a holiday for ${duplicate.location ?? 'everyone'}.`;
     throw new RuleError('duplicate_holiday', message, 'date');
   }
-  await context.db.execute(
+  context.db.enqueue(
     before
       ? sql`UPDATE public_holidays SET date = ${date}, name = ${name}, location = ${location}, version = ${version}
             WHERE tenant_id = ${context.tenantId} AND id = ${id}`
       : sql`INSERT INTO public_holidays (tenant_id, id, date, name, location)
             VALUES (${context.tenantId}, ${id}, ${date}, ${name}, ${location})`,
   );
-  await writeAuditEntry(context, {
+  writeAuditEntry(context, {
     entityType: 'holiday',
     entityId: id,
     action: before ? 'updated' : 'created',
@@ -54,14 +54,15 @@ export const holidayEndpoints: Endpoint[] = [
   defineEndpoint(holidayRoutes.getHoliday, (context, { params }) => loadHoliday(context, params.id)),
 
   defineEndpoint(holidayRoutes.createHoliday, async (context, { body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'holiday', body);
     if (isRepeat) return loadHoliday(context, id);
     return saveHoliday(context, { ...body, id, location: body.location || null, version: 1 });
   }),
 
   defineEndpoint(holidayRoutes.updateHoliday, async (context, { params: { id }, body }) => {
-    const [, before] = await Promise.all([lockOrganization(context), loadHoliday(context, id)]);
+    lockOrganization(context);
+    const before = await loadHoliday(context, id);
     assertCurrentVersion(before, body.version);
     const { date = before.date, name = before.name, location = before.location } = body;
     const values = { date, name, location: location || null };
@@ -70,11 +71,10 @@ export const holidayEndpoints: Endpoint[] = [
   }),
 
   defineEndpoint(holidayRoutes.deleteHoliday, async (context, { params: { id } }) => {
-    const [, holiday] = await Promise.all([lockOrganization(context), loadHoliday(context, id)]);
-    await context.db.execute(
-      sql`DELETE FROM public_holidays WHERE tenant_id = ${context.tenantId} AND id = ${id}`,
-    );
-    await writeAuditEntry(context, {
+    lockOrganization(context);
+    const holiday = await loadHoliday(context, id);
+    context.db.enqueue(sql`DELETE FROM public_holidays WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
+    writeAuditEntry(context, {
       entityType: 'holiday',
       entityId: id,
       action: 'deleted',

@@ -71,12 +71,12 @@ export function sendNotification(context: TenantContext, notification: NewNotifi
 }
 
 /** Deletes the inbox items, and their mail if it has not been sent. An item and its mail share `created_at`. */
-export async function withdrawNotifications(
+export function withdrawNotifications(
   { db, tenantId }: TenantContext,
   kind: NotificationKind,
   targetId: string,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     WITH item AS (
       DELETE FROM notifications WHERE tenant_id = ${tenantId} AND target_id = ${targetId} AND kind = ${kind}
       RETURNING recipient_id, created_at

@@ -47,23 +47,21 @@ export async function listNotes(
   return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
-export async function insertNote(
+export function insertNote(
   { db, tenantId, viewer, now }: ViewerContext,
   { id, workerId, body }: Pick<Note, 'id' | 'workerId' | 'body'>,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     INSERT INTO private_notes (tenant_id, id, worker_id, author_id, body, created_at, updated_at)
     VALUES (${tenantId}, ${id}, ${workerId}, ${viewer.id}, ${body}, ${now}, ${now})`);
 }
 
-export async function updateNote(context: ViewerContext, id: string, body: string): Promise<void> {
-  await context.db.execute(sql`
+export function updateNote(context: ViewerContext, id: string, body: string): void {
+  context.db.enqueue(sql`
     UPDATE private_notes note SET body = ${body}, updated_at = ${context.now}, version = version + 1
     WHERE ${isOwnNote(context)} AND note.id = ${id}`);
 }
 
-export async function deleteNote(context: ViewerContext, id: string): Promise<void> {
-  await context.db.execute(
-    sql`DELETE FROM private_notes note WHERE ${isOwnNote(context)} AND note.id = ${id}`,
-  );
+export function deleteNote(context: ViewerContext, id: string): void {
+  context.db.enqueue(sql`DELETE FROM private_notes note WHERE ${isOwnNote(context)} AND note.id = ${id}`);
 }

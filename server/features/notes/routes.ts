@@ -19,10 +19,10 @@ export const noteEndpoints: Endpoint[] = [
   }),
 
   defineEndpoint(noteRoutes.createNote, async (context, { params: { id: workerId }, body }) => {
-    await lockWorkers(context, [workerId]);
+    lockWorkers(context, [workerId]);
     await authorizeForWorker(context, workerId, canAddNote);
     const { id, isRepeat } = await reserveRecordId(context, 'note', { ...body, workerId });
-    if (!isRepeat) await insertNote(context, { ...body, id, workerId });
+    if (!isRepeat) insertNote(context, { ...body, id, workerId });
     return loadNoteForUpdate(context, id);
   }),
 
@@ -30,12 +30,12 @@ export const noteEndpoints: Endpoint[] = [
     const note = await loadNoteForUpdate(context, id);
     if (body === undefined || body === note.body) return note;
     assertCurrentVersion(note, version);
-    await updateNote(context, id, body);
+    updateNote(context, id, body);
     return loadNoteForUpdate(context, id);
   }),
 
   defineEndpoint(noteRoutes.deleteNote, async (context, { params }) => {
     const note = await loadNoteForUpdate(context, params.id);
-    await deleteNote(context, note.id);
+    deleteNote(context, note.id);
   }),
 ];

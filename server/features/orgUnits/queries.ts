@@ -99,22 +99,22 @@ export async function countOpenPositions(
 
 type OrgUnitRecord = Pick<OrgUnit, 'id' | 'name' | 'parentId' | 'headWorkerId'>;
 
-export async function insertOrgUnit({ db, tenantId }: TenantContext, unit: OrgUnitRecord): Promise<void> {
-  await db.execute(sql`
+export function insertOrgUnit({ db, tenantId }: TenantContext, unit: OrgUnitRecord): void {
+  db.enqueue(sql`
     INSERT INTO org_units (tenant_id, id, name, parent_id, head_worker_id)
     VALUES (${tenantId}, ${unit.id}, ${unit.name}, ${unit.parentId}, ${unit.headWorkerId})`);
 }
 
-export async function updateOrgUnit({ db, tenantId }: TenantContext, unit: OrgUnitRecord): Promise<void> {
-  await db.execute(sql`
+export function updateOrgUnit({ db, tenantId }: TenantContext, unit: OrgUnitRecord): void {
+  db.enqueue(sql`
     UPDATE org_units
     SET name = ${unit.name}, parent_id = ${unit.parentId}, head_worker_id = ${unit.headWorkerId}, version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${unit.id}`);
 }
 
 /** Archives a unit that other rows still name, so that past figures keep it, and deletes any other. */
-export async function removeOrgUnit({ db, tenantId }: TenantContext, id: string): Promise<void> {
-  await db.execute(sql`
+export function removeOrgUnit({ db, tenantId }: TenantContext, id: string): void {
+  db.enqueue(sql`
     UPDATE org_units SET archived = true, head_worker_id = NULL, version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${id} AND (
       EXISTS (SELECT FROM job_periods WHERE tenant_id = ${tenantId} AND org_unit_id = ${id})
@@ -122,5 +122,5 @@ export async function removeOrgUnit({ db, tenantId }: TenantContext, id: string)
       OR EXISTS (SELECT FROM workers WHERE tenant_id = ${tenantId} AND org_unit_id = ${id})
       OR EXISTS (SELECT FROM positions WHERE tenant_id = ${tenantId} AND org_unit_id = ${id})
       OR EXISTS (SELECT FROM org_units WHERE tenant_id = ${tenantId} AND parent_id = ${id}))`);
-  await db.execute(sql`DELETE FROM org_units WHERE tenant_id = ${tenantId} AND id = ${id} AND NOT archived`);
+  db.enqueue(sql`DELETE FROM org_units WHERE tenant_id = ${tenantId} AND id = ${id} AND NOT archived`);
 }

@@ -36,16 +36,16 @@ export const orgUnitEndpoints: Endpoint[] = [
   defineEndpoint(orgUnitRoutes.getOrgUnit, (context, { params }) => loadOrgUnit(context, params.id)),
 
   defineEndpoint(orgUnitRoutes.createOrgUnit, async (context, { body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'orgUnit', body);
     if (isRepeat) return loadOrgUnit(context, id);
 
     const { name, parentId = null, headWorkerId = null } = body;
     if (parentId) await assertValidParent(context, parentId);
     if (headWorkerId) await assertValidHead(context, headWorkerId);
-    await insertOrgUnit(context, { id, name, parentId, headWorkerId });
+    insertOrgUnit(context, { id, name, parentId, headWorkerId });
     const unit = await loadOrgUnit(context, id);
-    await writeAuditEntry(context, {
+    writeAuditEntry(context, {
       entityType: 'orgUnit',
       entityId: id,
       action: 'created',
@@ -57,7 +57,7 @@ export const orgUnitEndpoints: Endpoint[] = [
   defineEndpoint(
     orgUnitRoutes.updateOrgUnit,
     async (context, { params: { id }, body: { version, ...changes } }) => {
-      await lockOrganization(context);
+      lockOrganization(context);
       const before = await loadOrgUnit(context, id);
       assertCurrentVersion(before, version);
       if (isMatch(before, changes)) return before;
@@ -65,9 +65,9 @@ export const orgUnitEndpoints: Endpoint[] = [
       const { parentId, headWorkerId } = changes;
       if (parentId && parentId !== before.parentId) await assertValidParent(context, parentId, before);
       if (headWorkerId && headWorkerId !== before.headWorkerId) await assertValidHead(context, headWorkerId);
-      await updateOrgUnit(context, { ...before, ...changes });
+      updateOrgUnit(context, { ...before, ...changes });
       const after = await loadOrgUnit(context, id);
-      await writeAuditEntry(context, {
+      writeAuditEntry(context, {
         entityType: 'orgUnit',
         entityId: id,
         action: 'updated',
@@ -79,11 +79,11 @@ export const orgUnitEndpoints: Endpoint[] = [
   ),
 
   defineEndpoint(orgUnitRoutes.deleteOrgUnit, async (context, { params: { id } }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const unit = await loadOrgUnit(context, id);
     await assertOrgUnitUnused(context, unit);
-    await removeOrgUnit(context, id);
-    await writeAuditEntry(context, {
+    removeOrgUnit(context, id);
+    writeAuditEntry(context, {
       entityType: 'orgUnit',
       entityId: id,
       action: 'deleted',

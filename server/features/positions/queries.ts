@@ -50,28 +50,28 @@ export async function listPositions(
   return buildPage(rows, limit, (row) => [row.title, row.id]);
 }
 
-export async function insertPosition(
+export function insertPosition(
   { db, tenantId }: TenantContext,
   id: string,
   { orgUnitId, title, jobLevel, state, workerId }: PositionValues,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     INSERT INTO positions (tenant_id, id, org_unit_id, title, job_level, state, worker_id)
     VALUES (${tenantId}, ${id}, ${orgUnitId}, ${title}, ${jobLevel}, ${state}, ${workerId})`);
 }
 
-export async function updatePosition(
+export function updatePosition(
   { db, tenantId }: TenantContext,
   id: string,
   { orgUnitId, title, jobLevel, state, workerId }: PositionValues,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE positions
     SET org_unit_id = ${orgUnitId}, title = ${title}, job_level = ${jobLevel}, state = ${state},
         worker_id = ${workerId}, version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
-export async function deletePosition({ db, tenantId }: TenantContext, id: string): Promise<void> {
-  await db.execute(sql`DELETE FROM positions WHERE tenant_id = ${tenantId} AND id = ${id}`);
+export function deletePosition({ db, tenantId }: TenantContext, id: string): void {
+  db.enqueue(sql`DELETE FROM positions WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }

@@ -39,8 +39,8 @@ function auditPosition(
   context: TenantContext,
   entityId: string,
   { action, before, after }: { action: string; before?: Position; after?: Position },
-): Promise<void> {
-  return writeAuditEntry(context, {
+): void {
+  writeAuditEntry(context, {
     entityType: 'position',
     entityId,
     action,
@@ -63,38 +63,36 @@ export const positionEndpoints: Endpoint[] = [
   defineEndpoint(positionRoutes.getPosition, (context, { params }) => loadPosition(context, params.id)),
 
   defineEndpoint(positionRoutes.createPosition, async (context, { body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'position', body);
     if (isRepeat) return loadPosition(context, id);
 
     const values = { ...body, ...applyStaffingChange(OPEN_STAFFING, body) };
     await validatePosition(context, values);
-    await insertPosition(context, id, values);
+    insertPosition(context, id, values);
     const after = await loadPosition(context, id);
-    await auditPosition(context, id, { action: 'created', after });
+    auditPosition(context, id, { action: 'created', after });
     return after;
   }),
 
   defineEndpoint(positionRoutes.updatePosition, async (context, { params: { id }, body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const before = await loadPosition(context, id);
     assertCurrentVersion(before, body.version);
     const values = pick({ ...before, ...body, ...applyStaffingChange(before, body) }, STORED_FIELDS);
     if (isMatch(before, values)) return before;
 
     await validatePosition(context, values, before);
-    await updatePosition(context, id, values);
+    updatePosition(context, id, values);
     const after = await loadPosition(context, id);
-    await auditPosition(context, id, { action: 'updated', before, after });
+    auditPosition(context, id, { action: 'updated', before, after });
     return after;
   }),
 
   defineEndpoint(positionRoutes.deletePosition, async (context, { params: { id } }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const before = await loadPosition(context, id);
-    await Promise.all([
-      deletePosition(context, id),
-      auditPosition(context, id, { action: 'deleted', before }),
-    ]);
+    deletePosition(context, id);
+    auditPosition(context, id, { action: 'deleted', before });
   }),
 ];

@@ -61,39 +61,36 @@ export async function hasRatingForPeriod(
   return rowCount > 0;
 }
 
-export async function insertRating(
+export function insertRating(
   { db, tenantId, actorId }: TenantContext,
   id: string,
   workerId: string,
   { period, performance, potential }: RatingFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     INSERT INTO talent_ratings (tenant_id, id, worker_id, year, performance, potential, rated_by)
     VALUES (${tenantId}, ${id}, ${workerId}, ${period}, ${performance}, ${potential}, ${actorId})`);
 }
 
-export async function updateRating(
+export function updateRating(
   { db, tenantId, actorId }: TenantContext,
   id: string,
   { period, performance, potential }: RatingFields,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE talent_ratings
     SET year = ${period}, performance = ${performance}, potential = ${potential}, rated_by = ${actorId},
         version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
-export async function deleteRating({ db, tenantId }: TenantContext, id: string): Promise<void> {
-  await db.execute(sql`DELETE FROM talent_ratings WHERE tenant_id = ${tenantId} AND id = ${id}`);
+export function deleteRating({ db, tenantId }: TenantContext, id: string): void {
+  db.enqueue(sql`DELETE FROM talent_ratings WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }
 
 /** Sets `valid_to_year` of each of the worker's ratings to the year of the next one. */
-export async function recomputeRatingValidity(
-  { db, tenantId }: TenantContext,
-  workerId: string,
-): Promise<void> {
-  await db.execute(sql`
+export function recomputeRatingValidity({ db, tenantId }: TenantContext, workerId: string): void {
+  db.enqueue(sql`
     UPDATE talent_ratings rating SET valid_to_year = expected.valid_to_year
     FROM (
       SELECT id, lead(year, 1, 9999) OVER (ORDER BY year) AS valid_to_year

@@ -31,10 +31,8 @@ async function applySideEffects(
   workerId: string,
   change: Omit<AuditEntry, 'entityType' | 'workerId'>,
 ): Promise<void> {
-  await Promise.all([
-    recomputeRatingValidity(context, workerId),
-    writeAuditEntry(context, { ...change, entityType: 'rating', workerId }),
-  ]);
+  recomputeRatingValidity(context, workerId);
+  writeAuditEntry(context, { ...change, entityType: 'rating', workerId });
   await alertOtherAdmins(context, workerId, 'rating');
 }
 
@@ -52,13 +50,13 @@ export const ratingEndpoints: Endpoint[] = [
   }),
 
   defineEndpoint(ratingRoutes.createRating, async (context, { params: { id: workerId }, body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     await authorizeForWorker(context, workerId, canReadPayAndRatings);
     const { id, isRepeat } = await reserveRecordId(context, 'rating', { ...body, workerId });
     if (!isRepeat) {
       const after = ratingFields.parse(body);
       await assertPeriodUnused(context, workerId, after.period);
-      await insertRating(context, id, workerId, after);
+      insertRating(context, id, workerId, after);
       await applySideEffects(context, workerId, { entityId: id, action: 'created', after });
     }
     return loadRating(context, id);
@@ -66,7 +64,7 @@ export const ratingEndpoints: Endpoint[] = [
 
   defineEndpoint(ratingRoutes.updateRating, async (context, { params: { id }, body }) => {
     const { version, ...changes } = body;
-    await lockOrganization(context);
+    lockOrganization(context);
     const rating = await loadRating(context, id);
     assertCurrentVersion(rating, version);
     const before = ratingFields.parse(rating);
@@ -74,15 +72,15 @@ export const ratingEndpoints: Endpoint[] = [
     if (isEqual(before, after)) return rating;
 
     if (after.period !== before.period) await assertPeriodUnused(context, rating.workerId, after.period);
-    await updateRating(context, id, after);
+    updateRating(context, id, after);
     await applySideEffects(context, rating.workerId, { entityId: id, action: 'updated', before, after });
     return loadRating(context, id);
   }),
 
   defineEndpoint(ratingRoutes.deleteRating, async (context, { params: { id } }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const rating = await loadRating(context, id);
-    await deleteRating(context, id);
+    deleteRating(context, id);
     const before = ratingFields.parse(rating);
     await applySideEffects(context, rating.workerId, { entityId: id, action: 'deleted', before });
   }),

@@ -50,9 +50,9 @@ export async function resetSecondFactor(context: TenantContext, account: Account
       `${account.firstName} has no two-step verification to reset.`,
     );
   }
+  deleteWorkerSessions(context, account.workerId);
   await Promise.all([
     deleteSecondFactor(context, account.workerId),
-    deleteWorkerSessions(context, account.workerId),
     clearAttempts(context, 'secondFactor', account.workerId),
   ]);
   await reportSecurityEvent(context, account, 'secondFactorReset');

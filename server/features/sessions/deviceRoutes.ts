@@ -28,12 +28,12 @@ export const deviceSessionEndpoints: Endpoint[] = [
 
   defineEndpoint(sessionRoutes.endWorkerSessions, async (context, { params }) => {
     const { workerId } = await lockAccount(context, params.id);
-    await deleteWorkerSessions(context, workerId);
-    await writeAccountAuditEntry(context, workerId, 'allSessionsEnded');
+    deleteWorkerSessions(context, workerId);
+    writeAccountAuditEntry(context, workerId, 'allSessionsEnded');
   }),
 
   defineEndpoint(sessionRoutes.endWorkerSession, async (context, { params }) => {
     await endSession(context, params.id, params.sessionId);
-    await writeAccountAuditEntry(context, params.id, 'sessionEnded');
+    writeAccountAuditEntry(context, params.id, 'sessionEnded');
   }),
 ];

@@ -67,8 +67,8 @@ export async function deleteSession(
   return deletedCount > 0;
 }
 
-export async function deleteWorkerSessions({ db, tenantId }: TenantContext, workerId: string): Promise<void> {
-  await db.execute(sql`DELETE FROM sessions WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}`);
+export function deleteWorkerSessions({ db, tenantId }: TenantContext, workerId: string): void {
+  db.enqueue(sql`DELETE FROM sessions WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}`);
 }
 
 export async function deleteOtherSessions({ db, tenantId, viewer }: ViewerContext): Promise<void> {

@@ -67,7 +67,7 @@ export async function signIn(services: Services, request: SignInRequest): Promis
     if (secondFactor instanceof ApiError) return secondFactor;
 
     const { hasSecondFactor, recoveryCodes } = secondFactor;
-    if (recoveryCodes) await deleteWorkerSessions(context, workerId);
+    if (recoveryCodes) deleteWorkerSessions(context, workerId);
     // This sign-in confirms a changed address, so the codes sent to the previous one must expire.
     if (account.securityEmail !== account.email) await revokePasswordCodes(context, workerId);
     if (identity.directoryEntryId) await linkDirectoryEntry(context, workerId, identity.directoryEntryId);

@@ -33,13 +33,13 @@ export const tenantEndpoints: Endpoint[] = [
   defineEndpoint(tenantRoutes.getTenantSettings, loadTenant),
 
   defineEndpoint(tenantRoutes.updateTenantSettings, async (context, { body: { version, ...changes } }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const tenant = await loadTenant(context);
     assertCurrentVersion(tenant, version);
     if (isMatch(tenant, changes)) return tenant;
     const editedTenant = { ...tenant, ...changes };
     if (editedTenant.secondFactorRequirement !== 'optional') await assertViewerHasSecondFactor(context);
-    await writeAuditEntry(context, {
+    writeAuditEntry(context, {
       entityType: 'tenant',
       entityId: tenant.id,
       action: 'updated',

@@ -9,8 +9,8 @@ export function auditStatusChanges(
   context: TenantContext,
   requests: (RequestSubject & { status?: RequestStatus })[],
   status: RequestStatus,
-): Promise<void> {
-  return writeAuditEntries(
+): void {
+  writeAuditEntries(
     context,
     requests.map((request) => ({
       entityType: 'timeOffRequest',

@@ -21,14 +21,12 @@ import {
 
 async function saveCancellations(context: TenantContext, requests: RequestRow[]): Promise<void> {
   const ids = requests.map(({ id }) => id);
-  await Promise.all([
-    context.db.execute(sql`
-      UPDATE time_off_requests SET status = 'cancelled'
-      WHERE tenant_id = ${context.tenantId} AND id = ${matchAnyId(ids)}`),
-    deleteApprovalItems(context, ids),
-    reconcileCarryOver(context, buildReleaseFilter(requests)),
-    auditStatusChanges(context, requests, 'cancelled'),
-  ]);
+  context.db.enqueue(sql`
+    UPDATE time_off_requests SET status = 'cancelled'
+    WHERE tenant_id = ${context.tenantId} AND id = ${matchAnyId(ids)}`);
+  deleteApprovalItems(context, ids);
+  auditStatusChanges(context, requests, 'cancelled');
+  await reconcileCarryOver(context, buildReleaseFilter(requests));
 }
 
 /** Tells the approver and the current manager, if they may read the request, and otherwise the admins. */

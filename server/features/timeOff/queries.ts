@@ -66,18 +66,15 @@ export function requireRequest<Row>([request]: Row[]): Row {
 }
 
 /** Locks the requesters and then reads their requests, in one round trip. Unknown ids give no row. */
-export async function lockRequests(context: TenantContext, ids: string[]): Promise<LockedRequest[]> {
+export function lockRequests(context: TenantContext, ids: string[]): Promise<LockedRequest[]> {
   const { db, tenantId, today } = context;
   const isSelected = sql`request.tenant_id = ${tenantId} AND request.id = ${matchAnyId(ids)}`;
-  const [, requests] = await Promise.all([
-    lockWorkers(context, sql`ARRAY(SELECT worker_id FROM time_off_requests request WHERE ${isSelected})`),
-    db.queryRows<LockedRequest>(sql`
-      SELECT ${REQUEST_COLUMNS}, ${selectDeciderIds(tenantId, today)} AS decider_ids,
-             coalesce((SELECT available FROM ${REQUEST_BALANCE} balance), 0) AS available
-      FROM time_off_requests request ${joinWorkerAndType('request')}
-      WHERE ${isSelected}`),
-  ]);
-  return requests;
+  lockWorkers(context, sql`ARRAY(SELECT worker_id FROM time_off_requests request WHERE ${isSelected})`);
+  return db.queryRows<LockedRequest>(sql`
+    SELECT ${REQUEST_COLUMNS}, ${selectDeciderIds(tenantId, today)} AS decider_ids,
+           coalesce((SELECT available FROM ${REQUEST_BALANCE} balance), 0) AS available
+    FROM time_off_requests request ${joinWorkerAndType('request')}
+    WHERE ${isSelected}`);
 }
 
 export async function listRequests(

@@ -59,8 +59,8 @@ export async function submitRequests(
   submission: SplitRequest,
 ): Promise<TimeOffRequest[]> {
   const { db, tenantId, now, today, viewer } = context;
-  const [, reserved, type, requester] = await Promise.all([
-    lockWorkers(context, [viewer.id]),
+  lockWorkers(context, [viewer.id]);
+  const [reserved, type, requester] = await Promise.all([
     reserveRecordId(context, 'timeOffRequest', submission),
     loadTimeOffType(context, submission.typeId, 'typeId'),
     loadRequester(context, submission),
@@ -82,21 +82,21 @@ export async function submitRequests(
   if (violation) throw new RuleError(violation.code, violation.message, violation.field);
 
   const nextYear = Math.min(...drafts.map(({ startDate }) => getYear(startDate))) + 1;
-  const [, requests, isCarryOverCovered] = await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       INSERT INTO time_off_requests (tenant_id, id, worker_id, type_id, start_date, end_date,
         hours_per_day_hundredths, total_hours_hundredths, comment, status, assignee_id, created_at)
       SELECT ${tenantId}, id, ${viewer.id}, ${type.id}, "startDate", "endDate", "hoursPerDay" * 100,
              "totalHours" * 100, ${submission.comment || null}, 'pending', ${requester.assigneeId}, ${now}
       FROM jsonb_to_recordset(${JSON.stringify(drafts)})
-        AS draft (id uuid, "startDate" date, "endDate" date, "hoursPerDay" numeric, "totalHours" numeric)`),
+        AS draft (id uuid, "startDate" date, "endDate" date, "hoursPerDay" numeric, "totalHours" numeric)`);
+  auditStatusChanges(context, drafts, 'pending');
+  const [requests, isCarryOverCovered] = await Promise.all([
     listRequestsById(context, ids),
     reconcileCarryOver(context, { workerIds: [viewer.id], typeId: type.id, firstYear: nextYear }),
     sendNotifications(
       context,
       drafts.map((draft) => buildApprovalItem(draft, requester.deciderIds, today)),
     ),
-    auditStatusChanges(context, drafts, 'pending'),
   ]);
   if (!isCarryOverCovered) {
     const message =

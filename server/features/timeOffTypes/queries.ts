@@ -77,6 +77,6 @@ export function updateTimeOffType(
     WHERE tenant_id = ${tenantId} AND id = ${id} RETURNING ${TYPE_COLUMNS}`);
 }
 
-export async function deleteTimeOffType({ db, tenantId }: TenantContext, id: string): Promise<void> {
-  await db.execute(sql`DELETE FROM time_off_types WHERE tenant_id = ${tenantId} AND id = ${id}`);
+export function deleteTimeOffType({ db, tenantId }: TenantContext, id: string): void {
+  db.enqueue(sql`DELETE FROM time_off_types WHERE tenant_id = ${tenantId} AND id = ${id}`);
 }

@@ -42,8 +42,8 @@ function auditTypeChange(
   entityId: string,
   action: string,
   { before, after }: { before?: TimeOffType; after?: TimeOffType },
-): Promise<void> {
-  return writeAuditEntry(context, {
+): void {
+  writeAuditEntry(context, {
     entityType: 'timeOffType',
     entityId,
     action,
@@ -62,31 +62,33 @@ export const timeOffTypeEndpoints: Endpoint[] = [
   ),
 
   defineEndpoint(timeOffTypeRoutes.createTimeOffType, async (context, { body }) => {
-    await lockOrganization(context);
+    lockOrganization(context);
     const { id, isRepeat } = await reserveRecordId(context, 'timeOffType', body);
     if (isRepeat) return loadTimeOffType(context, id);
     await assertUniqueName(context, id, body.name);
     const type = await insertTimeOffType(context, id, { name: body.name, active: body.active ?? true });
-    await auditTypeChange(context, id, 'created', { after: type });
+    auditTypeChange(context, id, 'created', { after: type });
     return type;
   }),
 
   defineEndpoint(timeOffTypeRoutes.updateTimeOffType, async (context, { params: { id }, body }) => {
-    const [, before] = await Promise.all([lockOrganization(context), loadTimeOffType(context, id)]);
+    lockOrganization(context);
+    const before = await loadTimeOffType(context, id);
     assertCurrentVersion(before, body.version);
     const name = body.name ?? before.name;
     const active = body.active ?? before.active;
     if (name === before.name && active === before.active) return before;
     await assertUniqueName(context, id, name);
     const after = await updateTimeOffType(context, id, { name, active });
-    await auditTypeChange(context, id, 'updated', { before, after });
+    auditTypeChange(context, id, 'updated', { before, after });
     return after;
   }),
 
   defineEndpoint(timeOffTypeRoutes.deleteTimeOffType, async (context, { params: { id } }) => {
-    const [, before] = await Promise.all([lockOrganization(context), loadTimeOffType(context, id)]);
+    lockOrganization(context);
+    const before = await loadTimeOffType(context, id);
     await assertTypeUnused(context, before);
-    await deleteTimeOffType(context, id);
-    await auditTypeChange(context, id, 'deleted', { before });
+    deleteTimeOffType(context, id);
+    auditTypeChange(context, id, 'deleted', { before });
   }),
 ];

@@ -68,6 +68,6 @@ export async function anonymizeWorker(
         version = version + 1
     WHERE tenant_id = ${tenantId} AND id = ${id} AND NOT anonymized`);
   if (updatedCount === 0) return;
-  await Promise.all(buildErasureStatements(tenantId, id).map((statement) => db.execute(statement)));
-  await writeAuditEntry(context, { entityType: 'worker', entityId: id, workerId: id, action: 'anonymized' });
+  for (const statement of buildErasureStatements(tenantId, id)) db.enqueue(statement);
+  writeAuditEntry(context, { entityType: 'worker', entityId: id, workerId: id, action: 'anonymized' });
 }

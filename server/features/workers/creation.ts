@@ -80,12 +80,10 @@ export async function createWorker(context: ViewerContext, input: NewWorker): Pr
   ]);
   if (manager) assertWithinDepthLimit(manager, 1, 'managerId');
 
-  const [, , worker] = await Promise.all([
-    insertWorkerRow(context, record),
-    startEmployment(context, id),
-    loadWorker(context, id),
-  ]);
-  await writeAuditEntry(context, {
+  insertWorkerRow(context, record);
+  startEmployment(context, id);
+  const worker = await loadWorker(context, id);
+  writeAuditEntry(context, {
     entityType: 'worker',
     entityId: id,
     workerId: id,
@@ -93,7 +91,7 @@ export async function createWorker(context: ViewerContext, input: NewWorker): Pr
     after: buildWorkerAuditValues(worker),
   });
   if (isActive && manager) await promoteToManager(context, manager);
-  if (isActive && record.exitDate) await scheduleExit(context, id);
+  if (isActive && record.exitDate) scheduleExit(context, id);
   if (worker.role === 'admin') await reassignPendingApprovals(context, [id]);
   await createFirstRecords(context, worker, input);
   return worker;

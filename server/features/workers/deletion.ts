@@ -33,8 +33,8 @@ export async function deleteWorker(context: TenantContext, worker: WorkerRow): P
   }
   await clearUnitHead(context, worker);
   await reopenPositions(context, worker);
-  await context.db.execute(sql`DELETE FROM workers WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
-  await writeAuditEntry(context, {
+  context.db.enqueue(sql`DELETE FROM workers WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
+  writeAuditEntry(context, {
     entityType: 'worker',
     entityId: id,
     workerId: id,

@@ -100,7 +100,7 @@ async function assignManager(context: TenantContext, transition: Transition): Pr
     assertWithinDepthLimit(manager, levelCount, 'managerId');
     if (isActive) await promoteToManager(context, manager);
   }
-  if (hasChanged(transition, 'managerId')) await moveSubtrees(context, [before.id], after.managerId);
+  if (hasChanged(transition, 'managerId')) moveSubtrees(context, [before.id], after.managerId);
 }
 
 async function writeJobHistory(
@@ -111,14 +111,14 @@ async function writeJobHistory(
   const { action, before, after, isReturning } = transition;
   if (action === 'rehired' || before.orgUnitId === null) return startEmployment(context, before.id);
   if (hasChanged(transition, 'hireDate', 'exitDate')) await changeEmploymentDates(context, before, after);
-  if (correctedFields.length > 0) await correctLatestJobPeriod(context, before.id, correctedFields);
+  if (correctedFields.length > 0) correctLatestJobPeriod(context, before.id, correctedFields);
   if (isReturning || hasChanged(transition, ...JOB_FIELDS))
-    await recordJobChanges(context, [before.id], context.today);
+    recordJobChanges(context, [before.id], context.today);
 }
 
 async function updateAccess(context: TenantContext, transition: Transition): Promise<void> {
   const { before, after, isReturning } = transition;
-  if (hasChanged(transition, 'userEnabled') || isReturning) await deleteWorkerSessions(context, before.id);
+  if (hasChanged(transition, 'userEnabled') || isReturning) deleteWorkerSessions(context, before.id);
   if (hasChanged(transition, 'email')) {
     await handleEmailChange(context, {
       workerId: before.id,
@@ -136,7 +136,7 @@ async function updateExit(
   if (after.exitDate === null) return deleteExitPlan(context, before.id);
   // A leaver's exit has been applied already, and a new past date changes only their history.
   if (before.status === 'inactive' && !isActive) return;
-  await scheduleExit(context, before.id, plan);
+  scheduleExit(context, before.id, plan);
   if (!isActive) await applyDueExits(context);
 }
 
@@ -161,7 +161,7 @@ export async function editWorker(
 
   await validateFields(context, transition);
   if (isReturning || hasChanged(transition, 'managerId')) await assignManager(context, transition);
-  await updateWorkerRow(context, after);
+  updateWorkerRow(context, after);
   await writeJobHistory(context, transition, correctedFields);
   await updateAccess(context, transition);
   if (exitPlan || hasChanged(transition, 'exitDate')) await updateExit(context, transition, exitPlan?.after);
@@ -170,7 +170,7 @@ export async function editWorker(
   }
 
   const savedWorker = await loadWorker(context, before.id);
-  await writeAuditEntry(context, {
+  writeAuditEntry(context, {
     entityType: 'worker',
     entityId: savedWorker.id,
     workerId: savedWorker.id,

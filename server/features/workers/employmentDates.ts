@@ -87,13 +87,11 @@ export async function changeEmploymentDates(
     await extractTimeline(context, before),
     ({ validFrom, validTo }) => validTo > hireDate && validFrom <= endDate,
   );
-  await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       INSERT INTO job_periods (tenant_id, worker_id, starts_with_hire, ends_with_exit, ${PERIOD_COLUMNS})
       SELECT ${tenantId}, ${id}, position = 1, position = ${included.length} AND ${exitDate !== null}, ${PERIOD_COLUMNS}
-      FROM ${selectPeriodRows(setOuterBounds(included, hireDate, endDate))}`),
-    db.execute(sql`
+      FROM ${selectPeriodRows(setOuterBounds(included, hireDate, endDate))}`);
+  db.enqueue(sql`
       INSERT INTO excluded_job_periods (tenant_id, worker_id, ${PERIOD_COLUMNS})
-      SELECT ${tenantId}, ${id}, ${PERIOD_COLUMNS} FROM ${selectPeriodRows(excluded)}`),
-  ]);
+      SELECT ${tenantId}, ${id}, ${PERIOD_COLUMNS} FROM ${selectPeriodRows(excluded)}`);
 }

@@ -35,12 +35,8 @@ export async function loadEligibleSuccessor(
 }
 
 /** Without `plan`, a plan that is already stored stays as it is. */
-export async function scheduleExit(
-  { db, tenantId }: TenantContext,
-  workerId: string,
-  plan?: ExitPlan,
-): Promise<void> {
-  await db.execute(sql`
+export function scheduleExit({ db, tenantId }: TenantContext, workerId: string, plan?: ExitPlan): void {
+  db.enqueue(sql`
     INSERT INTO scheduled_exits (tenant_id, worker_id, new_manager_id, reopen_position)
     VALUES (${tenantId}, ${workerId}, ${plan?.newManagerId ?? null}, ${plan?.reopenPosition ?? false})
     ON CONFLICT (tenant_id, worker_id) DO UPDATE
@@ -59,8 +55,6 @@ export function findExitPlan(
     WHERE plan.tenant_id = ${tenantId} AND plan.worker_id = ${workerId}`);
 }
 
-export async function deleteExitPlan({ db, tenantId }: TenantContext, workerId: string): Promise<void> {
-  await db.execute(
-    sql`DELETE FROM scheduled_exits WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}`,
-  );
+export function deleteExitPlan({ db, tenantId }: TenantContext, workerId: string): void {
+  db.enqueue(sql`DELETE FROM scheduled_exits WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}`);
 }

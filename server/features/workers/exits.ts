@@ -71,8 +71,8 @@ async function reassignReports(context: TenantContext, exit: DueExit, leaver: Wo
 async function applyExit(context: TenantContext, exit: DueExit): Promise<void> {
   const leaver = await loadWorker(context, exit.workerId);
   await reassignReports(context, exit, leaver);
-  await deleteExitPlan(context, leaver.id);
-  await deleteWorkerSessions(context, leaver.id);
+  deleteExitPlan(context, leaver.id);
+  deleteWorkerSessions(context, leaver.id);
   await clearUnitHead(context, leaver);
   if (exit.reopenPosition) await reopenPositions(context, leaver);
   await reassignPendingApprovals(context, [leaver.id]);
@@ -94,7 +94,8 @@ export async function applyDueExits(context: TenantContext): Promise<void> {
  * not reached yet, so that the write never reads an active worker with an inactive manager.
  */
 export async function beginWorkerWrite(context: TenantContext): Promise<void> {
-  await Promise.all([lockOrganization(context), applyDueExits({ ...context, actorId: null })]);
+  lockOrganization(context);
+  await applyDueExits({ ...context, actorId: null });
 }
 
 /** A new time zone can move today across an exit date, in either direction. */

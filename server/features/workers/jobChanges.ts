@@ -18,8 +18,8 @@ function joinLatestPeriods(tenantId: string, workerIds: string[]): Sql {
 }
 
 /** Adds the first job period of a hire or rehire, from the worker's row. */
-export async function startEmployment({ db, tenantId }: TenantContext, workerId: string): Promise<void> {
-  await db.execute(sql`
+export function startEmployment({ db, tenantId }: TenantContext, workerId: string): void {
+  db.enqueue(sql`
     WITH discarded AS (
       DELETE FROM excluded_job_periods WHERE tenant_id = ${tenantId} AND worker_id = ${workerId}
     )
@@ -31,8 +31,8 @@ export async function startEmployment({ db, tenantId }: TenantContext, workerId:
 }
 
 /** Removes a latest period that equals the one before it, as after a change that was undone on the same day. */
-function mergeEqualPeriods({ db, tenantId }: TenantContext, workerIds: string[]): Promise<number> {
-  return db.execute(sql`
+function mergeEqualPeriods({ db, tenantId }: TenantContext, workerIds: string[]): void {
+  db.enqueue(sql`
     WITH merged AS (
       UPDATE job_periods previous SET valid_to = latest.valid_to, ends_with_exit = latest.ends_with_exit
       FROM ${joinLatestPeriods(tenantId, workerIds)}
@@ -48,14 +48,9 @@ function mergeEqualPeriods({ db, tenantId }: TenantContext, workerIds: string[])
  * Makes each worker's row their job from `effectiveDate` on. A period that starts on or after that date
  * (a future hire, a second edit on one day) is rewritten. A period that has ended stays as it is.
  */
-export async function recordJobChanges(
-  context: TenantContext,
-  workerIds: string[],
-  effectiveDate: string,
-): Promise<void> {
+export function recordJobChanges(context: TenantContext, workerIds: string[], effectiveDate: string): void {
   const { db, tenantId } = context;
-  await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       WITH changed AS (
         SELECT latest.id, latest.worker_id, latest.valid_to, latest.ends_with_exit, ${selectJobColumns('worker')},
                latest.valid_from < ${effectiveDate} AS has_started
@@ -73,27 +68,20 @@ export async function recordJobChanges(
       INSERT INTO job_periods (tenant_id, worker_id, valid_from, valid_to, starts_with_hire, ends_with_exit,
                                org_unit_id, manager_id, job_title, job_level)
       SELECT ${tenantId}, worker_id, ${effectiveDate}, valid_to, false, ends_with_exit, ${selectJobColumns('changed')}
-      FROM changed WHERE has_started`),
-    mergeEqualPeriods(context, workerIds),
-  ]);
+      FROM changed WHERE has_started`);
+  mergeEqualPeriods(context, workerIds);
 }
 
 /** Copies `fields` from the worker's row into their latest job period, for its whole length. */
-export async function correctLatestJobPeriod(
-  context: TenantContext,
-  workerId: string,
-  fields: JobField[],
-): Promise<void> {
+export function correctLatestJobPeriod(context: TenantContext, workerId: string, fields: JobField[]): void {
   const { db, tenantId } = context;
   const assignColumn = (column: string, field: JobField): Sql =>
     raw(`${column} = ${fields.includes(field) ? 'worker' : 'latest'}.${column}`);
-  await Promise.all([
-    db.execute(sql`
+  db.enqueue(sql`
       UPDATE job_periods period
       SET ${assignColumn('org_unit_id', 'orgUnitId')}, ${assignColumn('manager_id', 'managerId')},
           ${assignColumn('job_title', 'jobTitle')}, ${assignColumn('job_level', 'jobLevel')}
       FROM ${joinLatestPeriods(tenantId, [workerId])}
-      WHERE period.tenant_id = latest.tenant_id AND period.id = latest.id`),
-    mergeEqualPeriods(context, [workerId]),
-  ]);
+      WHERE period.tenant_id = latest.tenant_id AND period.id = latest.id`);
+  mergeEqualPeriods(context, [workerId]);
 }

@@ -25,8 +25,8 @@ export function buildWorkerAuditValues(worker: Worker): AuditValues {
   return pick(worker, [...EDITABLE_FIELDS, 'orgUnitName', 'managerName']);
 }
 
-export async function insertWorkerRow({ db, tenantId }: TenantContext, worker: WorkerRecord): Promise<void> {
-  await db.execute(sql`
+export function insertWorkerRow({ db, tenantId }: TenantContext, worker: WorkerRecord): void {
+  db.enqueue(sql`
     INSERT INTO workers (tenant_id, id, first_name, last_name, email, job_title, job_level, org_unit_id,
                          manager_id, path, location, hire_date, exit_date, user_enabled, role)
     VALUES (${tenantId}, ${worker.id}, ${worker.firstName}, ${worker.lastName}, ${worker.email},
@@ -36,11 +36,11 @@ export async function insertWorkerRow({ db, tenantId }: TenantContext, worker: W
 }
 
 /** Writes every field except `managerId`, which `moveSubtrees` writes together with the paths. */
-export async function updateWorkerRow(
+export function updateWorkerRow(
   { db, tenantId }: TenantContext,
   worker: WorkerRecord & { version: number },
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE workers
     SET first_name = ${worker.firstName}, last_name = ${worker.lastName}, email = ${worker.email},
         job_title = ${worker.jobTitle}, job_level = ${worker.jobLevel}, org_unit_id = ${worker.orgUnitId},

@@ -81,12 +81,12 @@ export function measureSubtrees(
 }
 
 /** Gives `rootIds` a new manager and rewrites every path below them. No root may be below another. */
-export async function moveSubtrees(
+export function moveSubtrees(
   { db, tenantId }: TenantContext,
   rootIds: string[],
   managerId: string | null,
-): Promise<void> {
-  await db.execute(sql`
+): void {
+  db.enqueue(sql`
     UPDATE workers worker
     SET path = ${selectPathPrefix(tenantId, managerId)} || split_part(root.path, '.', -2)
                || substr(member.path, length(root.path)),
@@ -99,17 +99,15 @@ export async function moveSubtrees(
 /** Call it for a worker who has just been given an active report. */
 export async function promoteToManager(context: TenantContext, { id, role }: WorkerRow): Promise<void> {
   if (role !== 'employee') return;
-  await Promise.all([
-    context.db.execute(sql`
-      UPDATE workers SET role = 'manager', version = version + 1 WHERE tenant_id = ${context.tenantId} AND id = ${id}`),
-    writeAuditEntry(context, {
-      entityType: 'worker',
-      entityId: id,
-      workerId: id,
-      action: 'updated',
-      before: { role },
-      after: { role: 'manager' },
-    }),
-  ]);
+  context.db.enqueue(sql`
+    UPDATE workers SET role = 'manager', version = version + 1 WHERE tenant_id = ${context.tenantId} AND id = ${id}`);
+  writeAuditEntry(context, {
+    entityType: 'worker',
+    entityId: id,
+    workerId: id,
+    action: 'updated',
+    before: { role },
+    after: { role: 'manager' },
+  });
   await reassignPendingApprovals(context, [id]);
 }

@@ -34,9 +34,9 @@ export async function moveReports(
   if (reportIds.length === 0) return;
   const before = { managerId: previous.managerId, managerName: previous.managerName };
   const after = { managerId: newManager?.id ?? null, managerName: newManager?.fullName ?? null };
-  await moveSubtrees(context, reportIds, after.managerId);
-  await recordJobChanges(context, reportIds, effectiveDate);
-  await writeAuditEntries(
+  moveSubtrees(context, reportIds, after.managerId);
+  recordJobChanges(context, reportIds, effectiveDate);
+  writeAuditEntries(
     context,
     reportIds.map((id) => ({
       entityType: 'worker',

@@ -9,7 +9,7 @@ export async function clearUnitHead(context: TenantContext, worker: WorkerRow): 
   const units = await context.db.queryRows<{ id: string }>(sql`
     UPDATE org_units SET head_worker_id = NULL, version = version + 1
     WHERE tenant_id = ${context.tenantId} AND head_worker_id = ${worker.id} RETURNING id`);
-  await writeAuditEntries(
+  writeAuditEntries(
     context,
     units.map(({ id }) => ({
       entityType: 'orgUnit',
@@ -30,7 +30,7 @@ export async function reopenPositions(context: TenantContext, worker: WorkerRow)
     WHERE position.tenant_id = ${context.tenantId} AND position.worker_id = ${worker.id} AND position.state = 'filled'
       AND unit.tenant_id = position.tenant_id AND unit.id = position.org_unit_id
     RETURNING position.id, position.state`);
-  await writeAuditEntries(
+  writeAuditEntries(
     context,
     positions.map(({ id, state }) => ({
       entityType: 'position',
