@@ -4,7 +4,7 @@ import { runInTenant } from '@/server/platform/context';
 import { runInTransaction } from '@/server/platform/database';
 import { setUpServer } from '@/test/support/apiFixture';
 import { createPopulatedTenant } from '@/test/support/populatedTenant';
-import { createTestTenant } from '@/test/support/tenant';
+import { createTestTeam, createTestTenant } from '@/test/support/tenant';
 import { readTenantTables } from '@/test/support/tenantTables';
 
 const TABLES_WITHOUT_TENANT_DATA = ['job_runners', 'schema_migrations'];
@@ -83,4 +83,11 @@ test('a query that is started after its transaction has failed never runs', asyn
   });
   await expect(failure).rejects.toThrow('refused');
   await expect(transaction.queryRows(sql`SELECT id FROM workers`)).rejects.toThrow('transaction has ended');
+});
+
+test("the audit search, which runs as the owner, finds no other tenant's entries", async () => {
+  const [tenant, otherTenant] = await Promise.all([createTestTeam(server), createTestTenant(server)]);
+  const search = sql`SELECT unnest(find_audit_entries_mentioning(${tenant.manager.id}))`;
+  const results = await Promise.all([tenant, otherTenant].map(({ id }) => queryAsTenant(id, search)));
+  expect(results.map((entries) => entries.length)).toEqual([1, 0]);
 });

@@ -87,3 +87,14 @@ test("a request's statements time out before the app does", async () => {
 test.each(['/health', '/me', '/unknown'])('the reply to %s is not to be cached', async (path) => {
   expect((await server.anonymous.send('GET', path)).headers.get('cache-control')).toBe('no-store');
 });
+
+test.each(['/health', '/me', '/unknown'])(
+  'a browser does not run the reply to %s as a page',
+  async (path) => {
+    expect(Object.fromEntries((await server.anonymous.send('GET', path)).headers)).toMatchObject({
+      'content-type': 'application/json; charset=utf-8',
+      'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  },
+);
