@@ -8,27 +8,22 @@ import { createSession } from '@/server/features/sessions/queries';
 import { createTenant } from '@/server/features/tenants/provisioning';
 import { runInTenant } from '@/server/platform/context';
 import type { Services } from '@/server/platform/services';
-import { loadViewerContext } from '@/server/platform/viewer';
+import { runAsViewer } from '@/server/platform/viewer';
 import { findWorker, planLarkfield } from './larkfield';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
 import { insertLoginNotes } from './notes';
 
 /** The second admin raises their own grant, which alerts the demo admin. */
 async function seedAdminSelfChange(services: Services, tenantId: string, plan: CompanyPlan): Promise<void> {
-  const { id: workerId, role } = findWorker(plan, 'Theo Marchetti');
-  await runInTenant(services, tenantId, async (context) => {
+  const { id: workerId } = findWorker(plan, 'Theo Marchetti');
+  const sessionId = await runInTenant(services, tenantId, (context) => createSession(context, workerId));
+  await runAsViewer({ services, claims: { tenantId, sessionId }, readOnly: false }, async (context) => {
     const { db } = context;
-    const sessionId = await createSession(context, workerId);
     const grant = await db.queryRow<{ id: string }>(sql`
       SELECT id FROM time_off_grants
       WHERE tenant_id = ${tenantId} AND worker_id = ${workerId} AND year = ${plan.calendar.currentYear}
       ORDER BY hours_hundredths DESC LIMIT 1`);
-    const adminContext = await loadViewerContext({
-      services,
-      db,
-      claims: { tenantId, workerId, sessionId, role },
-    });
-    await updateGrant(adminContext, grant.id, { hours: 216 });
+    await updateGrant(context, grant.id, { hours: 216 });
     // The first start should print no mail that the developer did not cause.
     await db.execute(sql`DELETE FROM mail_messages WHERE tenant_id = ${tenantId}`);
   });

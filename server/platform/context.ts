@@ -37,8 +37,8 @@ export interface TenantState {
 
 export interface ViewerContext extends TenantContext {
   viewer: Viewer;
-  /** Sends no query. It rejects when `viewer` was predicted wrongly, so that no cache keeps their result. */
-  getTenantState(): Promise<TenantState>;
+  /** Resolves with the session lookup, which the first statements do not wait for. */
+  tenantState: Promise<TenantState>;
 }
 
 /** Opens a tenant's transaction for code that has no viewer: public routes, jobs and commands. */

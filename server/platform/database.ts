@@ -199,8 +199,8 @@ export async function runInTransaction<Result>(
     const beginQuery = { text: buildBeginStatement(options), query_timeout: CONNECTION_TIMEOUT_MS };
     const [, result] = await Promise.all([client.query(beginQuery), work(db)]);
     if (options.readOnly) {
-      // The result of a read does not depend on its commit.
-      void endAndRelease('COMMIT');
+      // The result of a read does not depend on its commit, so the reply is sent first.
+      setImmediate(() => endAndRelease('COMMIT'));
     } else {
       await db.end('COMMIT');
       client.release();

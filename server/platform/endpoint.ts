@@ -4,14 +4,10 @@ import type { Access, ParsedRouteInput, Route, RouteOutput } from '@/domain/api/
 import { hasRoleAtLeast } from '@/domain/rules/permissions';
 import { verifyAccessToken, type AccessTokenClaims } from './accessTokens';
 import type { ViewerContext } from './context';
-import { runInTransaction } from './database';
 import { ApiError, ForbiddenError, RateLimitError } from './errors';
 import { parseRouteInput } from './input';
 import type { Services } from './services';
-import { loadViewerContext, readAsViewer } from './viewer';
-
-// Just under the app's 15 s timeout, so that the user learns that nothing was saved.
-const STATEMENT_TIMEOUT_MS = 14_000;
+import { runAsViewer } from './viewer';
 
 export interface HttpContext {
   services: Services;
@@ -45,7 +41,7 @@ async function authenticateRequest({ services, request }: HttpContext): Promise<
  * Implements a route for a signed-in worker. The handler runs in the tenant's transaction, which is
  * read-only for GET. Throwing rolls it back. Returning an ApiError commits and then refuses, for
  * writes that must persist despite the error, such as a count of failed attempts.
- * A GET handler may run twice (see `readAsViewer`), so it must have no side effects.
+ * The viewer is confirmed when the first query resolves, so do nothing outside the database before that.
  */
 export function defineEndpoint<R extends Route & { access: Exclude<Access, 'public'> }>(
   route: R,
@@ -60,17 +56,13 @@ export function defineEndpoint<R extends Route & { access: Exclude<Access, 'publ
     const claims = await authenticateRequest(http);
     response.locals.tenantId = claims.tenantId;
     await limitRequestRate(services, `worker:${claims.tenantId}:${claims.workerId}`);
-    const runHandler = async (context: ViewerContext): Promise<unknown> => {
-      if (!hasRoleAtLeast(context.viewer.role, route.access)) throw new ForbiddenError();
-      const result = await handler(context, parseRouteInput(route, request), http);
-      return result instanceof ApiError ? result : route.response?.parse(result);
-    };
-    const readOnly = route.method === 'GET';
-    const options = { tenantId: claims.tenantId, readOnly, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
-    const outcome = await runInTransaction(services.pool, options, (db) =>
-      readOnly
-        ? readAsViewer({ services, db, claims }, runHandler)
-        : loadViewerContext({ services, db, claims }).then(runHandler),
+    const outcome = await runAsViewer(
+      { services, claims, readOnly: route.method === 'GET' },
+      async (context) => {
+        if (!hasRoleAtLeast(context.viewer.role, route.access)) throw new ForbiddenError();
+        const result = await handler(context, parseRouteInput(route, request), http);
+        return result instanceof ApiError ? result : route.response?.parse(result);
+      },
     );
     if (outcome instanceof ApiError) throw outcome;
     return outcome;

@@ -1,15 +1,18 @@
-import noop from 'lodash/noop';
 import { LRUCache } from 'lru-cache';
+import { DatabaseError } from 'pg';
 import sql from 'sql-template-tag';
 import { isSecondFactorRequired, type SecondFactorRequirement } from '@/domain/rules/accounts';
 import type { AccessTokenClaims } from './accessTokens';
 import type { TenantState, Viewer, ViewerContext } from './context';
-import type { Transaction } from './database';
+import { runInTransaction, type Transaction } from './database';
 import { UnauthenticatedError } from './errors';
 import type { Services } from './services';
 import { getToday } from './today';
 
+// Just under the app's 15 s timeout, so that the user learns that nothing was saved.
+const STATEMENT_TIMEOUT_MS = 14_000;
 const MAX_REMEMBERED_SESSIONS = 5000;
+const OUTDATED_SESSION_CODE = 'OR001';
 
 interface Session {
   viewer: Viewer;
@@ -20,83 +23,104 @@ interface Session {
 }
 
 interface SessionRow extends TenantState {
-  /** A `Session`, as text so that two of them compare with `===`. */
+  /** A `Session`, as text so that SQL can compare two of them. */
   sessionJson: string;
 }
 
 interface ViewerRequest {
   services: Services;
-  db: Transaction;
-  claims: AccessTokenClaims;
+  claims: Pick<AccessTokenClaims, 'tenantId' | 'sessionId'>;
+  readOnly: boolean;
 }
 
-/** The `sessionJson` of each session's previous request. It is a prediction, and authorizes nothing. */
+type ViewerWork<Result> = (context: ViewerContext) => Promise<Result>;
+
+/** The `sessionJson` of each session's previous request. */
 const previousSessions = new LRUCache<string, string>({ max: MAX_REMEMBERED_SESSIONS });
 
-async function loadSessionRow({ db, claims: { tenantId, sessionId } }: ViewerRequest): Promise<SessionRow> {
-  const row = await db.queryOptionalRow<SessionRow>(sql`
-    SELECT tenant.data_version, tenant.facts_start_date, json_build_object(
-      'viewer', json_build_object(
-        'id', worker.id, 'sessionId', session.id, 'role', worker.role, 'fullName', worker.full_name,
-        'managerId', worker.manager_id, 'orgUnitId', worker.org_unit_id, 'path', worker.path),
-      'exitDate', worker.exit_date, 'timeZone', tenant.time_zone, 'hasSecondFactor', session.has_second_factor,
-      'secondFactorRequirement', tenant.second_factor_requirement)::text AS session_json
-    FROM sessions session
-    JOIN workers worker ON worker.tenant_id = session.tenant_id AND worker.id = session.worker_id
-    JOIN tenants tenant ON tenant.id = session.tenant_id
-    WHERE session.tenant_id = ${tenantId} AND session.id = ${sessionId}
-      AND worker.user_enabled AND NOT tenant.suspended`);
-  // An undefined value deletes the entry.
-  previousSessions.set(sessionId, row?.sessionJson);
-  if (!row) throw new UnauthenticatedError();
+/** Aborts the transaction when `predictedJson` is given and differs from the live session. */
+async function loadSessionRow(
+  db: Transaction,
+  { tenantId, sessionId }: ViewerRequest['claims'],
+  predictedJson: string | undefined,
+): Promise<SessionRow> {
+  const row = await db.queryRow<SessionRow | { sessionJson: null }>(sql`
+    SELECT live.* FROM (SELECT ${predictedJson ?? null}::text AS session_json) predicted
+    LEFT JOIN (
+      SELECT tenant.data_version, tenant.facts_start_date, json_build_object(
+        'viewer', json_build_object(
+          'id', worker.id, 'sessionId', session.id, 'role', worker.role, 'fullName', worker.full_name,
+          'managerId', worker.manager_id, 'orgUnitId', worker.org_unit_id, 'path', worker.path),
+        'exitDate', worker.exit_date, 'timeZone', tenant.time_zone, 'hasSecondFactor', session.has_second_factor,
+        'secondFactorRequirement', tenant.second_factor_requirement)::text AS session_json
+      FROM sessions session
+      JOIN workers worker ON worker.tenant_id = session.tenant_id AND worker.id = session.worker_id
+      JOIN tenants tenant ON tenant.id = session.tenant_id
+      WHERE session.tenant_id = ${tenantId} AND session.id = ${sessionId}
+        AND worker.user_enabled AND NOT tenant.suspended
+    ) live ON true
+    WHERE CASE WHEN predicted.session_json IS NULL OR predicted.session_json = live.session_json THEN true
+               ELSE raise_outdated_session() END`);
+  if (row.sessionJson === null) throw new UnauthenticatedError();
+  previousSessions.set(sessionId, row.sessionJson);
   return row;
 }
 
-function buildViewerContext(
-  { services: { settings, clock }, db, claims: { tenantId } }: ViewerRequest,
-  sessionJson: string,
-  getTenantState: ViewerContext['getTenantState'],
-): ViewerContext {
-  const session: Session = JSON.parse(sessionJson);
-  const { viewer, exitDate, timeZone } = session;
-  if (!session.hasSecondFactor && isSecondFactorRequired(session.secondFactorRequirement, viewer.role)) {
-    throw new UnauthenticatedError();
-  }
-  const now = clock();
-  const today = getToday(now, timeZone);
-  if (exitDate !== null && exitDate <= today) throw new UnauthenticatedError();
-  return { db, settings, tenantId, timeZone, now, today, actorId: viewer.id, viewer, getTenantState };
+function assertSignedIn(session: Session, today: string): void {
+  const { viewer, exitDate, hasSecondFactor, secondFactorRequirement } = session;
+  const lacksSecondFactor = !hasSecondFactor && isSecondFactorRequired(secondFactorRequirement, viewer.role);
+  const hasLeft = exitDate !== null && exitDate <= today;
+  if (lacksSecondFactor || hasLeft) throw new UnauthenticatedError();
 }
 
-/** Reads the live worker behind a token, so that a change of role or status applies to the next request. */
-export async function loadViewerContext(request: ViewerRequest): Promise<ViewerContext> {
-  const row = await loadSessionRow(request);
-  return buildViewerContext(request, row.sessionJson, async () => row);
+function runInSession<Result>(
+  { services: { pool, settings, clock }, claims, readOnly }: ViewerRequest,
+  work: ViewerWork<Result>,
+  predictedJson?: string,
+): Promise<Result> {
+  const { tenantId } = claims;
+  return runInTransaction(
+    pool,
+    { tenantId, readOnly, statementTimeoutMs: STATEMENT_TIMEOUT_MS },
+    async (db) => {
+      const sessionLookup = loadSessionRow(db, claims, predictedJson);
+      async function runWork(): Promise<Result> {
+        const session: Session = JSON.parse(predictedJson ?? (await sessionLookup).sessionJson);
+        const { viewer, timeZone } = session;
+        const now = clock();
+        const today = getToday(now, timeZone);
+        assertSignedIn(session, today);
+        return work({
+          db,
+          settings,
+          tenantId,
+          timeZone,
+          now,
+          today,
+          actorId: viewer.id,
+          viewer,
+          tenantState: sessionLookup,
+        });
+      }
+      // Even a refusal waits for the lookup, whose error replaces the outcome.
+      const [, result] = await Promise.all([sessionLookup, runWork().finally(() => sessionLookup)]);
+      return result;
+    },
+  );
 }
 
 /**
- * Equals `read(await loadViewerContext(request))` in a read-only snapshot, and saves its first round trip.
- * `read` starts beside the session lookup, as the viewer of the session's previous request. Its outcome is
- * used only if the lookup returns the same viewer; otherwise `read` runs again.
+ * Runs `work` in a transaction as the live worker behind a token, so that a change of role or status applies
+ * to the next request. To save a round trip, `work` starts as the viewer of the session's previous request.
+ * If the lookup in front of its statements finds another, they all fail, and `work` starts again.
  */
-export async function readAsViewer<Result>(
-  request: ViewerRequest,
-  read: (context: ViewerContext) => Promise<Result>,
-): Promise<Result> {
-  const predictedJson = previousSessions.get(request.claims.sessionId);
-  const sessionLookup = loadSessionRow(request);
-
-  async function readAsSession(sessionJson: string): Promise<Result> {
-    const getTenantState = async (): Promise<TenantState> => {
-      const row = await sessionLookup;
-      if (row.sessionJson !== sessionJson) throw new Error('The predicted viewer is outdated');
-      return row;
-    };
-    return read(buildViewerContext(request, sessionJson, getTenantState));
+export async function runAsViewer<Result>(request: ViewerRequest, work: ViewerWork<Result>): Promise<Result> {
+  const { sessionId } = request.claims;
+  try {
+    return await runInSession(request, work, previousSessions.get(sessionId));
+  } catch (error) {
+    if (!(error instanceof DatabaseError && error.code === OUTDATED_SESSION_CODE)) throw error;
+    previousSessions.delete(sessionId);
+    return runInSession(request, work);
   }
-
-  const predictedOutcome = predictedJson === undefined ? undefined : readAsSession(predictedJson);
-  predictedOutcome?.catch(noop);
-  const { sessionJson } = await sessionLookup;
-  return predictedOutcome && sessionJson === predictedJson ? predictedOutcome : readAsSession(sessionJson);
 }

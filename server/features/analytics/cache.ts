@@ -18,11 +18,11 @@ const results = new LRUCache<string, object>({
  * do not increment it: see `loadCachedByActivity`. Callers must not mutate the result.
  */
 export async function loadCached<Result extends object>(
-  { tenantId, getTenantState, today, viewer }: ViewerContext,
+  { tenantId, tenantState, today, viewer }: ViewerContext,
   keyParts: unknown[],
   loadResult: () => Promise<Result>,
 ): Promise<Result> {
-  const { dataVersion } = await getTenantState();
+  const { dataVersion } = await tenantState;
   const scope = viewer.role === 'admin' ? [viewer.role] : [viewer.role, viewer.path];
   const key = JSON.stringify([tenantId, dataVersion, today, scope, keyParts]);
   const cachedResult = results.get(key);

@@ -70,7 +70,7 @@ export async function definePopulation(
     accessPath: await chooseAccessPath(context, scopePath, orgUnitIds),
   }));
   const periodEnd = period ? getPeriodEnd(period) : today;
-  const hasFacts = periodEnd >= (await context.getTenantState()).factsStartDate;
+  const hasFacts = periodEnd >= (await context.tenantState).factsStartDate;
   return { ...resolved, context, periodEnd, orgUnitIds, jobLevel, teamPath, hasFacts };
 }
 

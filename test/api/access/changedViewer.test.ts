@@ -1,4 +1,4 @@
-// A read starts as the viewer of the session's previous request. Each test makes that prediction wrong.
+// A request starts as the viewer of the session's previous request. Each test makes that prediction wrong.
 import { expect, test } from 'vitest';
 import { addPay } from '@/test/support/analytics';
 import { setUpServer } from '@/test/support/apiFixture';
@@ -18,6 +18,23 @@ test('the first read after a demotion is refused', async () => {
   await secondAdmin.get(payPath);
   await admin.patch(`/workers/${secondAdmin.id}`, { role: 'manager' });
   expect((await secondAdmin.send('GET', payPath)).status).toBe(403);
+});
+
+test('the first write after a demotion changes nothing', async () => {
+  const { admin, createUser, payPath } = await createPaidTeam();
+  const secondAdmin = await createUser('Abe', { role: 'admin' });
+  const [record] = await secondAdmin.listAll(payPath);
+  await admin.patch(`/workers/${secondAdmin.id}`, { role: 'manager' });
+  const { status } = await secondAdmin.send('DELETE', `/compensation/${record.id}`);
+  expect([status, await admin.listAll(payPath)]).toEqual([403, [record]]);
+});
+
+test("the first write after a rename is saved once, under the author's new name", async () => {
+  const { admin, manager, employee } = await createTestTeam(server);
+  await manager.get('/me');
+  await admin.patch(`/workers/${manager.id}`, { firstName: 'Mina' });
+  await manager.post(`/workers/${employee.id}/feedback`, { body: 'Thanks', visibility: 'workerAndManager' });
+  expect(await employee.listAll('/inbox')).toMatchObject([{ title: 'Mina Example gave you feedback' }]);
 });
 
 test('the first read after a promotion succeeds', async () => {
