@@ -34,15 +34,15 @@ export async function selectCandidateWorkers(
   return sql`(SELECT * FROM workers WHERE tenant_id = ${tenantId} AND id = ${matchAnyId(candidates.workerIds)} OFFSET 0)`;
 }
 
-/** `filterFirst` is for a condition that few workers meet: the name index would be read to its end to fill a page. */
+export interface ListPlan {
+  /** For a condition that few workers meet: the name index would be read to its end to fill a page. */
+  filterFirst?: boolean;
+  planMode?: PlanMode;
+}
+
 export async function listWorkersByName<Row extends WorkerRow>(
   { db, tenantId }: TenantContext,
-  {
-    columns,
-    condition,
-    filterFirst,
-    planMode,
-  }: WorkerSelection & { filterFirst?: boolean; planMode?: PlanMode },
+  { columns, condition, filterFirst, planMode }: WorkerSelection & ListPlan,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Row>> {
   const key = decodeCursor(cursor, nameCursorSchema);

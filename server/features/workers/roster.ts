@@ -11,7 +11,7 @@ import { defineEndpoint, type Endpoint } from '@/server/platform/endpoint';
 import { isActive } from './conditions';
 import { findExitPlan } from './exitPlans';
 import { listJobPeriods } from './jobHistory';
-import { listWorkersByName, matchesAnyName, searchWorkersByName } from './lists';
+import { listWorkersByName, matchesAnyName, searchWorkersByName, type ListPlan } from './lists';
 import { loadWorker, selectWorkerColumns, type WorkerRow } from './queries';
 import { createUnknownWorkerError } from './relation';
 import { listReportIds } from './reportingLines';
@@ -34,16 +34,37 @@ function isInOrgUnit(tenantId: string, orgUnitId: string, isDirectOnly = false):
   return sql`worker.org_unit_id = ANY(ARRAY(SELECT id FROM (${selectOrgUnitSubtree(tenantId, orgUnitId)}) subtree))`;
 }
 
-async function hasSelectiveFilter(
+async function isLargeOrgUnit(
   { db, tenantId }: TenantContext,
-  { problem, orgUnitId, direct }: RosterQuery,
+  orgUnitId: string,
+  isDirectOnly?: boolean,
 ): Promise<boolean> {
-  if (problem) return true;
-  if (!orgUnitId) return false;
   const workerBeyondLimit = await db.queryOptionalRow(sql`
-    SELECT FROM workers worker WHERE tenant_id = ${tenantId} AND ${isInOrgUnit(tenantId, orgUnitId, direct)}
+    SELECT FROM workers worker WHERE tenant_id = ${tenantId} AND ${isInOrgUnit(tenantId, orgUnitId, isDirectOnly)}
     OFFSET ${MAX_SORTED_WORKER_COUNT} LIMIT 1`);
-  return workerBeyondLimit === undefined;
+  return workerBeyondLimit !== undefined;
+}
+
+/** At least 5 of 100 workers meet `condition`. Ids are random, so the first ones are a fair sample. */
+async function isCommon({ db, tenantId }: TenantContext, condition: Sql): Promise<boolean> {
+  const fifthMatch = await db.queryOptionalRow(sql`
+    SELECT FROM (SELECT * FROM workers WHERE tenant_id = ${tenantId} ORDER BY id LIMIT 100) worker
+    WHERE ${condition} OFFSET 4 LIMIT 1`);
+  return fifthMatch !== undefined;
+}
+
+async function chooseListPlan(
+  context: TenantContext,
+  condition: Sql,
+  { problem, orgUnitId, direct }: RosterQuery,
+): Promise<ListPlan> {
+  if (MISSING_RECORD_PROBLEMS.includes(problem)) {
+    return (await isCommon(context, condition))
+      ? { planMode: 'indexOrder' }
+      : { filterFirst: true, planMode: 'scan' };
+  }
+  if (problem) return { filterFirst: true };
+  return { filterFirst: orgUnitId !== undefined && !(await isLargeOrgUnit(context, orgUnitId, direct)) };
 }
 
 function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
@@ -65,9 +86,8 @@ async function listRosterRows(context: TenantContext, query: RosterQuery): Promi
   const columns = selectRosterColumns(context);
   const condition = buildRosterCondition(context, query);
   if (!query.q) {
-    const filterFirst = await hasSelectiveFilter(context, query);
-    const planMode = MISSING_RECORD_PROBLEMS.includes(query.problem) ? 'scan' : undefined;
-    return listWorkersByName(context, { columns, condition, filterFirst, planMode }, query);
+    const plan = await chooseListPlan(context, condition, query);
+    return listWorkersByName(context, { columns, condition, ...plan }, query);
   }
   const nameMatches = await searchWorkersByName<RosterRow>(context, { columns, condition }, query);
   if (nameMatches.items.length > 0 || (await matchesAnyName(context, query.q))) return nameMatches;
