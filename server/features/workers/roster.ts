@@ -58,13 +58,14 @@ async function chooseListPlan(
   condition: Sql,
   { problem, orgUnitId, direct }: RosterQuery,
 ): Promise<ListPlan> {
-  if (MISSING_RECORD_PROBLEMS.includes(problem)) {
-    return (await isCommon(context, condition))
-      ? { planMode: 'indexOrder' }
-      : { filterFirst: true, planMode: 'scan' };
+  if (problem) {
+    if (await isCommon(context, condition)) return { planMode: 'indexOrder' };
+    return { filterFirst: true, planMode: MISSING_RECORD_PROBLEMS.includes(problem) ? 'scan' : undefined };
   }
-  if (problem) return { filterFirst: true };
-  return { filterFirst: orgUnitId !== undefined && !(await isLargeOrgUnit(context, orgUnitId, direct)) };
+  if (!orgUnitId) return {};
+  return (await isLargeOrgUnit(context, orgUnitId, direct))
+    ? { planMode: 'indexOrder' }
+    : { filterFirst: true };
 }
 
 function buildRosterCondition(context: TenantContext, query: RosterQuery): Sql {
