@@ -1,4 +1,11 @@
-import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+} from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { ApprovalList } from '@/components/inbox/ApprovalList';
 import { BulkApprovalList } from '@/components/inbox/BulkApprovalList';
@@ -81,6 +88,9 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const handleBlur = useEffectEvent(() => startTransition(resetList));
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
+  // A list mounts and measures all its visible rows in one task, so the rest of the screen appears first.
+  const isListMounted = useDeferredValue(true, false);
+
   function renderList(): ReactElement {
     const listProps = { openRequestId, onOpenRequest: openRequest };
     if (segment !== 'approval')
@@ -127,7 +137,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         list={
           <>
             {!isListNarrow && segments}
-            {renderList()}
+            {isListMounted && renderList()}
           </>
         }
         detail={
