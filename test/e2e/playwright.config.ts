@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions, VIEWPORTS } from './test/e2e/support/browser';
+import { getLaunchOptions, VIEWPORTS } from './support/browser';
 
 export default defineConfig({
-  testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/globalSetup.ts',
+  globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
