@@ -13,7 +13,7 @@ export function FeedbackActionDialog({
 }: RecordSelection<Feedback> & { onClose: () => void }): ReactElement {
   const deletion = useDeleteFeedback();
   if (action === 'edit')
-    return <FeedbackEditor visible worker={record.worker} feedback={record} onClose={onClose} />;
+    return <FeedbackEditor visible worker={record.worker} record={record} onClose={onClose} />;
   return (
     <WriteConfirmation
       title="Delete this feedback?"

@@ -12,7 +12,8 @@ export function NoteActionDialog({
   onClose,
 }: RecordSelection<Note> & { onClose: () => void }): ReactElement {
   const deletion = useDeleteNote();
-  if (action === 'edit') return <NoteEditor visible worker={record.worker} note={record} onClose={onClose} />;
+  if (action === 'edit')
+    return <NoteEditor visible worker={record.worker} record={record} onClose={onClose} />;
   return (
     <WriteConfirmation
       title="Delete this note?"

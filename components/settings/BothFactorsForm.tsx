@@ -3,7 +3,7 @@ import type { ButtonProps } from '@/components/Button';
 import { FormFooter } from '@/components/form/FormFooter';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { CODE_INPUT_PROPS, CURRENT_PASSWORD_PROPS } from '@/components/signIn/inputProps';
+import { CODE_INPUT_PROPS, REAUTHENTICATION_PROPS, getNextKeyProps } from '@/components/signIn/inputProps';
 import { SubmitButton } from '@/components/WriteButton';
 import { secondFactorRoutes, type BothFactors } from '@/domain/api/secondFactor';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -22,14 +22,9 @@ export function BothFactorsForm({ submitButton, sendFactors }: BothFactorsFormPr
   return (
     <>
       <FormTextField
-        {...CURRENT_PASSWORD_PROPS}
+        {...REAUTHENTICATION_PROPS}
         control={form.control}
-        name="currentPassword"
-        label="Current password"
-        autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('secondFactorCode')}
+        {...getNextKeyProps(() => form.setFocus('secondFactorCode'))}
       />
       <FormTextField
         {...CODE_INPUT_PROPS}

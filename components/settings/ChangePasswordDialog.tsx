@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { CURRENT_PASSWORD_PROPS, NEW_PASSWORD_PROPS } from '@/components/signIn/inputProps';
+import { REAUTHENTICATION_PROPS, NEW_PASSWORD_PROPS, getNextKeyProps } from '@/components/signIn/inputProps';
 import { accountRoutes } from '@/domain/api/accounts';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -30,14 +30,9 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       onClose={onClose}
     >
       <FormTextField
-        {...CURRENT_PASSWORD_PROPS}
+        {...REAUTHENTICATION_PROPS}
         control={form.control}
-        name="currentPassword"
-        label="Current password"
-        autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...getNextKeyProps(() => form.setFocus('newPassword'))}
       />
       <FormTextField
         {...NEW_PASSWORD_PROPS}

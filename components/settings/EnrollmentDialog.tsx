@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { AuthenticatorKey } from '@/components/signIn/AuthenticatorKey';
 import { CodeForm } from '@/components/signIn/CodeForm';
-import { CURRENT_PASSWORD_PROPS } from '@/components/signIn/inputProps';
+import { REAUTHENTICATION_PROPS } from '@/components/signIn/inputProps';
 import { SubmitButton } from '@/components/WriteButton';
 import { secondFactorRoutes } from '@/domain/api/secondFactor';
 import { useSecondFactorMutation } from '@/hooks/settings/useSecondFactorMutation';
@@ -37,12 +37,9 @@ export function EnrollmentDialog({ onClose }: { onClose: () => void }): ReactEle
       ) : (
         <>
           <FormTextField
-            {...CURRENT_PASSWORD_PROPS}
+            {...REAUTHENTICATION_PROPS}
             control={form.control}
-            name="currentPassword"
-            label="Current password"
             hint="First, confirm that it is you."
-            autoFocus
             returnKeyType="go"
             onSubmitEditing={submission.submit}
           />

@@ -8,7 +8,7 @@ import { tenantRoutes } from '@/domain/api/tenants';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { callRoute } from '@/lib/httpClient';
 import { selectTenant, signOut, useSessionStore } from '@/store/session';
-import { CODE_INPUT_PROPS, NEW_PASSWORD_PROPS } from './inputProps';
+import { CODE_INPUT_PROPS, NEW_PASSWORD_PROPS, getNextKeyProps } from './inputProps';
 
 const linkSchema = accountRoutes.setPassword.body.pick({ tenantCode: true, code: true });
 
@@ -44,9 +44,7 @@ export function SetPasswordForm({ linkTenantCode, linkCode, onSaved }: SetPasswo
             control={form.control}
             name="tenantCode"
             label="Tenant code"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('code')}
+            {...getNextKeyProps(() => form.setFocus('code'))}
           />
           <FormTextField
             {...CODE_INPUT_PROPS}
@@ -54,9 +52,7 @@ export function SetPasswordForm({ linkTenantCode, linkCode, onSaved }: SetPasswo
             name="code"
             label="Setup code"
             hint="From your email, or from the person who set up Orrery."
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
+            {...getNextKeyProps(() => form.setFocus('password'))}
           />
         </>
       )}

@@ -13,7 +13,7 @@ import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { ApiError } from '@/lib/apiError';
 import { callRoute } from '@/lib/httpClient';
 import { signIn } from '@/store/session';
-import { CURRENT_PASSWORD_PROPS, EMAIL_INPUT_PROPS } from './inputProps';
+import { CURRENT_PASSWORD_PROPS, EMAIL_INPUT_PROPS, getNextKeyProps } from './inputProps';
 import type { SecondFactorChallenge } from './SecondFactorStep';
 
 const credentialsSchema = sessionRoutes.signIn.body.pick({ email: true, password: true });
@@ -47,9 +47,7 @@ export function SignInForm({ tenantCode, onChallenge }: SignInFormProps): ReactE
         name="email"
         label="Work email"
         placeholder="name@company.com"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextKeyProps(() => form.setFocus('password'))}
       />
       <FormTextField
         {...CURRENT_PASSWORD_PROPS}

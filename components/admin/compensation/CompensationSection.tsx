@@ -1,11 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactElement } from 'react';
-import { WorkerFilter } from '@/components/admin/fields/AddressFilters';
 import { FilterSelect } from '@/components/admin/fields/FilterSelect';
-import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
-import { RecordList } from '@/components/admin/frame/RecordList';
-import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/list/ListRow';
+import { WorkerRecordBrowser, type RecordDescription } from '@/components/admin/frame/WorkerRecordBrowser';
 import { StatusChip } from '@/components/StatusChip';
 import type { Tone } from '@/constants/tokens';
 import {
@@ -15,7 +11,6 @@ import {
   type CompensationStatus,
 } from '@/domain/api/compensation';
 import { formatLongDate } from '@/domain/rules/dates';
-import { formatFullName } from '@/domain/rules/names';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
@@ -30,16 +25,13 @@ const STATUS_TONES: Record<CompensationStatus, Tone> = {
 };
 
 function describePayRecord({
-  worker,
   baseSalary,
   currency,
   effectiveDate,
   status,
-}: CompensationRecord): ListRowProps {
+}: CompensationRecord): RecordDescription {
   return {
-    title: formatFullName(worker),
     subtitle: `${formatMoney(baseSalary, currency)} from ${formatLongDate(effectiveDate)}`,
-    leading: <Avatar person={worker} />,
     trailing: <StatusChip label={upperFirst(status)} tone={STATUS_TONES[status]} />,
   };
 }
@@ -55,30 +47,23 @@ export function CompensationSection(): ReactElement {
   );
   const selection = useSelectedRecord(compensationRoutes.getCompensationRecord);
   const filters = (
-    <>
-      <FilterSelect
-        label="Filter by status"
-        allLabel="All records"
-        options={STATUS_OPTIONS}
-        value={status}
-        onChange={setStatus}
-      />
-      <WorkerFilter />
-    </>
+    <FilterSelect
+      label="Filter by status"
+      allLabel="All records"
+      options={STATUS_OPTIONS}
+      value={status}
+      onChange={setStatus}
+    />
   );
   return (
-    <RecordBrowser
-      searchLabel="Search by worker"
+    <WorkerRecordBrowser
       onSearch={setSearchText}
       filters={filters}
       selection={selection}
       Editor={CompensationEditor}
-    >
-      <RecordList
-        query={records}
-        isFiltered={Boolean(q || status || workerId)}
-        describeRow={describePayRecord}
-      />
-    </RecordBrowser>
+      query={records}
+      isFiltered={Boolean(q || status || workerId)}
+      describeRecord={describePayRecord}
+    />
   );
 }

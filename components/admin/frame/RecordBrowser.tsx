@@ -18,7 +18,7 @@ export interface EditorProps<Item> {
   record?: Item;
 }
 
-interface RecordBrowserProps<Item> {
+export interface RecordBrowserProps<Item> {
   searchLabel: string;
   onSearch: (query: string) => void;
   filters?: ReactNode;

@@ -9,7 +9,7 @@ import { NEW_RECORD_ID, useAdminLocation } from '@/hooks/admin/useAdminLocation'
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import type { PagedQueryResult } from '@/hooks/useRouteQuery';
 
-interface RecordListProps<Item> {
+export interface RecordListProps<Item> {
   query: PagedQueryResult<Page<Item>>;
   /** A search or filter is active, so an empty list does not mean that there are no records. */
   isFiltered: boolean;

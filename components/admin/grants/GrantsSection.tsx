@@ -1,13 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { WorkerFilter } from '@/components/admin/fields/AddressFilters';
 import { FilterSelect, YearFilter } from '@/components/admin/fields/FilterSelect';
-import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
-import { RecordList } from '@/components/admin/frame/RecordList';
+import { WorkerRecordBrowser, type RecordDescription } from '@/components/admin/frame/WorkerRecordBrowser';
 import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/list/ListRow';
 import { grantRoutes, type Grant } from '@/domain/api/grants';
-import { formatFullName } from '@/domain/rules/names';
 import { formatHours } from '@/domain/rules/timeOff';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';
@@ -17,11 +12,9 @@ import { BulkGrantAction } from './BulkGrantAction';
 import { GrantCopyAction } from './GrantCopyAction';
 import { GrantEditor } from './GrantEditor';
 
-function describeGrant({ worker, typeName, year, hours }: Grant): ListRowProps {
+function describeGrant({ typeName, year, hours }: Grant): RecordDescription {
   return {
-    title: formatFullName(worker),
     subtitle: `${typeName} · ${year}`,
-    leading: <Avatar person={worker} />,
     trailing: <AppText variant="rowTitle">{formatHours(hours)}</AppText>,
   };
 }
@@ -48,7 +41,6 @@ export function GrantsSection(): ReactElement {
         value={typeId}
         onChange={setTypeId}
       />
-      <WorkerFilter />
     </>
   );
   const actions = (
@@ -58,19 +50,15 @@ export function GrantsSection(): ReactElement {
     </>
   );
   return (
-    <RecordBrowser
-      searchLabel="Search by worker"
+    <WorkerRecordBrowser
       onSearch={setSearchText}
       filters={filters}
       actions={actions}
       selection={selection}
       Editor={GrantEditor}
-    >
-      <RecordList
-        query={grants}
-        isFiltered={Boolean(q || year || typeId || workerId)}
-        describeRow={describeGrant}
-      />
-    </RecordBrowser>
+      query={grants}
+      isFiltered={Boolean(q || year || typeId || workerId)}
+      describeRecord={describeGrant}
+    />
   );
 }

@@ -1,24 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { WorkerFilter } from '@/components/admin/fields/AddressFilters';
 import { YearFilter } from '@/components/admin/fields/FilterSelect';
-import { RecordBrowser } from '@/components/admin/frame/RecordBrowser';
-import { RecordList } from '@/components/admin/frame/RecordList';
-import { Avatar } from '@/components/Avatar';
-import type { ListRowProps } from '@/components/list/ListRow';
+import { WorkerRecordBrowser, type RecordDescription } from '@/components/admin/frame/WorkerRecordBrowser';
 import { StatusChip } from '@/components/StatusChip';
 import { ratingRoutes, type Rating } from '@/domain/api/ratings';
-import { formatFullName } from '@/domain/rules/names';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
 import { useSelectedRecord } from '@/hooks/admin/useSelectedRecord';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
 import { describeScores } from '@/utils/ratingLabels';
 import { RatingEditor } from './RatingEditor';
 
-function describeRating({ worker, period, performance, potential }: Rating): ListRowProps {
+function describeRating({ period, performance, potential }: Rating): RecordDescription {
   return {
-    title: formatFullName(worker),
     subtitle: describeScores(performance, potential),
-    leading: <Avatar person={worker} />,
     trailing: <StatusChip label={period} />,
   };
 }
@@ -33,21 +26,16 @@ export function RatingsSection(): ReactElement {
     { keepPrevious: true },
   );
   const selection = useSelectedRecord(ratingRoutes.getRating);
-  const filters = (
-    <>
-      <YearFilter value={year} onChange={setYear} />
-      <WorkerFilter />
-    </>
-  );
+  const filters = <YearFilter value={year} onChange={setYear} />;
   return (
-    <RecordBrowser
-      searchLabel="Search by worker"
+    <WorkerRecordBrowser
       onSearch={setSearchText}
       filters={filters}
       selection={selection}
       Editor={RatingEditor}
-    >
-      <RecordList query={ratings} isFiltered={Boolean(q || year || workerId)} describeRow={describeRating} />
-    </RecordBrowser>
+      query={ratings}
+      isFiltered={Boolean(q || year || workerId)}
+      describeRecord={describeRating}
+    />
   );
 }
