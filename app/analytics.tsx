@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { AnalyticsDialogs } from '@/components/analytics/AnalyticsDialogs';
 import { FigureGuideLink, FigureGuidePane } from '@/components/analytics/FigureGuide';
 import { FilterBar } from '@/components/analytics/filters/FilterBar';
 import { SelectedList } from '@/components/analytics/lists/SelectedList';
@@ -69,7 +70,7 @@ export function AnalyticsScreen({ route, navigation }: TabScreenProps<'Analytics
               getSelectableProps={getSelectableProps}
               onChangeParams={navigation.setParams}
             />
-            {!hasGuidePane && <FigureGuideLink panel={params.panel} />}
+            {!hasGuidePane && <FigureGuideLink />}
           </PanelScrollView>
         }
         detail={selectedList && <SelectedList list={selectedList} onClose={clearSelection} />}
@@ -77,6 +78,7 @@ export function AnalyticsScreen({ route, navigation }: TabScreenProps<'Analytics
         onCloseDetail={clearSelection}
         backLabel="Back to charts"
       />
+      <AnalyticsDialogs params={params} onChangeParams={navigation.setParams} />
     </Screen>
   );
 }

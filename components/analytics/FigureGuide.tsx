@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/dialog/Dialog';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { FIGURE_EXPLANATIONS, type AnalyticsPanel } from '@/domain/rules/analytics';
 import { useScrollViewProps } from '@/hooks/useScrollViewProps';
+import { setOpenAnalyticsDialog } from '@/store/analyticsDialog';
 
-const TITLE = 'How these figures are counted';
+export const FIGURE_GUIDE_TITLE = 'How these figures are counted';
 
 // A chart has its explanation in its own card.
 const TILE_EXPLANATIONS: Record<AnalyticsPanel, Record<string, string>> = {
@@ -32,7 +32,7 @@ interface FigureGuideProps {
   panel: AnalyticsPanel;
 }
 
-function TileExplanations({ panel }: FigureGuideProps): ReactElement {
+export function TileExplanations({ panel }: FigureGuideProps): ReactElement {
   return (
     <View className="gap-3">
       {Object.entries(TILE_EXPLANATIONS[panel]).map(([label, explanation]) => (
@@ -61,20 +61,14 @@ export function FigureGuidePane({ panel }: FigureGuideProps): ReactElement {
   );
 }
 
-export function FigureGuideLink({ panel }: FigureGuideProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function FigureGuideLink(): ReactElement {
   return (
-    <>
-      <Button
-        variant="link"
-        icon="information-circle-outline"
-        label={TITLE}
-        className="max-w-full self-center"
-        onPress={() => setIsOpen(true)}
-      />
-      <Dialog visible={isOpen} title={TITLE} size="small" onClose={() => setIsOpen(false)}>
-        <TileExplanations panel={panel} />
-      </Dialog>
-    </>
+    <Button
+      variant="link"
+      icon="information-circle-outline"
+      label={FIGURE_GUIDE_TITLE}
+      className="max-w-full self-center"
+      onPress={() => setOpenAnalyticsDialog('figureGuide')}
+    />
   );
 }

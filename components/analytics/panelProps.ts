@@ -11,3 +11,9 @@ export interface FigureProps<Data> {
 export interface PanelProps<Data> extends FigureProps<Data> {
   onChangeParams: ChangeParams;
 }
+
+export interface PickerProps {
+  /** Undefined for the filter's default. */
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}

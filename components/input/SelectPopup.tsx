@@ -73,7 +73,8 @@ export function SelectPopup<Value extends ChoiceValue>({
       setAnchor({ x, y, width, height });
       dropdownRef.current?.open();
     });
-  }, [isOpen]);
+    // A resized window moves the anchor.
+  }, [isOpen, windowSize.width, windowSize.height]);
 
   useEffect(() => {
     if (!isOpen) return undefined;

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Collapsible } from './Collapsible';
 
 // A phone, or a tablet in landscape, has less room than this above the keyboard.
 const DEFAULT_MIN_VISIBLE_HEIGHT = 600;
@@ -18,10 +19,5 @@ export function KeyboardCollapsible({
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const isCollapsed = keyboardHeight > 0 && windowHeight - keyboardHeight < minVisibleHeight;
 
-  return (
-    // `display: none`, or flattening this view, would remount the native modal of a dialog among `children`.
-    <View collapsable={false} aria-hidden={isCollapsed} className={isCollapsed ? 'h-0 overflow-hidden' : ''}>
-      {children}
-    </View>
-  );
+  return <Collapsible collapsed={isCollapsed}>{children}</Collapsible>;
 }

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefresh, type RefreshHandler } from '@/hooks/useRefresh';
 import { useScrollViewProps } from '@/hooks/useScrollViewProps';
+import { Collapsible } from './Collapsible';
 import { KeyboardCollapsible } from './KeyboardCollapsible';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -22,6 +23,8 @@ const MAX_CLEARANCE_RATIO = 0.25;
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False when `children` fill the screen and scroll on their own, as a PagedList or SplitView does. */
   scroll?: boolean;
+  /** Hides a pinned header. Unlike removing `title`, it leaves the dialogs of `actions` open. */
+  hideHeader?: boolean;
   /** Adds a Refresh button in browsers, and pull-to-refresh on devices when `scroll` is true. */
   onRefresh?: RefreshHandler;
   /** Pinned below the content and above the keyboard. */
@@ -32,6 +35,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 export function Screen({
   title,
   scroll = true,
+  hideHeader = false,
   onRefresh,
   footer,
   children,
@@ -48,7 +52,7 @@ export function Screen({
   const hasBottomTabBar = isPhone && tabBarHeight !== undefined;
   // A phone has no room for a pinned header, unless the header holds the way back.
   const isHeaderPinned = Boolean(title) && (!isPhone || !scroll || Boolean(headerProps.onBack));
-  const contentClasses = `gap-4 ${isPhone ? 'p-4' : 'p-6'} ${isHeaderPinned ? 'pt-1' : ''}`;
+  const contentClasses = `gap-4 ${isPhone ? 'p-4' : 'p-6'} ${isHeaderPinned && !hideHeader ? 'pt-1' : ''}`;
   const refreshButton = onRefresh && isBrowser && (
     <IconButton
       icon="refresh-outline"
@@ -76,7 +80,9 @@ export function Screen({
     >
       {isHeaderPinned && (
         <KeyboardCollapsible>
-          <View className={`pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>{header}</View>
+          <Collapsible collapsed={hideHeader}>
+            <View className={`pb-3 ${isPhone ? 'px-4 pt-4' : 'px-6 pt-6'}`}>{header}</View>
+          </Collapsible>
         </KeyboardCollapsible>
       )}
       {scroll ? (

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/dialog/Dialog';
 import { DateField } from '@/components/input/DateField';
 import { TypeAheadField } from '@/components/input/TypeAheadField';
+import { Collapsible } from '@/components/layout/Collapsible';
 import { Columns } from '@/components/layout/Columns';
 import { Pill } from '@/components/Pill';
 import type { AuditEntityType, AuditLogQuery } from '@/domain/api/audit';
@@ -54,20 +55,23 @@ interface AuditFilterBarProps {
   onChange: (filters: AuditFilters) => void;
 }
 
-export function AuditFilterBar({ filters, isRangeReversed, onChange }: AuditFilterBarProps): ReactElement {
-  const isInline = useLayout() === 'tabletLandscape';
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const fields = (
+function FilterFields({
+  filters,
+  isRangeReversed,
+  onChange,
+  floating = false,
+}: AuditFilterBarProps & { floating?: boolean }): ReactElement {
+  return (
     <Columns minWidth={FILTER_COLUMN_WIDTH}>
       <PersonFilter
         label="About"
-        floating={isInline}
+        floating={floating}
         workerId={filters.workerId}
         onChange={(workerId) => onChange({ ...filters, workerId })}
       />
       <PersonFilter
         label="Changed by"
-        floating={isInline}
+        floating={floating}
         workerId={filters.actorId}
         onChange={(actorId) => onChange({ ...filters, actorId })}
       />
@@ -94,27 +98,35 @@ export function AuditFilterBar({ filters, isRangeReversed, onChange }: AuditFilt
       />
     </Columns>
   );
-  if (isInline) return <View className="z-10">{fields}</View>;
+}
 
-  const activeCount = compact(Object.values(filters)).length;
+export function AuditFilterBar(filterProps: AuditFilterBarProps): ReactElement {
+  const isInline = useLayout() === 'tabletLandscape';
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const activeCount = compact(Object.values(filterProps.filters)).length;
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        <Pill
-          icon="options-outline"
-          label={activeCount > 0 ? formatCount(activeCount, 'filter') : 'Filter'}
-          selected={activeCount > 0}
-          onPress={() => setIsDialogOpen(true)}
-        />
-        <WorkerFilter />
-      </View>
+      <Collapsible collapsed={!isInline}>
+        <FilterFields {...filterProps} floating />
+      </Collapsible>
+      {!isInline && (
+        <View className="flex-row flex-wrap gap-2">
+          <Pill
+            icon="options-outline"
+            label={activeCount > 0 ? formatCount(activeCount, 'filter') : 'Filter'}
+            selected={activeCount > 0}
+            onPress={() => setIsDialogOpen(true)}
+          />
+          <WorkerFilter />
+        </View>
+      )}
       <Dialog
         visible={isDialogOpen}
         title="Filter the audit log"
         onClose={() => setIsDialogOpen(false)}
         footer={<Button label="Done" onPress={() => setIsDialogOpen(false)} />}
       >
-        {fields}
+        <FilterFields {...filterProps} />
       </Dialog>
     </>
   );

@@ -4,6 +4,7 @@ import { RecordList } from '@/components/admin/frame/RecordList';
 import { SectionScreen } from '@/components/admin/frame/SectionScreen';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
+import { Collapsible } from '@/components/layout/Collapsible';
 import { SplitView } from '@/components/layout/SplitView';
 import type { ListRowProps } from '@/components/list/ListRow';
 import { auditRoutes, type AuditLogEntry } from '@/domain/api/audit';
@@ -70,9 +71,9 @@ export function AuditSection(): ReactElement {
   );
   return (
     <SectionScreen hasOpenRecord={Boolean(selectedEntry)}>
-      {!(isPhone && selectedEntry) && (
+      <Collapsible collapsed={isPhone && Boolean(selectedEntry)} className="z-10">
         <AuditFilterBar filters={filters} isRangeReversed={isRangeReversed} onChange={changeFilters} />
-      )}
+      </Collapsible>
       <SplitView
         list={list}
         detail={selectedEntry && <AuditEntryPane key={selectedEntry.id} entry={selectedEntry} />}

@@ -24,8 +24,6 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
   const { replaceParams, goBack } = useAdminNavigation();
   const isPhone = useLayout() === 'phone';
   const refetchVisibleQueries = useRefetchVisibleQueries();
-  // On a phone the open record needs the height, and has its own way back.
-  const showsHeader = !(isPhone && hasOpenRecord);
 
   const sectionMenu = (
     <Select<AdminSectionName | null>
@@ -39,7 +37,9 @@ export function SectionScreen({ actions, hasOpenRecord, children }: SectionScree
   );
   return (
     <Screen
-      title={showsHeader ? ADMIN_SECTIONS[section].title : undefined}
+      title={ADMIN_SECTIONS[section].title}
+      // On a phone the open record needs the height, and has its own way back.
+      hideHeader={isPhone && hasOpenRecord}
       titleAccessory={!isPhone && sectionMenu}
       actions={actions}
       scroll={false}

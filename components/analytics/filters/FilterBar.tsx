@@ -3,13 +3,35 @@ import union from 'lodash/union';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Select } from '@/components/input/Select';
+import { Pill } from '@/components/Pill';
 import type { PanelQueries } from '@/hooks/analytics/usePanelQueries';
+import { setOpenAnalyticsDialog, useAnalyticsDialogStore } from '@/store/analyticsDialog';
 import type { AnalyticsParams } from '@/types/analytics';
 import { formatPeriod } from '@/utils/analyticsLabels';
 import type { ChangeParams } from '../panelProps';
-import { DialogFilter } from './DialogFilter';
-import { ALL_UNITS_LABEL, OrgUnitPicker } from './OrgUnitPicker';
-import { PeriodPicker } from './PeriodPicker';
+import { ALL_UNITS_LABEL } from './OrgUnitPicker';
+
+export const FILTER_LABELS = { orgUnit: 'Org unit', period: 'Period' };
+
+interface FilterPillProps {
+  name: keyof typeof FILTER_LABELS;
+  valueLabel: string;
+}
+
+function FilterPill({ name, valueLabel }: FilterPillProps): ReactElement {
+  const isOpen = useAnalyticsDialogStore(({ openDialog }) => openDialog === name);
+  return (
+    <View className="max-w-56">
+      <Pill
+        label={valueLabel}
+        aria-label={`${FILTER_LABELS[name]}: ${valueLabel}`}
+        aria-expanded={isOpen}
+        trailingIcon="chevron-down"
+        onPress={() => setOpenAnalyticsDialog(name)}
+      />
+    </View>
+  );
+}
 
 interface FilterBarProps {
   params: AnalyticsParams;
@@ -24,20 +46,11 @@ export function FilterBar({ params, queries, onChangeParams }: FilterBarProps): 
   const currencies = union(compensation?.currencies, compact([compensation?.currency]));
   return (
     <View className="max-w-full flex-row flex-wrap gap-2">
-      <DialogFilter
-        label="Org unit"
-        value={params.orgUnit}
-        valueLabel={params.orgUnit ? (unitName ?? 'Org unit') : ALL_UNITS_LABEL}
-        onChange={(orgUnit) => onChangeParams({ orgUnit })}
-        Picker={OrgUnitPicker}
+      <FilterPill
+        name="orgUnit"
+        valueLabel={params.orgUnit ? (unitName ?? FILTER_LABELS.orgUnit) : ALL_UNITS_LABEL}
       />
-      <DialogFilter
-        label="Period"
-        value={params.period}
-        valueLabel={formatPeriod(params.period)}
-        onChange={(period) => onChangeParams({ period })}
-        Picker={PeriodPicker}
-      />
+      <FilterPill name="period" valueLabel={formatPeriod(params.period)} />
       {compensation?.currency && currencies.length > 1 ? (
         <Select
           variant="pill"

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { QueryPages } from '@/components/query/QueryPages';
 import { analyticsRoutes } from '@/domain/api/analytics';
 import { usePagedRouteQuery } from '@/hooks/useRouteQuery';
-import type { PickerProps } from './DialogFilter';
+import type { PickerProps } from '../panelProps';
 
 export const ALL_UNITS_LABEL = 'All units';
 

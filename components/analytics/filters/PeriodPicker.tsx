@@ -14,7 +14,7 @@ import { getYear } from '@/domain/rules/dates';
 import { getPeriodEnd } from '@/domain/rules/periods';
 import { useToday } from '@/hooks/useToday';
 import { formatMonth, formatPeriod } from '@/utils/analyticsLabels';
-import type { PickerProps } from './DialogFilter';
+import type { PickerProps } from '../panelProps';
 
 const MONTHS_BY_QUARTER = chunk(
   range(1, 13).map((month) => String(month).padStart(2, '0')),
