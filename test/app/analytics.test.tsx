@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { computeBarRowLayout } from '@/components/analytics/charts/barRowLayout';
 import { analyticsRoutes } from '@/domain/api/analytics';
 import { listTrendMonthStarts } from '@/domain/rules/periods';
 import { describeSalaryBin, formatPeriod } from '@/utils/analyticsLabels';
 import { fakeApi, listRequests } from './support/network';
-import { pressControl, renderApp, returnToForeground } from './support/renderApp';
+import { fillField, pressControl, renderApp, resizeWindow, returnToForeground } from './support/renderApp';
 
 const HEADER = { periodEnd: '2024-12-31', projected: false, orgUnitPath: [], headcount: 1 };
 const PAY = { currency: 'USD', baseSalary: 50_000, rangeMin: 52_000, rangeMid: 55_000, rangeMax: 70_000 };
@@ -130,6 +131,23 @@ test('a panel without records shows "Not enough data"', async () => {
 test('an invalid period in the address falls back to today', async () => {
   await renderApp({ as: 'manager', path: '/analytics?panel=talent&period=2024-13' });
   expect(await screen.findByRole('button', { name: 'Period: To date' })).toBeVisible();
+});
+
+test('a filter dialog keeps its search text when the window changes layout', async () => {
+  fakeApi.setHandler(analyticsRoutes.listOrgUnitOptions, () => ({ items: [], nextCursor: null }));
+  await renderApp({ as: 'manager', path: '/analytics?panel=talent' });
+  await pressControl('Org unit: All units');
+  await fillField('Search org units', 'Plat');
+  await act(async () => resizeWindow('phone'));
+  expect(screen.getByDisplayValue('Plat')).toBeOnTheScreen();
+});
+
+test.each([
+  ['beside', 1, false],
+  ['below', 2, true],
+])('in a narrow card, a bar is %s its name at a text scale of %d', (_position, textScale, expected) => {
+  const data = [{ axisLabel: 'Directly in Engineering', valueLabel: '197' }];
+  expect(computeBarRowLayout(data, 270, textScale).barLineHeight > 0).toBe(expected);
 });
 
 test('200 org units start with the largest ten', async () => {

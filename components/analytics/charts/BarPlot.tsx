@@ -25,6 +25,8 @@ interface BarPlotProps {
   direction?: keyof typeof DIRECTIONS;
   series?: keyof typeof SERIES_COLORS;
   hasRules?: boolean;
+  /** A bar's thickness, as a fraction of its slot. */
+  thicknessRatio?: number;
 }
 
 /** Fills its parent with evenly spaced bars. Decorative: the buttons over it take touches and carry the labels. */
@@ -33,10 +35,11 @@ export function BarPlot({
   direction = 'up',
   series = 'primary',
   hasRules = false,
+  thicknessRatio = DIRECTIONS[direction].thicknessRatio,
 }: BarPlotProps): ReactElement {
   const palette = usePalette();
   const { onLayout, ...size } = useMeasuredSize();
-  const { transform, thicknessRatio } = DIRECTIONS[direction];
+  const { transform } = DIRECTIONS[direction];
   const { width, height } = direction === 'right' ? { width: size.height, height: size.width } : size;
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * thicknessRatio, MAX_THICKNESS);

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TARGET_SIZE } from '@/constants/tokens';
-import { useTextScaledLength } from '@/hooks/useTextScaledLength';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useTextScale } from '@/hooks/useTextScaledLength';
 import type { ChartDatum } from '@/types/analytics';
 import { BarPlot } from './BarPlot';
-import { estimateLabelWidth, scaleBars } from './geometry';
+import { computeBarRowLayout } from './barRowLayout';
+import { scaleBars } from './geometry';
 
-const LABEL_GAP = 8;
-// Capitals are this much wider than the digits that `estimateLabelWidth` assumes. Wider scripts wrap.
-const NAME_WIDTH_FACTOR = 1.2;
+// Of both sides together.
+const ROW_PADDING = 16;
 
 export interface BarRow extends ChartDatum {
   /** An IconButton after the row. */
@@ -23,26 +24,30 @@ interface BarRowsProps {
   data: BarRow[];
 }
 
-/** Horizontal bars, each in a button between its name and its value. */
+/** Horizontal bars, each in a button with its name and its value. */
 export function BarRows({ label, data }: BarRowsProps): ReactElement {
-  const rowHeight = useTextScaledLength(MIN_TARGET_SIZE);
-  const valueWidth = useTextScaledLength(estimateLabelWidth(data, 'valueLabel') + LABEL_GAP);
-  const nameWidth = useTextScaledLength(
-    estimateLabelWidth(data, 'axisLabel') * NAME_WIDTH_FACTOR + LABEL_GAP,
-  );
-  const nameStyle = { width: nameWidth, maxWidth: '42%' } as const;
+  const { width, onLayout } = useMeasuredSize();
   const actionWidth = data.some(({ action }) => action) ? MIN_TARGET_SIZE : 0;
+  const rowWidth = width > 0 ? width - actionWidth - ROW_PADDING : Infinity;
+  const { rowHeight, barLineHeight, nameWidth, valueWidth, thicknessRatio } = computeBarRowLayout(
+    data,
+    rowWidth,
+    useTextScale(),
+  );
+  // The plot centers each bar in its row.
+  const plotOffset = barLineHeight > 0 ? (rowHeight - barLineHeight) / 2 : 0;
   return (
-    <View role="group" aria-label={label} className="-mx-2">
+    <View role="group" aria-label={label} className="-mx-2" onLayout={onLayout}>
       {data.map(({ key, axisLabel, valueLabel, description, selected, onPress, action }) => (
-        <View key={key} className="min-h-target flex-row" style={{ height: rowHeight }}>
+        <View key={key} className="flex-row" style={{ height: rowHeight }}>
           <Touchable
             aria-label={description}
             selected={selected}
             onPress={onPress}
-            className={`flex-1 flex-row items-center justify-between rounded-chip px-2 ${selected ? 'bg-primary-tint' : ''}`}
+            className={`flex-1 flex-row justify-between rounded-chip px-2 ${barLineHeight > 0 ? 'items-end' : 'items-center'} ${selected ? 'bg-primary-tint' : ''}`}
+            style={{ paddingBottom: barLineHeight }}
           >
-            <AppText variant="segment" numberOfLines={2} className="pr-2" style={nameStyle}>
+            <AppText variant="segment" numberOfLines={2} className="shrink pr-2" style={{ width: nameWidth }}>
               {axisLabel}
             </AppText>
             <AppText variant="segment">{valueLabel}</AppText>
@@ -53,12 +58,12 @@ export function BarRows({ label, data }: BarRowsProps): ReactElement {
         </View>
       ))}
       <View
-        className="pointer-events-none absolute inset-y-0 left-0 flex-row px-2"
-        style={{ right: actionWidth }}
+        className="pointer-events-none absolute left-0 flex-row px-2"
+        style={{ right: actionWidth, top: plotOffset, bottom: -plotOffset }}
       >
-        <View style={nameStyle} />
+        <View style={{ width: nameWidth }} />
         <View className="flex-1">
-          <BarPlot bars={scaleBars(data)} direction="right" />
+          <BarPlot bars={scaleBars(data)} direction="right" thicknessRatio={thicknessRatio} />
         </View>
         <View style={{ width: valueWidth }} />
       </View>

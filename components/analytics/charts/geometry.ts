@@ -1,7 +1,7 @@
 import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import type { ChartDatum } from '@/types/analytics';
 
-const CAPTION_CHARACTER_WIDTH = 8;
+export const CAPTION_CHARACTER_WIDTH = 8;
 // Keeps a bar of 1 visible beside a bar of 10,000.
 const MIN_BAR_FRACTION = 0.015;
 const LINE_FRACTIONS = { min: 0.25, max: 0.9 };
