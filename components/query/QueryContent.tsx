@@ -36,6 +36,11 @@ export function QueryPlaceholder<Data>({
   return skeleton;
 }
 
+/** Offline, `keepPrevious` would show the previous result under a new search or filter indefinitely. */
+export function isPlaceholderPaused(query: UseQueryResult): boolean {
+  return query.isPlaceholderData && query.isPaused;
+}
+
 interface QueryContentProps<Data> extends QueryPlaceholderProps<Data> {
   children: (data: Data) => ReactNode;
 }
@@ -43,7 +48,8 @@ interface QueryContentProps<Data> extends QueryPlaceholderProps<Data> {
 /** Renders `children` once the query has data. Cached data stays on screen when a refetch fails. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactElement {
   const isOnline = useIsOnline();
-  if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  if (query.data === undefined || isPlaceholderPaused(query))
+    return <QueryPlaceholder query={query} skeleton={skeleton} />;
   return (
     <>
       {query.isError && isOnline && (

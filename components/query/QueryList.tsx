@@ -5,7 +5,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PagedQueryResult } from '@/hooks/useRouteQuery';
 import { useStalePageRefetch } from '@/hooks/useStalePageRefetch';
 import { getErrorMessage } from '@/lib/apiError';
-import { QueryPlaceholder } from './QueryContent';
+import { isPlaceholderPaused, QueryPlaceholder } from './QueryContent';
 
 type QueryStateProp =
   'items' | 'error' | 'onRetry' | 'hasMore' | 'loadingMore' | 'onLoadMore' | 'onFirstVisibleRowChange';
@@ -18,12 +18,13 @@ interface QueryListProps<Item> extends Omit<PagedListProps<Item>, QueryStateProp
 export function QueryList<Item>({ query, empty, ...listProps }: QueryListProps<Item>): ReactElement {
   const isOnline = useIsOnline();
   const setFirstVisibleRow = useStalePageRefetch(query);
+  const items = isPlaceholderPaused(query) ? undefined : query.data?.items;
   return (
     <PagedList
       {...listProps}
-      items={query.data?.items ?? []}
-      empty={query.data ? empty : <QueryPlaceholder query={query} />}
-      error={query.data && query.isError && isOnline ? getErrorMessage(query.error) : null}
+      items={items ?? []}
+      empty={items ? empty : <QueryPlaceholder query={query} />}
+      error={items && query.isError && isOnline ? getErrorMessage(query.error) : null}
       onRetry={query.isFetchNextPageError ? query.loadNextPage : query.refetch}
       hasMore={query.hasNextPage}
       loadingMore={query.isFetchingNextPage}
