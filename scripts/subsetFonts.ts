@@ -18,7 +18,7 @@ const TEXT_FONTS = [
   '@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf',
 ];
 // Latin letters, punctuation and symbols. The system's fonts draw the other scripts.
-const TEXT_CODE_POINTS = [...range(0x20, 0x400), ...range(0x1e00, 0x3000)];
+const TEXT_CODE_POINTS = [...range(0x20, 0x370), ...range(0x1e00, 0x3000)];
 const SUBSET_OPTIONS = {
   // The OpenType features that are on by default.
   keepFeatures: ['calt', 'ccmp', 'clig', 'kern', 'liga', 'locl', 'mark', 'mkmk'],
