@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { AppText } from '@/components/AppText';
@@ -9,6 +10,7 @@ import { MESSAGE_ICONS } from '@/components/InlineMessage';
 import type { ToastOptions } from '@/utils/toast';
 
 const TOP_MARGIN = 12;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastCardProps extends ToastOptions {
   message?: string;
@@ -35,6 +37,7 @@ function ToastCard({ message, detail, tone = 'success', action }: ToastCardProps
 /** Renders the messages passed to `showToast`. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library keeps a hidden toast mounted, where keyboards and screen readers would reach it.
   const [isVisible, setIsVisible] = useState(false);
 
@@ -51,6 +54,7 @@ export function ToastHost(): ReactElement {
       type="message"
       config={{ message: renderToast }}
       topOffset={insets.top + TOP_MARGIN}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       onShow={() => setIsVisible(true)}
       onHide={() => setIsVisible(false)}
     />
