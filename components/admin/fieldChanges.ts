@@ -97,3 +97,12 @@ export function listFieldChanges(before: object | null, after: object | null): F
 export function formatFieldChange({ label, before, after }: FieldChange): string {
   return before && after ? `${label}: from ${before} to ${after}` : `${label}: ${after ?? before}`;
 }
+
+export function formatConcurrentChanges(changes: FieldChange[]): string | null {
+  if (changes.length === 0) return null;
+  return [
+    'Someone else changed this while you were editing:',
+    ...changes.map((change) => `• ${formatFieldChange(change)}`),
+    'What you entered is kept, and not saved yet.',
+  ].join('\n');
+}

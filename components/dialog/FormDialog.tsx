@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import type { ReactElement, ReactNode } from 'react';
 import type { ButtonProps } from '@/components/Button';
 import { FormFields } from '@/components/form/FormFields';
-import { FormFooter } from '@/components/form/FormFooter';
+import { FormFooter, getFooterMessages } from '@/components/form/FormFooter';
 import { SubmitButton } from '@/components/WriteButton';
 import type { FormSubmission } from '@/hooks/useFormSubmission';
 import { Dialog } from './Dialog';
@@ -14,6 +14,8 @@ interface FormDialogProps {
   subtitle?: string;
   hasUnsavedChanges: boolean;
   submission: FormSubmission;
+  /** What was changed elsewhere while the dialog was open. */
+  conflictMessage?: string | null;
   submitButton: Pick<ButtonProps, 'label' | 'variant' | 'disabled'>;
   onClose: () => void;
   children: ReactNode;
@@ -23,12 +25,13 @@ interface FormDialogProps {
 export function FormDialog({
   visible = true,
   submission,
+  conflictMessage,
   submitButton,
   children,
   ...dialogProps
 }: FormDialogProps): ReactElement {
   const footer = (
-    <FormFooter error={submission.errorMessage}>
+    <FormFooter {...getFooterMessages(submission, conflictMessage)}>
       <SubmitButton {...submitButton} submission={submission} />
     </FormFooter>
   );

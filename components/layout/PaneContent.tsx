@@ -1,34 +1,35 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SectionHeader, type SectionHeaderProps } from '@/components/SectionHeader';
-import { KeyboardCollapsible } from './KeyboardCollapsible';
+import { ScrollToEndContext } from '@/context/ScrollToEndContext';
 import { PaneScrollView } from './PaneScrollView';
-
-// With less above the keyboard, as on a phone in landscape, the header and footer leave no room for a field.
-const MIN_VISIBLE_HEIGHT = 320;
+import { usePinnedBars } from './usePinnedBars';
 
 export interface PaneContentProps extends Partial<SectionHeaderProps> {
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Scrolling content between a pinned header and footer: the inside of a Dialog or DetailPane. */
+/** The inside of a Dialog or DetailPane: scrolling content, with a header and footer that are pinned if they fit. */
 export function PaneContent({ title, subtitle, actions, footer, children }: PaneContentProps): ReactElement {
+  const { isPinned, onViewportLayout } = usePinnedBars();
+  const headerBar = title ? (
+    <View className="px-5 pb-3 pt-5">
+      <SectionHeader title={title} subtitle={subtitle} actions={actions} />
+    </View>
+  ) : null;
+  const footerBar = footer ? <View className="border-t border-border px-5 py-4">{footer}</View> : null;
+
   return (
-    <>
-      {title ? (
-        <KeyboardCollapsible minVisibleHeight={MIN_VISIBLE_HEIGHT}>
-          <View className="px-5 pb-3 pt-5">
-            <SectionHeader title={title} subtitle={subtitle} actions={actions} />
-          </View>
-        </KeyboardCollapsible>
-      ) : null}
-      <PaneScrollView className={`gap-4 px-5 pb-5 ${title ? 'pt-1' : 'pt-5'}`}>{children}</PaneScrollView>
-      {footer ? (
-        <KeyboardCollapsible minVisibleHeight={MIN_VISIBLE_HEIGHT}>
-          <View className="border-t border-border px-5 py-4">{footer}</View>
-        </KeyboardCollapsible>
-      ) : null}
-    </>
+    // A dialog's pinned footer must not scroll the pane that renders the dialog.
+    <ScrollToEndContext value={null}>
+      {isPinned && headerBar}
+      <PaneScrollView onLayout={onViewportLayout}>
+        {!isPinned && headerBar}
+        <View className={`gap-4 px-5 pb-5 ${title ? 'pt-1' : 'pt-5'}`}>{children}</View>
+        {!isPinned && footerBar}
+      </PaneScrollView>
+      {isPinned && footerBar}
+    </ScrollToEndContext>
   );
 }

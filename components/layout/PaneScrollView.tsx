@@ -1,5 +1,6 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, ScrollView, TextInput, View, type ViewProps } from 'react-native';
+import { ScrollToEndContext } from '@/context/ScrollToEndContext';
 import { useScrollViewProps } from '@/hooks/useScrollViewProps';
 import { getInputScrollOffset } from '@/utils/inputScrollOffset';
 
@@ -8,14 +9,15 @@ import { getInputScrollOffset } from '@/utils/inputScrollOffset';
  * it assumes a scroll view that stays in place under the keyboard.
  */
 export function PaneScrollView({
-  className,
+  onLayout,
   children,
-}: PropsWithChildren<{ className: string }>): ReactElement {
+}: PropsWithChildren<Pick<ViewProps, 'onLayout'>>): ReactElement {
   const scrollViewProps = useScrollViewProps();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ y: 0, height: 0 });
   const hasFocus = useRef(false);
+  const scrollToEnd = useCallback(() => scrollViewRef.current?.scrollToEnd({ animated: false }), []);
 
   function scrollToFocusedInput(): void {
     if (!hasFocus.current || !contentRef.current) return;
@@ -49,6 +51,7 @@ export function PaneScrollView({
       }}
       onLayout={(event) => {
         scrollViewProps.onLayout?.(event);
+        onLayout?.(event);
         viewport.current.height = event.nativeEvent.layout.height;
         scrollToFocusedInput();
       }}
@@ -56,11 +59,10 @@ export function PaneScrollView({
     >
       <View
         ref={contentRef}
-        className={className}
         // A browser scrolls to the focused input on its own.
         {...(Platform.OS !== 'web' && { ...focusProps, onLayout: scrollToFocusedInput })}
       >
-        {children}
+        <ScrollToEndContext value={scrollToEnd}>{children}</ScrollToEndContext>
       </View>
     </ScrollView>
   );

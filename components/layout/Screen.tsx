@@ -14,6 +14,7 @@ import { useScrollViewProps } from '@/hooks/useScrollViewProps';
 import { Collapsible } from './Collapsible';
 import { KeyboardCollapsible } from './KeyboardCollapsible';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { usePinnedBars } from './usePinnedBars';
 
 // Space between a focused field and the keyboard, for the footer and the field's error or suggestions.
 const KEYBOARD_CLEARANCE = 160;
@@ -47,6 +48,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const scrollViewProps = useScrollViewProps();
   const { isRefreshing, startRefresh, refreshControl } = useRefresh(onRefresh);
+  const { isPinned: isFooterPinned, onViewportLayout } = usePinnedBars();
 
   const isBrowser = Platform.OS === 'web';
   const hasBottomTabBar = isPhone && tabBarHeight !== undefined;
@@ -89,6 +91,10 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             {...scrollViewProps}
+            onLayout={(event) => {
+              scrollViewProps.onLayout?.(event);
+              onViewportLayout(event);
+            }}
             bottomOffset={Math.min(KEYBOARD_CLEARANCE, windowHeight * MAX_CLEARANCE_RATIO)}
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={refreshControl}
@@ -97,8 +103,9 @@ export function Screen({
               {!isHeaderPinned && header}
               {children}
             </View>
+            {!isFooterPinned && footerBar}
           </KeyboardAwareScrollView>
-          {footerBar && (
+          {isFooterPinned && footerBar && (
             <KeyboardStickyView offset={{ opened: hasBottomTabBar ? tabBarHeight : insets.bottom }}>
               {footerBar}
             </KeyboardStickyView>

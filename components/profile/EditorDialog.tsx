@@ -1,11 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Person } from '@/components/Avatar';
+import { Card } from '@/components/Card';
 import { FormDialog } from '@/components/dialog/FormDialog';
+import { Fact } from '@/components/Fact';
 import { useClientId } from '@/hooks/useClientId';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { hasErrorStatus } from '@/lib/apiError';
 import { showToast } from '@/utils/toast';
-import { ConcurrentEditWarning } from './ConcurrentEditWarning';
+
+const CHANGED_MESSAGE = 'You changed this elsewhere. Saving replaces the other version, shown above.';
+const DELETED_MESSAGE = 'You deleted this elsewhere. Saving adds it again.';
 
 export interface WorkerEditorProps<Item> {
   visible: boolean;
@@ -46,10 +51,24 @@ export function EditorDialog<Input extends FieldValues, Output>({
   ...dialogProps
 }: EditorDialogProps<Input, Output>): ReactElement {
   const { clientId } = useClientId();
+  const [initialVersion] = useState(record?.version);
+  const [isDeleted, setIsDeleted] = useState(false);
+  const storedRecord = isDeleted ? undefined : record;
+  const changedRecord = storedRecord?.version === initialVersion ? undefined : storedRecord;
+
+  function saveRecord(values: Output): Promise<unknown> {
+    return storedRecord
+      ? updateRecord({ params: { id: storedRecord.id }, body: { ...values, version: storedRecord.version } })
+      : createRecord({ params: { id: worker.id }, body: { ...values, id: clientId } });
+  }
+
   const submission = useFormSubmission(form, async (values) => {
-    if (record)
-      await updateRecord({ params: { id: record.id }, body: { ...values, version: record.version } });
-    else await createRecord({ params: { id: worker.id }, body: { ...values, id: clientId } });
+    try {
+      await saveRecord(values);
+    } catch (error) {
+      if (storedRecord && hasErrorStatus(error, 404)) return setIsDeleted(true);
+      throw error;
+    }
     dialogProps.onClose();
     onSaved?.();
     showToast(successMessage);
@@ -60,10 +79,15 @@ export function EditorDialog<Input extends FieldValues, Output>({
       {...dialogProps}
       hasUnsavedChanges={form.formState.isDirty}
       submission={submission}
+      conflictMessage={isDeleted ? DELETED_MESSAGE : changedRecord && CHANGED_MESSAGE}
       submitButton={{ label: 'Save' }}
     >
-      {dialogProps.visible && record && <ConcurrentEditWarning record={record} />}
       {children}
+      {changedRecord && (
+        <Card variant="inset">
+          <Fact label="The other version" value={changedRecord.body} />
+        </Card>
+      )}
     </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { feedbackRoutes } from '@/domain/api/feedback';
 import { addAuthoredRecord, updateAuthoredRecord } from '@/test/support/fakeApi/authoredRecords';
-import { dropNextResponse, fakeApi } from './support/network';
+import { dropNextResponse, fakeApi, setConnected } from './support/network';
 import { fillField, pressControl, renderApp, resizeWindow } from './support/renderApp';
 
 const openReportProfile = (tab = 'feedback') =>
@@ -91,9 +91,22 @@ describe('notes', () => {
     updateAuthoredRecord(note, { body: 'From the other device' });
     await fillField('Note', 'From this device');
     await pressControl('Save');
-    await screen.findByText(/From the other device”/);
+    await screen.findByText('The other version');
+    expect(screen.queryByText(/^Someone else changed/)).toBeNull();
     await pressControl('Save');
     await waitFor(() => expect(note.body).toBe('From this device'));
+  });
+
+  test('an edit of a note that was deleted elsewhere can be saved as a new note', async () => {
+    addRecord('notes', { body: 'Original' });
+    await openReportProfile('notes');
+    await pressControl('Edit note');
+    fakeApi.data.notes.length = 0;
+    await fillField('Note', 'Worth keeping');
+    await pressControl('Save');
+    await screen.findByText(/^You deleted this elsewhere/);
+    await pressControl('Save');
+    await waitFor(() => expect(fakeApi.data.notes).toMatchObject([{ body: 'Worth keeping' }]));
   });
 
   test('an edit keeps its text when the window changes layout', async () => {
@@ -103,6 +116,15 @@ describe('notes', () => {
     await fillField('Note', 'Half written');
     await act(async () => resizeWindow('phone'));
     expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
+  });
+
+  test('a search while offline does not show the previous result', async () => {
+    addRecord('notes', { body: 'Wants to lead' });
+    await renderApp({ as: 'manager', path: '/notes' });
+    await screen.findByText('Wants to lead');
+    await setConnected(false);
+    await fillField('Search by name or text', 'Porto');
+    expect(await screen.findByText('Not available offline')).toBeVisible();
   });
 
   test('search filters My Notes', async () => {

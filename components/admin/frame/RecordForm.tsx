@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { formatFieldChange, type FieldChange } from '@/components/admin/fieldChanges';
+import { formatConcurrentChanges } from '@/components/admin/fieldChanges';
 import { ADMIN_SECTIONS } from '@/components/admin/sections';
 import { Button } from '@/components/Button';
 import { FormFields } from '@/components/form/FormFields';
-import { FormFooter } from '@/components/form/FormFooter';
+import { FormFooter, getFooterMessages } from '@/components/form/FormFooter';
 import { IconButton } from '@/components/IconButton';
-import { InlineMessage } from '@/components/InlineMessage';
 import { PaneContent } from '@/components/layout/PaneContent';
 import { SubmitButton } from '@/components/WriteButton';
 import { useAdminLocation } from '@/hooks/admin/useAdminLocation';
@@ -24,15 +23,6 @@ interface RecordFormProps {
   subtitle?: string;
   deletion?: Deletion;
   children: ReactNode;
-}
-
-function formatConcurrentChanges(changes: FieldChange[]): string | null {
-  if (changes.length === 0) return null;
-  return [
-    'Someone else changed this while you were editing:',
-    ...changes.map((change) => `• ${formatFieldChange(change)}`),
-    'What you typed is kept. Save to apply it.',
-  ].join('\n');
 }
 
 export function RecordForm({ editor, title, subtitle, deletion, children }: RecordFormProps): ReactElement {
@@ -69,32 +59,27 @@ export function RecordForm({ editor, title, subtitle, deletion, children }: Reco
         ),
       };
 
-  const concurrentChangeMessage = formatConcurrentChanges(concurrentChanges);
-  const isStaleEditExplained = submission.error?.code === 'stale_version' && concurrentChangeMessage !== null;
   const footer = (
-    <View className="gap-3">
-      <InlineMessage tone="warning" message={concurrentChangeMessage} />
-      <FormFooter
-        error={isStaleEditExplained ? null : submission.errorMessage}
-        onCancel={selectedId && !isNew ? closeForm : undefined}
-      >
-        <View className="flex-row flex-wrap justify-end gap-3">
-          {isNew && isOnline && (
-            <Button
-              variant="outlinePrimary"
-              label="Save and add another"
-              onPress={saveAndAddAnother}
-              className="max-w-full grow"
-            />
-          )}
-          <SubmitButton
-            label="Save"
-            submission={submission}
-            className={`grow ${selectedId || isPhone ? 'max-w-full' : 'max-w-[50%]'}`}
+    <FormFooter
+      {...getFooterMessages(submission, formatConcurrentChanges(concurrentChanges))}
+      onCancel={selectedId && !isNew ? closeForm : undefined}
+    >
+      <View className="flex-row flex-wrap justify-end gap-3">
+        {isNew && isOnline && (
+          <Button
+            variant="outlinePrimary"
+            label="Save and add another"
+            onPress={saveAndAddAnother}
+            className="max-w-full grow"
           />
-        </View>
-      </FormFooter>
-    </View>
+        )}
+        <SubmitButton
+          label="Save"
+          submission={submission}
+          className={`grow ${selectedId || isPhone ? 'max-w-full' : 'max-w-[50%]'}`}
+        />
+      </View>
+    </FormFooter>
   );
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
+import { useConflictMessage } from '@/components/admin/frame/useConflictMessage';
 import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormToggle } from '@/components/form/FormToggle';
@@ -21,6 +22,7 @@ export function DeactivationDialog({
 }: ClosableProps & { worker: RosterDetail }): ReactElement {
   const { id, version, exitPlan, position, reportCount, managerName } = worker;
   const today = useToday();
+  const conflictMessage = useConflictMessage(worker);
   const deactivateWorker = useAdminWrite(workerAdminRoutes.deactivateWorker);
   const form = useSchemaForm(workerAdminRoutes.deactivateWorker.body, {
     exitDate: worker.exitDate ?? (worker.hireDate > today ? worker.hireDate : today),
@@ -40,6 +42,7 @@ export function DeactivationDialog({
       title={`Deactivate ${formatFullName(worker)}`}
       hasUnsavedChanges={form.formState.isDirty}
       submission={submission}
+      conflictMessage={conflictMessage}
       submitButton={isScheduled ? { label: 'Schedule exit' } : { label: 'Deactivate now', variant: 'danger' }}
       onClose={onClose}
     >

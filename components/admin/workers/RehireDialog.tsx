@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { JobLevelField } from '@/components/admin/fields/JobLevelField';
 import { OrgUnitPicker, WorkerPicker } from '@/components/admin/fields/RecordPickers';
 import type { ClosableProps } from '@/components/admin/frame/DialogAction';
+import { useConflictMessage } from '@/components/admin/frame/useConflictMessage';
 import { FormDialog } from '@/components/dialog/FormDialog';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -18,6 +19,7 @@ import { showToast } from '@/utils/toast';
 export function RehireDialog({ worker, onClose }: ClosableProps & { worker: Worker }): ReactElement {
   const { id, version, jobTitle, jobLevel, orgUnitId, managerId } = worker;
   const today = useToday();
+  const conflictMessage = useConflictMessage(worker);
   const rehireWorker = useAdminWrite(workerAdminRoutes.rehireWorker);
   const form = useSchemaForm(workerAdminRoutes.rehireWorker.body, {
     hireDate: today,
@@ -38,6 +40,7 @@ export function RehireDialog({ worker, onClose }: ClosableProps & { worker: Work
       title={`Rehire ${formatFullName(worker)}`}
       hasUnsavedChanges={form.formState.isDirty}
       submission={submission}
+      conflictMessage={conflictMessage}
       submitButton={{ label: 'Rehire' }}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/dialog/Dialog';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -106,4 +106,26 @@ test('only iOS hides the content for the app switcher', () => {
   const isHidden = screen.root.findAll(isTransparent).length > 0;
   act(() => focusManager.setFocused(undefined));
   expect(isHidden).toBe(Platform.OS === 'ios');
+});
+
+describe('when the header and footer leave no room for a field', () => {
+  function shrinkViewport() {
+    const layout = { x: 0, y: 0, width: 390, height: 40 };
+    fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', { nativeEvent: { layout } });
+  }
+
+  test('the footer scrolls with the content', () => {
+    renderEditor();
+    shrinkViewport();
+    expect(
+      within(screen.UNSAFE_getByType(ScrollView)).getByRole('button', { name: 'Save' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('typed text is kept', () => {
+    renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Half written');
+    shrinkViewport();
+    expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
+  });
 });

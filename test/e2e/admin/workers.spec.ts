@@ -58,6 +58,15 @@ test('a stale edit shows what changed and keeps what was typed', async ({ page, 
   });
 });
 
+test('a stale deactivation shows what changed', async ({ page, tenant, openApp }) => {
+  const worker = await tenant.createWorker('Emil');
+  await openApp(tenant.admin, `/admin/workers?workerId=${worker.id}&tab=actions`);
+  await tapButton(page, /^Deactivate/);
+  await tenant.admin.patch(`/workers/${worker.id}`, { location: 'Oslo' });
+  await page.getByRole('button', { name: 'Deactivate now' }).press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('Location: from Lisbon to Oslo');
+});
+
 test("a manager's exit moves their reports, reopens their position and stays on record after a rehire", async ({
   page,
   server,
