@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { listFieldChanges } from '@/components/admin/fieldChanges';
 import { searchTimeZones } from '@/components/admin/tenant/timeZones';
 import { timeOffTypeRoutes } from '@/domain/api/timeOffTypes';
 import { findOrAddType } from '@/test/support/fakeApi/timeOffRecords';
 import { dropNextResponse, fakeApi, listRequests, setConnected } from './support/network';
-import { fillField, pressControl, renderApp } from './support/renderApp';
+import { fillField, pressControl, renderApp, resizeWindow } from './support/renderApp';
 
 function openTypeForm(recordId: string) {
   return renderApp({ as: 'admin', path: `/admin/time-off-types?recordId=${recordId}` });
@@ -58,6 +58,25 @@ test('a form cannot be saved offline', async () => {
   await fillField('Name', 'Vacation');
   await setConnected(false);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+describe('when the window changes layout', () => {
+  test('a dialog that was opened from the header keeps its text', async () => {
+    await renderApp({ as: 'admin', path: '/admin/grants?recordId=new' });
+    await pressControl('Copy to next year');
+    await fillField('Carry over at most', '37,5');
+    await act(async () => resizeWindow('phone'));
+    // The test renderer leaves a modal inside the collapsed header. Devices and browsers present it outside.
+    expect(screen.getByDisplayValue('37,5', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("the audit log's filter dialog keeps its text", async () => {
+    await renderApp({ as: 'admin', path: '/admin/audit', device: 'phone' });
+    await pressControl('Filter');
+    await fillField('Changed by', 'Mon');
+    await act(async () => resizeWindow('tablet'));
+    expect(screen.getByDisplayValue('Mon')).toBeOnTheScreen();
+  });
 });
 
 test('a change is described without ids, enum values or ISO dates', () => {

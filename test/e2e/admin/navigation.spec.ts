@@ -82,3 +82,13 @@ test('a list keeps its scroll position under a pushed section', async ({ page, t
   await tapButton(page, 'Back');
   await expect(scrolledRow).toBeInViewport();
 });
+
+test('the unit tree scrolls to a linked unit beyond its first page', async ({ page, tenant, openApp }) => {
+  const { admin } = tenant;
+  const units = await Promise.all(
+    times(52, (index) => admin.post('/org-units', { name: `Unit ${index + 10}` })),
+  );
+  const linkedUnit = await admin.post('/org-units', { name: 'Linked', parentId: units.at(-1).id });
+  await openApp(admin, `/admin/org-units?recordId=${linkedUnit.id}`);
+  await expect(page.getByRole('button', { name: /^Linked/ })).toBeInViewport();
+});
