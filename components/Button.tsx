@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
@@ -49,7 +49,12 @@ export function Button({
     >
       {variant === 'primary' && <GradientFill />}
       {loading && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {icon && !loading && <Icon name={icon} color={color} />}
+      {icon && !loading && (
+        // The icon's line is taller than the label's, and would make this button taller than the others.
+        <View className="-my-1">
+          <Icon name={icon} color={color} />
+        </View>
+      )}
       <AppText variant={variant === 'link' ? 'body' : 'button'} color={color} className="shrink text-center">
         {label}
       </AppText>

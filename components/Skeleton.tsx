@@ -44,3 +44,19 @@ export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
     </LoadingPulse>
   );
 }
+
+/** Loading blocks in the shape of labelled fields. */
+export function SkeletonFields({ count }: { count: number }): ReactElement {
+  return (
+    <LoadingPulse>
+      <View className="gap-4">
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} className="gap-3">
+            <View className="h-3.5 w-1/4 rounded-full bg-neutral-tint" />
+            <View className="min-h-field rounded-control bg-neutral-tint" />
+          </View>
+        ))}
+      </View>
+    </LoadingPulse>
+  );
+}

@@ -16,7 +16,7 @@ export function ApprovalSummary({ approval }: { approval: PendingApproval }): Re
   const facts = [
     formatDateRange(approval.startDate, approval.endDate, useToday()),
     formatHours(approval.totalHours),
-    balance && `leaves ${formatHours(balance.available)}`,
+    balance && `leaves\u00a0${formatHours(balance.available)}`,
   ];
   return (
     <View className="flex-row items-center gap-3">

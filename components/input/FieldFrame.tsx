@@ -23,7 +23,7 @@ interface FieldFrameProps extends FieldProps {
 /** The classes of the filled box that every kind of field shares. */
 export function getFieldBoxClasses(error: string | undefined, isActive = false): string {
   const validClasses = isActive ? 'border-primary' : 'border-inset';
-  const invalidClasses = `border-danger ${isActive ? 'web:outline web:outline-2 web:outline-danger' : ''}`;
+  const invalidClasses = `border-danger web:outline-offset-0 web:outline-danger ${isActive ? 'web:outline web:outline-2' : ''}`;
   return `min-h-field flex-row items-center rounded-control border-2 bg-inset ${error ? invalidClasses : validClasses}`;
 }
 

@@ -26,7 +26,9 @@ export function ScreenHeader({
   const isPhone = useLayout() === 'phone';
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
-      <View className={`min-h-12 max-w-full flex-row items-center gap-2 ${titleAccessory ? '' : 'grow'}`}>
+      <View
+        className={`min-h-12 max-w-full flex-row items-center gap-2 ${titleAccessory && !isPhone ? '' : 'grow'}`}
+      >
         {onBack && (
           <IconButton icon="arrow-back" label="Back" variant="outline" className="mr-1" onPress={onBack} />
         )}

@@ -42,7 +42,7 @@ function LegendRow({ band, count, onPress }: LegendRowProps): ReactElement {
     >
       <BandDot band={band} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText color={color} className="shrink">
+        <AppText color={color} className="shrink grow basis-[6rem]">
           {LENS_BAND_LABELS[band]}
         </AppText>
         <AppText variant="rowTitle" color={color}>

@@ -25,7 +25,7 @@ export function BalanceTile({ balance, onPress }: BalanceTileProps): ReactElemen
         <AppText color="muted">
           {balance.isTypeActive ? balance.typeName : `${balance.typeName} (closed to new requests)`}
         </AppText>
-        <View className="mt-auto flex-row flex-wrap items-baseline">
+        <View className="flex-row flex-wrap items-baseline">
           <AppText variant="display">{formatNumber(balance.available)}</AppText>
           <AppText color="muted"> h available</AppText>
         </View>

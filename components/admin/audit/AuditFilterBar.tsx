@@ -75,14 +75,6 @@ function FilterFields({
         workerId={filters.actorId}
         onChange={(actorId) => onChange({ ...filters, actorId })}
       />
-      <FilterSelect
-        variant="field"
-        label="Kind"
-        allLabel="Everything"
-        options={ENTITY_OPTIONS}
-        value={filters.entityType}
-        onChange={(entityType) => onChange({ ...filters, entityType })}
-      />
       <DateField
         clearable
         label="From"
@@ -95,6 +87,14 @@ function FilterFields({
         error={isRangeReversed ? 'This is before the From date' : undefined}
         value={filters.to ?? null}
         onChange={(to) => onChange({ ...filters, to: to ?? undefined })}
+      />
+      <FilterSelect
+        variant="field"
+        label="Kind"
+        allLabel="Everything"
+        options={ENTITY_OPTIONS}
+        value={filters.entityType}
+        onChange={(entityType) => onChange({ ...filters, entityType })}
       />
     </Columns>
   );

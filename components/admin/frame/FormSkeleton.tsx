@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SkeletonRows } from '@/components/Skeleton';
+import { SkeletonFields } from '@/components/Skeleton';
 
 export function FormSkeleton(): ReactElement {
   return (
-    <View className="p-5">
-      <SkeletonRows count={5} />
+    <View className="shrink overflow-hidden p-5">
+      <SkeletonFields count={4} />
     </View>
   );
 }

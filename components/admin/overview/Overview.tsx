@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FormSkeleton } from '@/components/admin/frame/FormSkeleton';
 import { BulkGrantAction } from '@/components/admin/grants/BulkGrantAction';
 import { GrantCopyAction } from '@/components/admin/grants/GrantCopyAction';
 import { BulkInvitationAction } from '@/components/admin/workers/BulkInvitationAction';
@@ -9,6 +8,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryContent } from '@/components/query/QueryContent';
 import { SectionCard } from '@/components/SectionCard';
+import { SkeletonRows } from '@/components/Skeleton';
 import { SETUP_STEPS, setupRoutes } from '@/domain/api/setup';
 import { useRefetchVisibleQueries } from '@/hooks/useRefetchVisibleQueries';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
@@ -19,6 +19,12 @@ import { SetupChecklist } from './SetupChecklist';
 
 const CARD_COLUMN_WIDTH = 420;
 const ACTION_COLUMN_WIDTH = 320;
+
+const SKELETON = (
+  <Card className="grow">
+    <SkeletonRows count={5} />
+  </Card>
+);
 
 function BulkActionCard(): ReactElement {
   return (
@@ -49,7 +55,7 @@ export function Overview(): ReactElement {
     <Screen title="Admin" subtitle={tenant.name} onRefresh={refetchVisibleQueries}>
       <Columns minWidth={CARD_COLUMN_WIDTH}>
         <View className="grow">
-          <QueryContent query={setupStatus} skeleton={<FormSkeleton />}>
+          <QueryContent query={setupStatus} skeleton={SKELETON}>
             {({ steps }) => (nextStep ? <SetupChecklist steps={steps} nextStep={nextStep} /> : problemCard)}
           </QueryContent>
         </View>

@@ -6,10 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
+import { InlineMessage } from '@/components/InlineMessage';
 import { DateField } from '@/components/input/DateField';
 import { Columns } from '@/components/layout/Columns';
 import { Pill } from '@/components/Pill';
 import { panelFilters } from '@/domain/api/analyticsFilters';
+import { dateField } from '@/domain/api/fields';
 import { getYear } from '@/domain/rules/dates';
 import { getPeriodEnd } from '@/domain/rules/periods';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +24,7 @@ const MONTHS_BY_QUARTER = chunk(
 );
 const MIN_PILL_WIDTH = 64;
 
-function isValidPeriod(period: string | null): period is string {
+function isValidPeriod(period: string): boolean {
   return panelFilters.safeParse({ period }).success;
 }
 
@@ -30,6 +32,18 @@ export function PeriodPicker({ value, onChange }: PickerProps): ReactElement {
   const today = useToday();
   const [year, setYear] = useState(getYear(value ?? today));
   const [day, setDay] = useState<string | null>(getPeriodEnd(value ?? today));
+  const [dayError, setDayError] = useState<string>();
+
+  function changeDay(nextDay: string | null): void {
+    setDay(nextDay);
+    setDayError(undefined);
+  }
+
+  function applyDay(): void {
+    const result = dateField.safeParse(day);
+    if (result.success) onChange(result.data);
+    else setDayError(result.error.issues[0]?.message);
+  }
 
   function renderPill(period: string | undefined, label = formatPeriod(period)): ReactElement {
     return (
@@ -73,14 +87,10 @@ export function PeriodPicker({ value, onChange }: PickerProps): ReactElement {
       </View>
       <Divider />
       <View className="flex-row flex-wrap items-end gap-3">
-        <DateField label="A single day" value={day} onChange={setDay} className="min-w-48 flex-1" />
-        <Button
-          variant="outlinePrimary"
-          label="Apply"
-          disabled={!isValidPeriod(day)}
-          onPress={() => onChange(day ?? undefined)}
-        />
+        <DateField label="A single day" value={day} onChange={changeDay} className="min-w-48 flex-1" />
+        <Button variant="outlinePrimary" label="Apply" onPress={applyDay} />
       </View>
+      <InlineMessage message={dayError} />
     </>
   );
 }
