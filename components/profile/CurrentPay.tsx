@@ -33,13 +33,13 @@ function PayDetails({ record }: { record: CompensationRecord }): ReactElement {
 }
 
 export function CurrentPay({ records }: { records: CompensationRecord[] }): ReactElement {
-  const currentRecord = records.find(({ status }) => status === 'current');
+  const latestRecord = records.find(({ status }) => status !== 'scheduled');
   // Records are sorted newest first, so the last scheduled one takes effect next.
   const nextRecord = records.filter(({ status }) => status === 'scheduled').at(-1);
   return (
     <View className="gap-3">
-      {currentRecord ? (
-        <PayDetails record={currentRecord} />
+      {latestRecord ? (
+        <PayDetails record={latestRecord} />
       ) : (
         <AppText color="muted">No pay record in effect</AppText>
       )}

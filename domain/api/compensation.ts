@@ -35,7 +35,7 @@ export const compensationFields = z
   });
 export type CompensationFields = z.output<typeof compensationFields>;
 
-/** `current` is a worker's latest record that is effective on or before today. */
+/** `current` is an active worker's latest record that is effective on or before today. */
 export const COMPENSATION_STATUSES = ['scheduled', 'current', 'past'] as const;
 export type CompensationStatus = (typeof COMPENSATION_STATUSES)[number];
 

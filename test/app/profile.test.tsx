@@ -83,6 +83,13 @@ describe('pay and rating', () => {
     expect(screen.getByText('Scheduled: $60,000 from 1 January 2099')).toBeVisible();
   });
 
+  test("a leaver's last record shows although it is past", async () => {
+    setPayRecords([buildPay(50_250, { status: 'past' }), buildPay(48_000, { status: 'past' })]);
+    await openProfile('manager', 'employee');
+    await pressControl('Show pay and rating');
+    expect(await screen.findByText('$50,250')).toBeVisible();
+  });
+
   test('they are hidden again after the app was in the background', async () => {
     await openProfile('manager', 'employee');
     await pressControl('Show pay and rating');

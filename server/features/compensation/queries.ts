@@ -18,14 +18,16 @@ import { buildPage, decodeCursor } from '@/server/platform/pagination';
 
 const cursorSchema = z.tuple([storableString, idField, dateField]);
 
+/** Refers to `record` and `worker`. A leaver's last record ends with their exit. */
 function hasStatus(status: CompensationStatus, today: string): Sql {
+  const endDate = sql`least(record.valid_to, worker.exit_date)`;
   switch (status) {
     case 'scheduled':
       return sql`record.effective_date > ${today}`;
     case 'current':
-      return sql`record.effective_date <= ${today} AND record.valid_to > ${today}`;
+      return sql`record.effective_date <= ${today} AND ${endDate} > ${today}`;
     case 'past':
-      return sql`record.valid_to <= ${today}`;
+      return sql`record.effective_date <= ${today} AND ${endDate} <= ${today}`;
   }
 }
 

@@ -15,8 +15,8 @@ interface WorkerFilter {
 }
 
 /**
- * A subquery with `tenant_id`, `full_name` and the columns of `buildWorkerSummary`. The planner expects one
- * match for `q`, so run a search in the plan mode 'indexOrder', or it reads the records of every match.
+ * A subquery with `tenant_id`, `full_name`, `exit_date` and the columns of `buildWorkerSummary`. The planner
+ * expects one match for `q`, so run a search in the plan mode 'indexOrder', or it reads the records of every match.
  */
 export async function selectWorkersInNameOrder(
   context: TenantContext,
@@ -36,7 +36,7 @@ export async function selectWorkersInNameOrder(
       SELECT id, full_name FROM (SELECT *, worker_id AS id FROM worker_name_words) worker
       WHERE ${condition} AND ${matchesNameWord('worker', q)} ORDER BY full_name, id
     ) matched, LATERAL (
-      SELECT tenant_id, first_name, last_name, job_title FROM workers
+      SELECT tenant_id, first_name, last_name, job_title, exit_date FROM workers
       WHERE tenant_id = ${tenantId} AND id = matched.id OFFSET 0
     ) profile)`;
 }

@@ -94,6 +94,12 @@ test('records are listed newest first with their status', async () => {
   ]);
 });
 
+test("a leaver's last record is past", async () => {
+  await addRecord('2024-01-01');
+  await admin.post(`/workers/${team.employee.id}/deactivation`, { exitDate: TODAY });
+  expect(await admin.listAll('/compensation?q=emil&status=past')).toMatchObject([{ status: 'past' }]);
+});
+
 test('moving a record past another reorders their validity', async () => {
   const { id } = await addRecord('2024-01-01');
   await addRecord('2025-01-01');
