@@ -1,4 +1,5 @@
 -- worker_facts is complete from this date on. Figures for earlier dates join its source tables.
+-- 'infinity' stops the triggers from deriving facts, as during a bulk load.
 ALTER TABLE tenants ADD COLUMN facts_start_date date NOT NULL DEFAULT '-infinity';
 
 -- Each worker's job, pay and rating, already joined: one row for each range of days on which they are
@@ -77,19 +78,18 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE FUNCTION copy_workers_to_facts() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION copy_worker_to_facts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE worker_facts fact
-  SET (path, full_name, hire_date, exit_date) = (worker.path, worker.full_name, worker.hire_date, worker.exit_date)
-  FROM new_workers worker
-  WHERE fact.tenant_id = worker.tenant_id AND fact.worker_id = worker.id
-    AND (fact.path, fact.full_name, fact.hire_date, fact.exit_date)
-      IS DISTINCT FROM (worker.path, worker.full_name, worker.hire_date, worker.exit_date);
+  UPDATE worker_facts
+  SET (path, full_name, hire_date, exit_date) = (NEW.path, NEW.full_name, NEW.hire_date, NEW.exit_date)
+  WHERE tenant_id = NEW.tenant_id AND worker_id = NEW.id;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER copy_to_facts AFTER UPDATE ON workers
-  REFERENCING NEW TABLE new_workers EXECUTE FUNCTION copy_workers_to_facts();
+CREATE TRIGGER copy_to_facts AFTER UPDATE ON workers FOR EACH ROW
+  WHEN ((OLD.path, OLD.full_name, OLD.hire_date, OLD.exit_date)
+    IS DISTINCT FROM (NEW.path, NEW.full_name, NEW.hire_date, NEW.exit_date))
+  EXECUTE FUNCTION copy_worker_to_facts();
 
 -- Deferred, because a worker's records overlap until the edit has set all their end dates.
 CREATE CONSTRAINT TRIGGER refresh_facts AFTER INSERT OR UPDATE OR DELETE ON job_periods
@@ -102,6 +102,6 @@ CREATE CONSTRAINT TRIGGER refresh_facts AFTER INSERT OR UPDATE OR DELETE ON tale
 UPDATE tenants SET facts_start_date = current_date - 1;
 SELECT count(insert_worker_facts(tenant_id, workers.id, facts_start_date)) FROM workers JOIN tenants ON tenants.id = tenant_id;
 
-CREATE INDEX worker_facts_by_path ON worker_facts (tenant_id, path);
-CREATE INDEX worker_facts_by_org_unit ON worker_facts (tenant_id, org_unit_id);
-ANALYZE worker_facts;
+-- Both predicates always hold. They keep a lookup by worker that is planned without statistics off these indexes.
+CREATE INDEX worker_facts_by_path ON worker_facts (tenant_id, path) WHERE path IS NOT NULL;
+CREATE INDEX worker_facts_by_org_unit ON worker_facts (tenant_id, org_unit_id) WHERE org_unit_id IS NOT NULL;

@@ -10,8 +10,14 @@ ALTER TABLE time_off_requests ALTER approver_id SET (n_distinct = -0.1), ALTER a
 ALTER TABLE feedback ALTER author_id SET (n_distinct = -0.1);
 ALTER TABLE private_notes ALTER author_id SET (n_distinct = -0.1);
 ALTER TABLE audit_entries ALTER actor_id SET (n_distinct = -0.1);
-ANALYZE org_units, workers, job_periods, worker_facts, talent_ratings, time_off_requests, feedback, private_notes,
-  audit_entries;
+
+-- Statistics of empty tables would give plans that scan.
+DO $$
+BEGIN
+  IF EXISTS (SELECT FROM workers OFFSET 100) THEN
+    ANALYZE org_units, workers, job_periods, worker_facts;
+  END IF;
+END $$;
 
 -- The requests that have waited long enough for a reminder.
 CREATE INDEX time_off_requests_overdue ON time_off_requests (tenant_id, worker_id) WHERE status = 'pending' AND reminded;

@@ -10,9 +10,14 @@ import { lockOrganization } from '@/server/platform/locks';
 export function mapFactColumns(periodEnd: string): Record<string, Sql> {
   const isRatedInYear = sql`fact.rating_year = ${getYear(periodEnd)}`;
   return {
-    job: sql`fact.job_period_id AS id, fact.*`,
-    worker: sql`fact.worker_id AS id, fact.*`,
-    pay: sql`fact.*`,
+    job: sql`
+      fact.job_period_id AS id, fact.worker_id, fact.valid_from, fact.valid_to, fact.org_unit_id, fact.manager_id,
+      fact.job_title, fact.job_level`,
+    worker: sql`fact.worker_id AS id, fact.path, fact.full_name, fact.hire_date, fact.exit_date`,
+    pay: sql`
+      fact.currency, fact.base_salary_hundredths, fact.compa_ratio_hundredths, fact.range_min_hundredths,
+      fact.range_mid_hundredths, fact.range_max_hundredths, fact.last_raise_date,
+      CASE WHEN fact.currency IS NOT NULL THEN fact.worker_id END AS worker_id`,
     rating: sql`fact.rating_year AS year, fact.performance, fact.potential`,
     previous: sql`
       CASE WHEN ${isRatedInYear} THEN fact.previous_performance END AS performance,

@@ -24,14 +24,14 @@ export interface Population {
   /** Only the workers below this path count. */
   teamPath?: string;
   accessPath: AccessPath;
-  /** `worker_facts` covers the period end. */
-  hasFacts: boolean;
+  /** Reads the period end from `worker_facts`, which must cover it. */
+  usesFacts: boolean;
 }
 
 /** The rows behind one figure. Its SQL refers to `job`, `worker` and the aliases of `records`. */
 export interface Selection {
   population: Population;
-  /** Queries by alias, each with at most one row per `worker_id`. They are outer joined. */
+  /** Queries by alias, each with at most one row per `worker_id`. They are outer joined, unless facts hold them. */
   records?: Record<string, Sql>;
   condition: Sql;
   /** Only the job periods that cover the period end count. */
@@ -70,8 +70,8 @@ export async function definePopulation(
     accessPath: await chooseAccessPath(context, scopePath, orgUnitIds),
   }));
   const periodEnd = period ? getPeriodEnd(period) : today;
-  const hasFacts = periodEnd >= (await context.tenantState).factsStartDate;
-  return { ...resolved, context, periodEnd, orgUnitIds, jobLevel, teamPath, hasFacts };
+  const usesFacts = periodEnd >= (await context.tenantState).factsStartDate;
+  return { ...resolved, context, periodEnd, orgUnitIds, jobLevel, teamPath, usesFacts };
 }
 
 export function buildPanelHeader({ context, periodEnd, orgUnitPath }: Population): PanelHeader {
@@ -89,7 +89,7 @@ export function selectEmployed(
 
 // OFFSET 0 stops the planner from flattening a lateral subquery, which makes it one lookup per row.
 function joinTables({ population, records = {}, isAtPeriodEnd }: Selection): Sql {
-  const { accessPath, context, hasFacts, periodEnd } = population;
+  const { accessPath, context, usesFacts, periodEnd } = population;
   const jobs = sql`SELECT * FROM job_periods WHERE tenant_id = ${context.tenantId}`;
   const workers = sql`SELECT * FROM workers WHERE tenant_id = ${context.tenantId}`;
   const workerLookup = sql`CROSS JOIN LATERAL (${workers} AND id = job.worker_id OFFSET 0) worker`;
@@ -102,7 +102,7 @@ function joinTables({ population, records = {}, isAtPeriodEnd }: Selection): Sql
     );
   const addRecords = (tables: Sql, queries = records): Sql => join([tables, ...joinRecords(queries)], ' ');
 
-  if (hasFacts && isAtPeriodEnd) {
+  if (usesFacts && isAtPeriodEnd) {
     const factColumns = mapFactColumns(periodEnd);
     const aliases = Object.entries(factColumns).map(
       ([alias, columns]) => sql`CROSS JOIN LATERAL (SELECT ${columns}) ${raw(alias)}`,

@@ -11,6 +11,10 @@ import { buildFromClause, queryPopulation, type Selection } from './population';
 /** From this length on, a list fills a page sooner by reading an index in order than by sorting. */
 const MIN_ROWS_FOR_INDEX_ORDER = 1000;
 
+export function isReadInIndexOrder(total: number): boolean {
+  return total >= MIN_ROWS_FOR_INDEX_ORDER;
+}
+
 const integerText = z.string().regex(/^\d{1,18}$/);
 
 const PAY_ORDER = {
@@ -59,9 +63,9 @@ export async function listSelection<Item extends ListedWorker>(
   const { tenantId, today, viewer } = selection.population.context;
   const { column, workerId, cursorSchema, accessPath } = SORT_ORDERS[sort];
   const after = decodeCursor(cursor, cursorSchema);
-  const usesIndexOrder = total >= MIN_ROWS_FOR_INDEX_ORDER;
+  const usesIndexOrder = isReadInIndexOrder(total);
   const population = usesIndexOrder
-    ? { ...selection.population, accessPath, hasFacts: false }
+    ? { ...selection.population, accessPath, usesFacts: false }
     : selection.population;
   const comparisonOperator = raw(order === 'asc' ? '>' : '<');
   // The first comparison is implied by the second, and gives the index its start position.

@@ -174,7 +174,7 @@ export async function listWorkforceWorkers(
   if (filters.exitedIn)
     return listSelection(selection, { ...options, columns: sql`job.valid_to AS event_date` });
   if (!filters.managers) return listSelection(selection, options);
-  const reports = selectEmployed({ ...selection.population, accessPath: 'fromJobs', hasFacts: false });
+  const reports = selectEmployed({ ...selection.population, accessPath: 'fromJobs', usesFacts: false });
   const reportCount = sql`SELECT count(*) ${buildFromClause(reports)} AND job.manager_id = listed.worker_id`;
   return listSelection(selection, { ...options, pageColumns: sql`(${reportCount}) AS report_count` });
 }

@@ -22,7 +22,7 @@ import {
   type Selection,
 } from '@/server/features/analytics/population';
 import { PAY_COLUMNS } from '@/server/features/analytics/records';
-import { listSelection, type CountedPage } from '@/server/features/analytics/workerList';
+import { isReadInIndexOrder, listSelection, type CountedPage } from '@/server/features/analytics/workerList';
 import type { ViewerContext } from '@/server/platform/context';
 import { RULE_DEFINITIONS } from './definitions';
 
@@ -87,7 +87,11 @@ export async function listAttentionEntries(
         ...(await countSelection(selection)),
         costsToMidpoint: [],
       }));
-  const page = await listSelection<Omit<AttentionEntry, 'reason'> & AttentionFacts>(selection, {
+  // A rule's SQL depends on the access path.
+  const pageSelection = isReadInIndexOrder(total)
+    ? RULE_DEFINITIONS[rule]({ ...population, accessPath: 'inNameOrder' }).selection
+    : selection;
+  const page = await listSelection<Omit<AttentionEntry, 'reason'> & AttentionFacts>(pageSelection, {
     ...query,
     total,
     columns: showsPay

@@ -45,7 +45,7 @@ async function isLargeOrgUnit(
   return workerBeyondLimit !== undefined;
 }
 
-/** At least 5 of 100 workers meet `condition`. Ids are random, so the first ones are a fair sample. */
+/** At least 5 of 100 workers meet `condition`. Ids are usually random, which makes the first ones a fair sample. */
 async function isCommon({ db, tenantId }: TenantContext, condition: Sql): Promise<boolean> {
   const fifthMatch = await db.queryOptionalRow(sql`
     SELECT FROM (SELECT * FROM workers WHERE tenant_id = ${tenantId} ORDER BY id LIMIT 100) worker
