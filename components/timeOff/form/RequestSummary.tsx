@@ -11,6 +11,8 @@ import { formatNumber } from '@/utils/formatNumbers';
 import { BalanceBar } from '../BalanceBar';
 
 const FIGURE_COLUMN_WIDTH = 92;
+// Wraps the four figures of a request over two years in pairs on a phone.
+const TWO_YEAR_COLUMN_WIDTH = 128;
 const UNKNOWN_VALUE = '–';
 const EMPTY_BALANCE = { granted: 0, used: 0, pending: 0, available: 0 };
 
@@ -60,10 +62,11 @@ export function RequestSummary({ typeName, range, preview }: RequestSummaryProps
   const today = useToday();
   const dates =
     range && range.startDate <= range.endDate && formatDateRange(range.startDate, range.endDate, today);
+  const spansYears = (preview?.charges.length ?? 0) > 1;
   return (
     <Card className="gap-3">
       <AppText variant="section">{[typeName, dates].filter(Boolean).join(' · ')}</AppText>
-      <Columns minWidth={FIGURE_COLUMN_WIDTH}>
+      <Columns minWidth={spansYears ? TWO_YEAR_COLUMN_WIDTH : FIGURE_COLUMN_WIDTH}>
         {listFigures(preview).map(({ label, value, isNegative }) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
             <AppText variant="figure" color={isNegative ? 'danger' : 'foreground'}>
@@ -76,7 +79,10 @@ export function RequestSummary({ typeName, range, preview }: RequestSummaryProps
       {/* The minimum height keeps the calendar from moving between two taps. */}
       <View className="min-h-[38px] gap-3">
         {preview?.charges.map((charge) => (
-          <BalanceAfterBar key={charge.year} charge={charge} />
+          <View key={charge.year} className="gap-1">
+            {spansYears && <AppText variant="captionStrong">{charge.year}</AppText>}
+            <BalanceAfterBar charge={charge} />
+          </View>
         ))}
       </View>
     </Card>
