@@ -8,14 +8,15 @@ import { QueryContent } from './QueryContent';
 interface QueryPagesProps<Item> {
   query: PagedQueryResult<Page<Item>>;
   empty?: ReactElement;
+  skeleton?: ReactElement;
   children: (items: Item[]) => ReactNode;
 }
 
 /** A paged query inside a parent that scrolls. A button loads the next page. */
-export function QueryPages<Item>({ query, empty, children }: QueryPagesProps<Item>): ReactElement {
+export function QueryPages<Item>({ query, empty, skeleton, children }: QueryPagesProps<Item>): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={skeleton}>
       {({ items }) => (
         <>
           {items.length > 0 ? children(items) : empty}

@@ -3,10 +3,9 @@ import compact from 'lodash/compact';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FirstRecordPrompt } from '@/components/admin/frame/RecordList';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/list/ListRow';
-import { QueryContent } from '@/components/query/QueryContent';
+import { QueryPages } from '@/components/query/QueryPages';
 import { SkeletonRows } from '@/components/Skeleton';
 import { orgUnitRoutes, type OrgUnit } from '@/domain/api/orgUnits';
 import { formatCount } from '@/domain/rules/text';
@@ -110,23 +109,16 @@ export function OrgUnitBranch({ parentId, ...position }: TreePosition & { parent
     { enabled: isPathChildOnLaterPage },
   );
   return (
-    <QueryContent query={units} skeleton={<SkeletonRows count={parentId ? 1 : 6} />}>
-      {({ items }) => (
-        <>
-          {items.length === 0 && !parentId && <FirstRecordPrompt />}
-          {compact([...items, isPathChildOnLaterPage && pathChild.data]).map((unit) => (
-            <OrgUnitNode key={unit.id} unit={unit} {...position} />
-          ))}
-          {units.hasNextPage && (
-            <Button
-              variant="link"
-              label="Show more units"
-              loading={units.isFetchingNextPage}
-              onPress={units.loadNextPage}
-            />
-          )}
-        </>
-      )}
-    </QueryContent>
+    <QueryPages
+      query={units}
+      skeleton={<SkeletonRows count={parentId ? 1 : 6} />}
+      empty={parentId ? undefined : <FirstRecordPrompt />}
+    >
+      {(items) =>
+        compact([...items, isPathChildOnLaterPage && pathChild.data]).map((unit) => (
+          <OrgUnitNode key={unit.id} unit={unit} {...position} />
+        ))
+      }
+    </QueryPages>
   );
 }
