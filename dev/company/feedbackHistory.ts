@@ -1,9 +1,13 @@
+import { getUtcOffsetMinutes, isWeekday, parseDate } from '@/domain/rules/dates';
 import { formatFullName } from '@/domain/rules/names';
+import type { Calendar } from './calendar';
 import type { HistoryContext } from './history';
 import type { PlannedWorker } from './plan';
 import type { SeededRandom } from './random';
 
 const FEEDBACK_INTERVAL_DAYS = 190;
+const OFFICE_OPENING_HOUR = 9;
+const OFFICE_HOUR_COUNT = 8;
 
 const SHARED_FEEDBACK = [
   'Your summary for the quarterly review was short, clear and easy to act on. Two other teams have since copied the format.',
@@ -35,6 +39,16 @@ function pickDayInInterval(random: SeededRandom, worker: PlannedWorker, interval
   return (worker.exitDay ?? 0) - 1 - FEEDBACK_INTERVAL_DAYS * (intervalIndex + random.getFraction());
 }
 
+/** Maps the fraction of `day` onto the tenant's office hours, on the latest weekday up to `day`. */
+function moveToOfficeHours(calendar: Calendar, day: number): number {
+  const wholeDay = Math.floor(day);
+  const date = calendar.getDate(wholeDay);
+  if (!isWeekday(date)) return moveToOfficeHours(calendar, day - 1);
+  const localTime = parseDate(date).add(OFFICE_OPENING_HOUR + OFFICE_HOUR_COUNT * (day - wholeDay), 'hours');
+  const instant = localTime.subtract(getUtcOffsetMinutes(localTime.toDate(), calendar.timeZone), 'minutes');
+  return instant.diff(calendar.getTimestamp(0), 'days', true);
+}
+
 export function addFeedback(
   { random, calendar, batch, admins }: HistoryContext,
   worker: PlannedWorker,
@@ -51,7 +65,8 @@ export function addFeedback(
     const bodies = isShared ? SHARED_FEEDBACK : MANAGER_ONLY_FEEDBACK;
     const body = random.pickItem(bodies.filter((candidate) => !usedBodies.includes(candidate)));
     usedBodies.push(body);
-    const timestamp = calendar.getTimestamp(day);
+    const createdDay = moveToOfficeHours(calendar, day);
+    const timestamp = calendar.getTimestamp(createdDay);
     batch.addRow('feedback', {
       id,
       worker_id: worker.id,
@@ -62,7 +77,7 @@ export function addFeedback(
       updated_at: timestamp,
     });
     if (!isShared) continue;
-    batch.addNotification(day, {
+    batch.addNotification(createdDay, {
       kind: 'feedbackReceived',
       recipientIds: [worker.id],
       title: `${formatFullName(author)} gave you feedback`,
@@ -76,7 +91,7 @@ export function addFeedback(
 export function addNote({ random, calendar, batch }: HistoryContext, worker: PlannedWorker): void {
   const day = pickDayInInterval(random, worker, 0);
   if (!worker.manager || day < worker.hireDay || random.getBoolean(0.6)) return;
-  const timestamp = calendar.getTimestamp(day);
+  const timestamp = calendar.getTimestamp(moveToOfficeHours(calendar, day));
   batch.addRow('private_notes', {
     id: random.getUuid(),
     worker_id: worker.id,

@@ -12,7 +12,7 @@ import { expectOrganizationInvariants } from '@/test/support/organizationInvaria
 const server = setUpServer();
 
 /** Each query selects the rows that break one invariant. */
-const buildViolationQueries = (tenantId: string, { today, getTimestamp }) => ({
+const buildViolationQueries = (tenantId: string, { today, timeZone, getTimestamp }) => ({
   managerNotEmployed: sql`
     SELECT period.id FROM job_periods period JOIN workers manager ON manager.id = period.manager_id
     WHERE period.valid_from < manager.hire_date OR period.valid_to > manager.exit_date`,
@@ -50,6 +50,10 @@ const buildViolationQueries = (tenantId: string, { today, getTimestamp }) => ({
       SELECT created_at FROM notifications UNION ALL SELECT created_at FROM audit_entries
       UNION ALL SELECT created_at FROM feedback UNION ALL SELECT created_at FROM private_notes) record
     WHERE created_at > ${getTimestamp(0)}`,
+  writtenOutsideOfficeHours: sql`
+    SELECT local_time FROM (SELECT created_at FROM feedback UNION ALL SELECT created_at FROM private_notes) record,
+      LATERAL (SELECT created_at AT TIME ZONE ${timeZone} AS local_time) converted
+    WHERE extract(isodow FROM local_time) > 5 OR local_time::time NOT BETWEEN '09:00' AND '17:00'`,
 });
 
 async function expectConsistentRows(plan) {
