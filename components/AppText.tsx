@@ -3,19 +3,27 @@ import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
+/** Each font file has one weight. A browser also needs `font-weight`, for the scripts that it takes from the system. */
+export const FONT_CLASSES = {
+  regular: 'font-body',
+  medium: 'font-body-medium web:font-medium',
+  semibold: 'font-heading web:font-semibold',
+  bold: 'font-heading-bold web:font-bold',
+};
+
 const VARIANT_CLASSES = {
-  hero: 'font-heading-bold text-[3.5rem] leading-[4rem]',
-  display: 'font-heading-bold text-4xl leading-[2.75rem]',
-  figure: 'font-heading-bold text-2xl',
-  title: 'font-heading-bold text-2xl',
-  section: 'font-heading text-lg leading-6',
-  rowTitle: 'font-heading text-base leading-[1.375rem]',
-  button: 'font-heading text-[0.9375rem] leading-5',
-  body: 'font-body text-sm leading-[1.375rem]',
-  label: 'font-body-medium text-sm',
-  segment: 'font-body-medium text-[0.8125rem] leading-5',
-  caption: 'font-body text-xs leading-[1.125rem]',
-  captionStrong: 'font-body-medium text-xs leading-[1.125rem]',
+  hero: `${FONT_CLASSES.bold} text-[3.5rem] leading-[4rem]`,
+  display: `${FONT_CLASSES.bold} text-4xl leading-[2.75rem]`,
+  figure: `${FONT_CLASSES.bold} text-2xl`,
+  title: `${FONT_CLASSES.bold} text-2xl`,
+  section: `${FONT_CLASSES.semibold} text-lg leading-6`,
+  rowTitle: `${FONT_CLASSES.semibold} text-base leading-[1.375rem]`,
+  button: `${FONT_CLASSES.semibold} text-[0.9375rem] leading-5`,
+  body: `${FONT_CLASSES.regular} text-sm leading-[1.375rem]`,
+  label: `${FONT_CLASSES.medium} text-sm`,
+  segment: `${FONT_CLASSES.medium} text-[0.8125rem] leading-5`,
+  caption: `${FONT_CLASSES.regular} text-xs leading-[1.125rem]`,
+  captionStrong: `${FONT_CLASSES.medium} text-xs leading-[1.125rem]`,
 };
 
 /** For a caption in a container of fixed size. Browsers ignore `maxFontSizeMultiplier`, hence the classes. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { FONT_CLASSES } from '@/components/AppText';
 import { CORNER_RATIOS } from '@/constants/tokens';
 import { formatMonogram, type PersonName } from '@/domain/rules/names';
 import { pickPastel } from '@/utils/pastels';
@@ -32,7 +33,7 @@ export function Avatar({ person, size = 44, shape = 'square' }: AvatarProps): Re
     >
       <Text
         allowFontScaling={false}
-        className="font-heading-bold"
+        className={FONT_CLASSES.bold}
         style={{ color: pastel.text, fontSize: Math.round(size * FONT_SIZE_RATIO) }}
       >
         {formatMonogram(person)}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-
-const FONT_CLASSES = { regular: 'font-body', medium: 'font-body-medium', bold: 'font-heading-bold' };
+import { FONT_CLASSES } from '@/components/AppText';
 
 interface DialTextProps {
   children: string;

@@ -3,7 +3,7 @@ import { addInboxItem } from '@/test/support/fakeApi/inboxRecords';
 import { addRequest } from '@/test/support/fakeApi/timeOffRecords';
 import { FUTURE_MONDAY, getUtcToday } from '@/test/support/futureDates';
 import { fakeApi, setConnected } from './support/network';
-import { pressControl, renderApp } from './support/renderApp';
+import { findEmail, pressControl, renderApp } from './support/renderApp';
 import { dumpAsyncStorage } from './support/session';
 
 test('screens that were never opened are readable after an offline restart', async () => {
@@ -30,5 +30,5 @@ test('screens that were never opened are readable after an offline restart', asy
   await pressControl('Alerts', 'tab');
   expect(await screen.findByText('Old alert')).toBeOnTheScreen();
   await pressControl('My profile');
-  expect(await screen.findByText(manager.email)).toBeOnTheScreen();
+  expect(await findEmail(manager.email)).toBeOnTheScreen();
 });

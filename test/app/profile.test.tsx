@@ -4,13 +4,13 @@ import { ratingRoutes } from '@/domain/api/ratings';
 import { addAuthoredRecord } from '@/test/support/fakeApi/authoredRecords';
 import { buildPay, buildRating } from '@/test/support/records';
 import { fakeApi, listRequests, setConnected } from './support/network';
-import { pressControl, renderApp, returnToForeground } from './support/renderApp';
+import { findEmail, pressControl, renderApp, returnToForeground } from './support/renderApp';
 import { dumpAsyncStorage } from './support/session';
 
 async function openProfile(viewer, member, search = '') {
   const worker = fakeApi.data.team[member];
   await renderApp({ as: viewer, path: `/workers/${worker.id}${search}` });
-  await screen.findByText(worker.email);
+  await findEmail(worker.email);
 }
 
 function setPayRecords(records) {
@@ -47,7 +47,7 @@ test('an address with a tab that is not allowed opens Feedback', async () => {
 test("the manager's name opens their profile", async () => {
   await openProfile('director', 'employee');
   await pressControl(/Mona Example/, 'link');
-  expect(await screen.findByText(fakeApi.data.team.manager.email)).toBeVisible();
+  expect(await findEmail(fakeApi.data.team.manager.email)).toBeVisible();
 });
 
 test('a double tap opens a profile once', async () => {

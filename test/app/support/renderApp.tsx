@@ -67,3 +67,8 @@ export async function returnToForeground() {
     );
   }
 }
+
+/** Ignores the zero-width space at which a long address wraps. */
+export function findEmail(email: string) {
+  return screen.findByText(email, { normalizer: (text) => text.replace('\u200B', '') });
+}
