@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { ApiError, getErrorMessage, isTransientError } from '@/lib/apiError';
 import { useIsOnline } from './useIsOnline';
 
@@ -47,7 +48,11 @@ export function useFormSubmission<Values extends FieldValues, ParsedValues>(
     isInFlight.current = true;
     setFailure(null);
     try {
-      await form.handleSubmit((values) => sendValues(values))();
+      await form.handleSubmit((values) => {
+        // Above a small phone's keyboard there is room for the focused input or a refusal, but not for both.
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        return sendValues(values);
+      })();
     } catch (error) {
       showFailure(error);
     } finally {

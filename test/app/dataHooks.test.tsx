@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Keyboard, Text } from 'react-native';
 import { z } from 'zod';
 import { HomeScreen } from '@/app/home';
 import { Button } from '@/components/Button';
@@ -187,6 +187,18 @@ describe('writes', () => {
     releaseResponse();
     await screen.findByText('Venus');
     expect(listRequests(createRoute)).toHaveLength(1);
+  });
+
+  test.each([
+    ['Venus', 1],
+    ['', 0],
+  ])('submitting the name "%s" dismisses the keyboard %i times', async (name, expectedCount) => {
+    const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await fillField('Name', name);
+    await pressControl('Save');
+    isVisible.mockRestore();
+    expect(dismiss).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('offline, the button is disabled with "Connect to continue"', async () => {
