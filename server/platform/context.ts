@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
-import { getDateInTimeZone } from '@/domain/rules/dates';
 import type { Role } from '@/domain/rules/permissions';
 import { runInTransaction, type Transaction } from './database';
 import { NotFoundError } from './errors';
 import type { Services } from './services';
 import type { Settings } from './settings';
+import { getToday } from './today';
 
 /** One transaction in one tenant. Features read the time from here, never from `Date` or SQL's `now()`. */
 export interface TenantContext {
@@ -41,28 +41,28 @@ export interface ViewerContext extends TenantContext {
   tenantState: Promise<TenantState>;
 }
 
+export function buildTenantContext(
+  { settings, clock }: Services,
+  db: Transaction,
+  tenantId: string,
+  timeZone: string,
+): TenantContext {
+  const now = clock();
+  return { db, settings, tenantId, timeZone, now, today: getToday(now, timeZone), actorId: null };
+}
+
 /** Opens a tenant's transaction for code that has no viewer: public routes, jobs and commands. */
 export function runInTenant<Result>(
-  { pool, settings, clock }: Services,
+  services: Services,
   tenantId: string,
   work: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(pool, { tenantId }, async (db) => {
+  return runInTransaction(services.pool, { tenantId }, async (db) => {
     const tenant = await db.queryOptionalRow<{ timeZone: string }>(
       sql`SELECT time_zone FROM tenants WHERE id = ${tenantId}`,
     );
     if (!tenant) throw new NotFoundError();
-    const { timeZone } = tenant;
-    const now = clock();
-    return work({
-      db,
-      settings,
-      tenantId,
-      timeZone,
-      now,
-      today: getDateInTimeZone(now, timeZone),
-      actorId: null,
-    });
+    return work(buildTenantContext(services, db, tenantId, tenant.timeZone));
   });
 }
 
