@@ -1,4 +1,4 @@
-import { create as createAxios } from 'axios';
+import { create as createAxios, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { buildPath, type Route, type RouteInput, type RouteOutput } from '@/domain/api/route';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { convertAxiosError, createSignedOutError, hasErrorStatus, isTransientError } from './apiError';
@@ -7,6 +7,13 @@ import { checkConnectivity } from './connectivity';
 import { getTokens, isCookieSession, saveTokens } from './tokens';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** A 401 refreshes the tokens and repeats the request once. */
+    refreshOnUnauthorized?: boolean;
+  }
+}
 
 interface RequestParts {
   params?: unknown;
@@ -19,22 +26,6 @@ export const httpClient = createAxios({
   timeout: REQUEST_TIMEOUT_MS,
   withCredentials: isCookieSession(),
   transitional: { clarifyTimeoutError: true },
-});
-
-httpClient.interceptors.request.use(
-  (config) => {
-    const tokens = getTokens();
-    if (tokens) config.headers.setAuthorization(`Bearer ${tokens.accessToken}`, false);
-    return config;
-  },
-  null,
-  { synchronous: true },
-);
-
-httpClient.interceptors.response.use(null, (axiosError: unknown) => {
-  const error = convertAxiosError(axiosError);
-  if (isTransientError(error)) checkConnectivity();
-  throw error;
 });
 
 interface HttpSession {
@@ -68,7 +59,8 @@ async function sendRequest<R extends Route>(
 ): Promise<RouteOutput<R>> {
   const url = buildPath(route, params);
   const signal = session?.abortController.signal;
-  const config = { method: route.method, url, params: query, data: body, signal };
+  const refreshOnUnauthorized = route.access !== 'public';
+  const config = { method: route.method, url, params: query, data: body, signal, refreshOnUnauthorized };
   return (await httpClient.request<RouteOutput<R>>(config)).data;
 }
 
@@ -90,28 +82,50 @@ export async function refreshTokens(session: HttpSession = requireSession()): Pr
   await session.pendingRefresh;
 }
 
-async function sendWithRefresh<R extends Route>(route: R, parts: RequestParts): Promise<RouteOutput<R>> {
+function getAuthorizationHeader(): string | undefined {
+  const tokens = getTokens();
+  return tokens ? `Bearer ${tokens.accessToken}` : undefined;
+}
+
+function addBearerToken(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  const header = getAuthorizationHeader();
+  if (header) config.headers.setAuthorization(header, false);
+  return config;
+}
+
+async function repeatWithFreshToken(config: InternalAxiosRequestConfig): Promise<unknown> {
+  const isTokenCurrent = config.headers.Authorization === getAuthorizationHeader();
+  if (isTokenCurrent) await refreshTokens();
+  config.headers.delete('Authorization');
+  // The server answers 401 before it runs a handler, so a write is safe to send again.
+  return httpClient.request({ ...config, refreshOnUnauthorized: false });
+}
+
+function handleRequestError(axiosError: unknown): Promise<unknown> {
+  const error = convertAxiosError(axiosError);
+  const config = isAxiosError(axiosError) ? axiosError.config : undefined;
+  if (config?.refreshOnUnauthorized && hasErrorStatus(error, 401)) return repeatWithFreshToken(config);
+  if (isTransientError(error)) checkConnectivity();
+  throw error;
+}
+
+httpClient.interceptors.request.use(addBearerToken, null, { synchronous: true });
+httpClient.interceptors.response.use(null, handleRequestError);
+
+async function sendInSession<R extends Route>(route: R, parts: RequestParts): Promise<RouteOutput<R>> {
   if (route.access === 'public') return sendRequest(route, parts);
   const session = requireSession();
   // A reloaded page has only the cookie.
   if (!getTokens()) await refreshTokens(session);
-  const sentTokens = getTokens();
-  try {
-    return await sendRequest(route, parts, session);
-  } catch (error) {
-    if (!hasErrorStatus(error, 401)) throw error;
-    if (getTokens() === sentTokens) await refreshTokens(session);
-    // The server answers 401 before it runs a handler, so a write is safe to send again.
-    return sendRequest(route, parts, session);
-  }
+  return sendRequest(route, parts, session);
 }
 
 /** Calls a declared route, and rejects with an ApiError. A read is retried once, a write never. */
 export async function callRoute<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>> {
   try {
-    return await sendWithRefresh(route, input);
+    return await sendInSession(route, input);
   } catch (error) {
     if (route.method !== 'GET' || !isTransientError(error)) throw error;
-    return sendWithRefresh(route, input);
+    return sendInSession(route, input);
   }
 }

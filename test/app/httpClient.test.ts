@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
+import { inboxRoutes } from '@/domain/api/inbox';
 import { sessionRoutes } from '@/domain/api/sessions';
 import { callRoute } from '@/lib/httpClient';
 import { getTokens } from '@/lib/tokens';
 import { workerRoutes } from '@/domain/api/workers';
-import { RateLimitError, UnavailableError } from '@/server/platform/errors';
+import { RateLimitError, UnauthenticatedError, UnavailableError } from '@/server/platform/errors';
 import { signOut, useSessionStore } from '@/store/session';
 import { delayNextResponse, dropNextResponse, fakeApi, listRequests } from './support/network';
 import { secureItems } from './support/secureStoreMock';
@@ -72,6 +73,19 @@ test('a 401 that arrives after the refresh reuses the new token', async () => {
   await sendRead();
   releaseResponse();
   await slowRead;
+  expect(listRequests(refreshRoute)).toHaveLength(1);
+});
+
+test('a write is repeated with the same body after a refresh', async () => {
+  const body = { category: 'alert' } as const;
+  expireAccessTokens();
+  await callRoute(inboxRoutes.markInboxRead, { body });
+  expect(listRequests(inboxRoutes.markInboxRead).map((request) => request.body)).toEqual([body, body]);
+});
+
+test('a second 401 starts no second refresh', async () => {
+  fakeApi.setHandler(readRoute, () => Promise.reject(new UnauthenticatedError()));
+  await expect(sendRead()).rejects.toMatchObject({ status: 401 });
   expect(listRequests(refreshRoute)).toHaveLength(1);
 });
 
