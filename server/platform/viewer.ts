@@ -3,11 +3,10 @@ import { DatabaseError } from 'pg';
 import sql from 'sql-template-tag';
 import { isSecondFactorRequired, type SecondFactorRequirement } from '@/domain/rules/accounts';
 import type { AccessTokenClaims } from './accessTokens';
-import type { TenantState, Viewer, ViewerContext } from './context';
+import { buildTenantContext, type TenantState, type Viewer, type ViewerContext } from './context';
 import { runInTransaction, type Transaction } from './database';
 import { UnauthenticatedError } from './errors';
 import type { Services } from './services';
-import { getToday } from './today';
 
 // Just under the app's 15 s timeout, so that the user learns that nothing was saved.
 const STATEMENT_TIMEOUT_MS = 14_000;
@@ -74,39 +73,25 @@ function assertSignedIn(session: Session, today: string): void {
 }
 
 function runInSession<Result>(
-  { services: { pool, settings, clock }, claims, readOnly }: ViewerRequest,
+  { services, claims, readOnly }: ViewerRequest,
   work: ViewerWork<Result>,
   predictedJson?: string,
 ): Promise<Result> {
   const { tenantId } = claims;
-  return runInTransaction(
-    pool,
-    { tenantId, readOnly, statementTimeoutMs: STATEMENT_TIMEOUT_MS },
-    async (db) => {
-      const sessionLookup = loadSessionRow(db, claims, predictedJson);
-      async function runWork(): Promise<Result> {
-        const session: Session = JSON.parse(predictedJson ?? (await sessionLookup).sessionJson);
-        const { viewer, timeZone } = session;
-        const now = clock();
-        const today = getToday(now, timeZone);
-        assertSignedIn(session, today);
-        return work({
-          db,
-          settings,
-          tenantId,
-          timeZone,
-          now,
-          today,
-          actorId: viewer.id,
-          viewer,
-          tenantState: sessionLookup,
-        });
-      }
-      // Even a refusal waits for the lookup, whose error replaces the outcome.
-      const [, result] = await Promise.all([sessionLookup, runWork().finally(() => sessionLookup)]);
-      return result;
-    },
-  );
+  const options = { tenantId, readOnly, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
+  return runInTransaction(services.pool, options, async (db) => {
+    const sessionLookup = loadSessionRow(db, claims, predictedJson);
+    async function runWork(): Promise<Result> {
+      const session: Session = JSON.parse(predictedJson ?? (await sessionLookup).sessionJson);
+      const { viewer, timeZone } = session;
+      const context = buildTenantContext(services, db, tenantId, timeZone);
+      assertSignedIn(session, context.today);
+      return work({ ...context, actorId: viewer.id, viewer, tenantState: sessionLookup });
+    }
+    // Even a refusal waits for the lookup, whose error replaces the outcome.
+    const [, result] = await Promise.all([sessionLookup, runWork().finally(() => sessionLookup)]);
+    return result;
+  });
 }
 
 /**
